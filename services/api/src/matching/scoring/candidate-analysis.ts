@@ -1,0 +1,108 @@
+import { extractSkills, findSkill } from '../../skills/skill-vocabulary.js';
+import { readVocabularyFile } from '../../skills/vocabulary-files.js';
+import type { MatchCandidate } from './match-inputs.js';
+import {
+  addTransferredFit,
+  getRolesOfDegree,
+  getRolesOfSkills,
+  getRolesOfText,
+  type RoleVector,
+  sumRoleVectors,
+} from './role-vocabulary.js';
+import { getImpliedSkills, getRelatedSkills } from './skill-relations.js';
+
+interface TrackVocabulary {
+  id: string;
+  label: string;
+  /** The skills that the track's tests and labs prove. */
+  skills: string[];
+}
+
+export interface TrackResult extends TrackVocabulary {
+  testScore: number;
+  labCount: number;
+  /** From 0 to 1. */
+  proof: number;
+}
+
+export interface CandidateAnalysis {
+  /** From 0 to 1, by skill name. */
+  skillCredits: Map<string, number>;
+  /** From 0 to 1 for each role. */
+  roleFits: RoleVector;
+  roleEvidence: { degree: RoleVector; skills: RoleVector; bio: RoleVector };
+  trackResults: TrackResult[];
+}
+
+// A claimed skill earns less than full credit, which leaves room for tests and labs.
+const SKILL_CREDITS = { listed: 0.85, implied: 0.75, mentioned: 0.6, related: 0.4 };
+const ROLE_EVIDENCE_WEIGHTS = { degree: 1, skills: 0.5, bio: 0.5, tracks: 0.8 };
+// Guessing among four options scores 25.
+const CHANCE_TEST_SCORE = 25;
+const LABS_PER_PATH = 24;
+
+export const TRACKS: readonly TrackVocabulary[] = readVocabularyFile<TrackVocabulary>('tracks.json');
+
+/** Combines two independent pieces of evidence from 0 to 1; the result is at least as large as either. */
+function combineEvidence(first: number, second: number): number {
+  return 1 - (1 - first) * (1 - second);
+}
+
+function getTrackResults(candidate: MatchCandidate): TrackResult[] {
+  return TRACKS.map((track) => {
+    const testScore = candidate.testScores[track.id] ?? 0;
+    const labCount = candidate.labCounts[track.id] ?? 0;
+    const testProof = Math.max(0, testScore - CHANCE_TEST_SCORE) / (100 - CHANCE_TEST_SCORE);
+    return { ...track, testScore, labCount, proof: combineEvidence(testProof, Math.min(1, labCount / LABS_PER_PATH)) };
+  }).filter((result) => result.proof > 0);
+}
+
+function getSkillCredits(
+  listedSkills: string[],
+  bioSkills: string[],
+  trackResults: TrackResult[],
+): Map<string, number> {
+  const credits = new Map<string, number>();
+  const raiseCredits = (names: string[], credit: number): void => {
+    for (const name of names) credits.set(name, Math.max(credits.get(name) ?? 0, credit));
+  };
+  raiseCredits(listedSkills, SKILL_CREDITS.listed);
+  raiseCredits(listedSkills.flatMap(getImpliedSkills), SKILL_CREDITS.implied);
+  raiseCredits(listedSkills.flatMap(getRelatedSkills), SKILL_CREDITS.related);
+  raiseCredits(bioSkills, SKILL_CREDITS.mentioned);
+  for (const { skills, proof } of trackResults) {
+    for (const name of skills) credits.set(name, combineEvidence(credits.get(name) ?? 0, proof));
+  }
+  return credits;
+}
+
+/** An unknown skill stands for itself and for the known skills that it names: "Cloud (AWS, Azure)". */
+function getListedSkills(skills: string[]): string[] {
+  return [...new Set(skills.flatMap((name) => findSkill(name)?.name ?? [name, ...extractSkills(name)]))];
+}
+
+/** Every step is non-decreasing in the candidate's skills, so that gaining a skill never lowers a score. */
+export function analyzeCandidate(candidate: MatchCandidate): CandidateAnalysis {
+  const listedSkills = getListedSkills(candidate.skills);
+  const bioSkills = extractSkills(candidate.bio);
+  const trackResults = getTrackResults(candidate);
+  const bioSkillRoles = getRolesOfSkills(bioSkills);
+  const roleEvidence = {
+    degree: getRolesOfDegree(candidate.degree),
+    skills: getRolesOfSkills(listedSkills),
+    bio: getRolesOfText(candidate.bio).map((weight, roleIndex) => Math.max(weight, bioSkillRoles[roleIndex])),
+  };
+  const trackRoles = sumRoleVectors(trackResults.map(({ proof, skills }) => [proof, getRolesOfSkills([skills[0]])]));
+  const totalEvidence = sumRoleVectors([
+    [ROLE_EVIDENCE_WEIGHTS.degree, roleEvidence.degree],
+    [ROLE_EVIDENCE_WEIGHTS.skills, roleEvidence.skills],
+    [ROLE_EVIDENCE_WEIGHTS.bio, roleEvidence.bio],
+    [ROLE_EVIDENCE_WEIGHTS.tracks, trackRoles],
+  ]);
+  return {
+    skillCredits: getSkillCredits(listedSkills, bioSkills, trackResults),
+    roleFits: addTransferredFit(totalEvidence.map((evidence) => 1 - Math.exp(-evidence))),
+    roleEvidence,
+    trackResults,
+  };
+}

@@ -1,0 +1,64 @@
+import { extractSkills } from '../../skills/skill-vocabulary.js';
+import type { MatchJob } from './match-inputs.js';
+import { getRolesOfSkills, getRolesOfText, type RoleVector, sumRoleVectors } from './role-vocabulary.js';
+
+export const Seniority = { entry: 0, unstated: 1, experienced: 2 } as const;
+
+export interface JobAnalysis {
+  primaryRole: number;
+  /** Percentages; they sum to less than 100 when the job says little about its role or spans more than two. */
+  primaryRoleShare: number;
+  secondaryRole: number;
+  secondaryRoleShare: number;
+  seniority: number;
+}
+
+const ROLE_SOURCE_WEIGHTS = { title: 3, titleSkills: 1, skills: 2, description: 0.7 };
+// A description states the role in its opening; the rest is mostly about the company and its benefits.
+const DESCRIPTION_OPENING_LENGTH = 400;
+const MIN_EXPERIENCED_YEARS = 3;
+
+const ENTRY_TITLE_PATTERN = /\b(?:freshers?|interns?|internship|trainee|graduate|junior|jr|apprentice|entry.level)\b/i;
+const ENTRY_DESCRIPTION_PATTERN = /\b(?:freshers?|fresh graduates?|entry.level)\b/i;
+const SENIOR_TITLE_PATTERN = /\b(?:senior|sr|lead(?! gen)|principal|head|director|chief|vp|iii)\b/i;
+const EXPERIENCE_PATTERN = /\b(\d{1,2}) ?(?:\+|(?:-|–|to) ?\d{1,2})? ?(?:years?|yrs?)(?: of)?(?: \w+)? experience/i;
+
+function getSeniority({ title, description }: MatchJob): number {
+  if (ENTRY_TITLE_PATTERN.test(title)) return Seniority.entry;
+  if (SENIOR_TITLE_PATTERN.test(title)) return Seniority.experienced;
+  if (ENTRY_DESCRIPTION_PATTERN.test(description)) return Seniority.entry;
+  const requiredYears = Number(EXPERIENCE_PATTERN.exec(description)?.[1] ?? 0);
+  return requiredYears >= MIN_EXPERIENCED_YEARS ? Seniority.experienced : Seniority.unstated;
+}
+
+/** Scales `vector` down to a sum of at most 1, so that a long list cannot outvote the title. */
+function limitSum(vector: RoleVector): RoleVector {
+  const divisor = Math.max(
+    1,
+    vector.reduce((total, value) => total + value),
+  );
+  return vector.map((value) => value / divisor);
+}
+
+function getRoleShares(job: MatchJob): RoleVector {
+  const votes = sumRoleVectors([
+    [ROLE_SOURCE_WEIGHTS.title, limitSum(getRolesOfText(job.title))],
+    [ROLE_SOURCE_WEIGHTS.titleSkills, limitSum(getRolesOfSkills(extractSkills(job.title)))],
+    [ROLE_SOURCE_WEIGHTS.skills, limitSum(getRolesOfSkills(job.skills))],
+    [ROLE_SOURCE_WEIGHTS.description, limitSum(getRolesOfText(job.description.slice(0, DESCRIPTION_OPENING_LENGTH)))],
+  ]);
+  // Squaring lets a clear leader take nearly the whole share.
+  return limitSum(votes.map((vote) => vote ** 2));
+}
+
+export function analyzeJob(job: MatchJob): JobAnalysis {
+  const shares = getRoleShares(job);
+  const [primaryRole, secondaryRole] = [...shares.keys()].sort((left, right) => shares[right] - shares[left]);
+  return {
+    primaryRole,
+    primaryRoleShare: Math.floor(100 * shares[primaryRole]),
+    secondaryRole,
+    secondaryRoleShare: Math.floor(100 * shares[secondaryRole]),
+    seniority: getSeniority(job),
+  };
+}

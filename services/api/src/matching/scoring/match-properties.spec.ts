@@ -1,0 +1,90 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { SKILLS } from '../../skills/skill-vocabulary.js';
+import { TRACKS } from './candidate-analysis.js';
+import { MAX_JOB_SKILLS } from './job-table.js';
+import { computeMatch, createJobTable, MatchScorer } from './match-scorer.js';
+import { DEGREES, ROLES } from './role-vocabulary.js';
+
+const SETTINGS = { seed: 20_270_110, numRuns: 300 };
+
+const buildText = (terms) =>
+  fc.array(fc.oneof(fc.constantFrom(...terms), fc.string()), { maxLength: 4 }).map((words) => words.join(' '));
+const buildTrackValues = (max) => fc.dictionary(fc.constantFrom(...TRACKS.map(({ id }) => id)), fc.nat(max));
+
+const skill = fc.oneof(
+  fc.constantFrom(...SKILLS.map(({ name }) => name)),
+  fc.constantFrom('Java', 'Spring', 'SQL', 'React', 'Python', 'Communication', 'Kathak', 'Cloud (AWS, Azure)'),
+  fc.string({ minLength: 1 }),
+);
+const roleText = buildText([...ROLES.flatMap(({ terms }) => terms), 'Senior', 'Fresher']);
+const city = buildText(['Pune', 'Bangalore', 'Delhi NCR', 'Noida']);
+
+const candidates = fc.record({
+  skills: fc.array(skill, { maxLength: 20 }),
+  degree: buildText(DEGREES.flatMap(({ terms }) => terms)),
+  city,
+  bio: roleText,
+  testScores: buildTrackValues(100),
+  labCounts: buildTrackValues(24),
+});
+const jobs = fc.record({
+  title: roleText,
+  description: roleText,
+  location: city,
+  remote: fc.boolean(),
+  skills: fc.array(skill, { minLength: 1, maxLength: MAX_JOB_SKILLS }),
+});
+
+describe('for any candidate and job', () => {
+  it('the score is an integer from 0 to 100', () => {
+    const property = fc.property(candidates, jobs, (candidate, job) => {
+      expect(computeMatch(candidate, job).score).toSatisfy(
+        (score) => Number.isInteger(score) && score >= 0 && score <= 100,
+      );
+    });
+
+    fc.assert(property, SETTINGS);
+  });
+
+  it('both reasons come from the fit function and have at most 200 characters', () => {
+    const property = fc.property(candidates, jobs, (candidate, job) => {
+      expect(computeMatch(candidate, job)).toMatchObject({
+        reason: expect.stringMatching(/^(?=You have ).{1,200}$/),
+        recruiterReason: expect.stringMatching(/^(?=Has ).{1,200}$/),
+      });
+    });
+
+    fc.assert(property, SETTINGS);
+  });
+
+  it('gaining a required skill never lowers the score', () => {
+    const property = fc.property(candidates, jobs, fc.nat(), (candidate, job, skillIndex) => {
+      const improved = { ...candidate, skills: [...candidate.skills, job.skills[skillIndex % job.skills.length]] };
+
+      expect(computeMatch(improved, job).score).toBeGreaterThanOrEqual(computeMatch(candidate, job).score);
+    });
+
+    fc.assert(property, SETTINGS);
+  });
+
+  it('name and college never change the match', () => {
+    const property = fc.property(candidates, jobs, roleText, roleText, (candidate, job, name, college) => {
+      expect(computeMatch({ ...candidate, name, college }, job)).toEqual(computeMatch(candidate, job));
+    });
+
+    fc.assert(property, SETTINGS);
+  });
+
+  it('other jobs never change the match', () => {
+    const property = fc.property(candidates, fc.array(jobs, { maxLength: 5 }), (candidate, jobList) => {
+      const scorer = new MatchScorer(candidate, createJobTable(jobList));
+
+      expect(jobList.map((_, row) => scorer.getResult(row))).toEqual(
+        jobList.map((job) => computeMatch(candidate, job)),
+      );
+    });
+
+    fc.assert(property, SETTINGS);
+  });
+});

@@ -1,0 +1,113 @@
+import type { CandidateFit, FitFunction, Wording } from './fit-function.js';
+import { Column, JobTable } from './job-table.js';
+import type { MatchCandidate, MatchJob } from './match-inputs.js';
+import { VocabularyFit } from './vocabulary-fit.js';
+
+export interface MatchResult {
+  /** An integer from 0 to 100. */
+  score: number;
+  /** Worded for the candidate. */
+  reason: string;
+  recruiterReason: string;
+}
+
+export interface MatchScorerOptions {
+  fitFunction?: FitFunction;
+  /** Receives the scorer's first failure of the fit function. */
+  onFitError?: (error: unknown) => void;
+}
+
+const OVERLAP_WEIGHT = 0.6;
+const FIT_WEIGHT = 0.4;
+const FALLBACK_REASON = 'Skill overlap';
+
+const createVocabularyFit: FitFunction = (candidate, jobs) => new VocabularyFit(candidate, jobs);
+
+function describeOverlap(sharedCount: number, skillCount: number): string {
+  if (skillCount === 1) return sharedCount === 1 ? 'the required skill' : '0 of 1 skill';
+  return sharedCount === skillCount && skillCount > 2
+    ? `all ${skillCount} skills`
+    : `${sharedCount} of ${skillCount} skills`;
+}
+
+function formatReasons(sharedCount: number, skillCount: number, evidence?: Wording): Omit<MatchResult, 'score'> {
+  const overlap = describeOverlap(sharedCount, skillCount);
+  const formatEnding = (clause?: string): string => (clause ? `, ${sharedCount > 0 ? 'and' : 'but'} ${clause}.` : '.');
+  return {
+    reason: `You have ${overlap}${formatEnding(evidence?.candidate)}`,
+    recruiterReason: `Has ${overlap}${formatEnding(evidence?.recruiter)}`,
+  };
+}
+
+/** Applies the match formula to one candidate and the rows of `jobs`. It is valid until `jobs` changes. */
+export class MatchScorer {
+  private readonly ownedSkills: Float64Array;
+  private readonly fit: CandidateFit | undefined;
+  private hasReportedError = false;
+
+  constructor(
+    candidate: MatchCandidate,
+    private readonly jobs: JobTable,
+    private readonly options: MatchScorerOptions = {},
+  ) {
+    this.ownedSkills = new Float64Array(jobs.skillIdCount);
+    for (const name of candidate.skills) {
+      const skillId = jobs.findSkillId(name);
+      if (skillId !== undefined) this.ownedSkills[skillId] = 1;
+    }
+    try {
+      this.fit = (options.fitFunction ?? createVocabularyFit)(candidate, jobs);
+    } catch (error) {
+      this.reportError(error);
+    }
+  }
+
+  getScore(row: number): number {
+    const skillCount = this.jobs.getCell(row, Column.skillCount);
+    const overlap = (100 * this.jobs.sumSkillValues(row, this.ownedSkills)) / Math.max(1, skillCount);
+    const fitScore = this.getFitScore(row);
+    return Math.round(Number.isNaN(fitScore) ? overlap : OVERLAP_WEIGHT * overlap + FIT_WEIGHT * fitScore);
+  }
+
+  getResult(row: number): MatchResult {
+    const score = this.getScore(row);
+    if (Number.isNaN(this.getFitScore(row)))
+      return { score, reason: FALLBACK_REASON, recruiterReason: FALLBACK_REASON };
+    const sharedCount = this.jobs.sumSkillValues(row, this.ownedSkills);
+    return { score, ...formatReasons(sharedCount, this.jobs.getCell(row, Column.skillCount), this.getEvidence(row)) };
+  }
+
+  /** Returns NaN when the fit function fails; a union with undefined would allocate a number for every row. */
+  private getFitScore(row: number): number {
+    try {
+      return this.fit ? this.fit.getScore(row) : NaN;
+    } catch (error) {
+      this.reportError(error);
+      return NaN;
+    }
+  }
+
+  private getEvidence(row: number): Wording | undefined {
+    try {
+      return this.fit?.getEvidence(row);
+    } catch (error) {
+      this.reportError(error);
+      return undefined;
+    }
+  }
+
+  private reportError(error: unknown): void {
+    if (!this.hasReportedError) this.options.onFitError?.(error);
+    this.hasReportedError = true;
+  }
+}
+
+export function createJobTable(jobs: MatchJob[]): JobTable {
+  const table = new JobTable();
+  for (const [row, job] of jobs.entries()) table.setRow(row, job);
+  return table;
+}
+
+export function computeMatch(candidate: MatchCandidate, job: MatchJob, options?: MatchScorerOptions): MatchResult {
+  return new MatchScorer(candidate, createJobTable([job]), options).getResult(0);
+}

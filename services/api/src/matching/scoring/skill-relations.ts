@@ -1,0 +1,26 @@
+import { SKILLS } from '../../skills/skill-vocabulary.js';
+
+const DIRECTLY_IMPLIED = new Map(SKILLS.map((skill) => [skill.name, skill.implies ?? []]));
+const IMPLIED = new Map(SKILLS.map((skill) => [skill.name, collectImpliedSkills(skill.name)]));
+const RELATED = new Map(SKILLS.map((skill) => [skill.name, [...(skill.related ?? [])]]));
+for (const skill of SKILLS) {
+  for (const relatedName of skill.related ?? []) RELATED.get(relatedName)?.push(skill.name);
+}
+
+function collectImpliedSkills(name: string): string[] {
+  const names = new Set(DIRECTLY_IMPLIED.get(name));
+  // A Set's iterator also visits the items that are added during the iteration.
+  for (const impliedName of names) {
+    for (const nextName of DIRECTLY_IMPLIED.get(impliedName) ?? []) names.add(nextName);
+  }
+  return [...names];
+}
+
+/** Follows chains: Spring Boot implies Spring, and therefore Java. */
+export function getImpliedSkills(canonicalName: string): string[] {
+  return IMPLIED.get(canonicalName) ?? [];
+}
+
+export function getRelatedSkills(canonicalName: string): string[] {
+  return RELATED.get(canonicalName) ?? [];
+}
