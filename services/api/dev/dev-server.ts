@@ -1,0 +1,41 @@
+import type { INestApplication } from '@nestjs/common';
+import type { RequestHandler } from 'express';
+import { listenOnPort } from '../src/common/listen.js';
+import { JsonLogger } from '../src/common/logging.js';
+import { parseConfig } from '../src/config/config.js';
+import type { Environment } from '../src/config/environment.js';
+import { ContentImporters } from '../src/content/content-importers.js';
+import { runMigrations } from '../src/database/run-migrations.js';
+import { createDependencies, type Dependencies } from '../src/dependencies.js';
+import { createHttpApp } from '../src/http-app.js';
+import { TaskWorker } from '../src/tasks/task-worker.js';
+import { AdjustableClock } from './adjustable-clock.js';
+import { seedDemo } from './demo/seed-demo.js';
+import { DEV_ENVIRONMENT } from './dev-environment.js';
+import { DevModule } from './dev.module.js';
+
+export interface DevServerOptions {
+  /** Overrides `DEV_ENVIRONMENT`. */
+  environment: Environment;
+  leadingMiddleware: RequestHandler[];
+  includeDemo: boolean;
+}
+
+/** Migrates the database and starts the API with its stand-ins and dev routes. */
+export async function startDevServer({ environment, leadingMiddleware, includeDemo }: DevServerOptions): Promise<INestApplication> {
+  const config = parseConfig({ ...DEV_ENVIRONMENT, ...environment });
+  await runMigrations(config.DATABASE_URL);
+
+  const clock = new AdjustableClock();
+  const dependencies: Dependencies = { ...createDependencies(config), clock };
+  const app = await createHttpApp(DevModule.register(dependencies), new JsonLogger(config.LOG_LEVEL), leadingMiddleware);
+  // The browser preview runs on another origin. Phones need no CORS, so production has none.
+  app.enableCors({ exposedHeaders: ['Content-Disposition', 'Date'], maxAge: 3600 });
+  await app.init();
+  await app.get(ContentImporters).importContent();
+  if (includeDemo) await seedDemo(app, clock);
+
+  await listenOnPort(app, config.PORT, 'PORT');
+  await app.get(TaskWorker).start();
+  return app;
+}

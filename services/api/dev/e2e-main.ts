@@ -1,0 +1,47 @@
+// The entry point that the end-to-end tests fork: a temporary database, free ports, and the exported web build of the
+// app on the API's origin. It sends its addresses over IPC when ready, and cleans up when the IPC channel closes.
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import express, { type RequestHandler } from 'express';
+import getPort from 'get-port';
+import { runEntryPoint } from '../src/common/startup-error.js';
+import { createDatabase, dropDatabase, generateTestDatabaseName } from './databases.js';
+import { startDevServer } from './dev-server.js';
+import { startMailInbox } from './mail-inbox.js';
+
+function createWebBuildRouter(webDirectory: string): RequestHandler {
+  const router = express.Router();
+  router.use(express.static(webDirectory));
+  router.get(/^(?!\/api\/)/, (_request, response) => response.sendFile('index.html', { root: webDirectory }));
+  return router;
+}
+
+await runEntryPoint(async () => {
+  const { values } = parseArgs({
+    options: { 'web-directory': { type: 'string', default: '.' }, demo: { type: 'boolean', default: false } },
+  });
+  const parentDisconnected = once(process, 'disconnect');
+  const databaseName = generateTestDatabaseName();
+  const databaseUrl = await createDatabase(databaseName);
+  const storageDirectory = await mkdtemp(join(tmpdir(), 'firstrung-e2e-'));
+  try {
+    const inbox = await startMailInbox();
+    const port = await getPort();
+    const origin = `http://localhost:${port}`;
+    const app = await startDevServer({
+      environment: { DATABASE_URL: databaseUrl, PORT: String(port), PUBLIC_URL: origin, APP_URL: `${origin}/`, SMTP_URL: inbox.smtpUrl, STORAGE_DIRECTORY: storageDirectory },
+      leadingMiddleware: [createWebBuildRouter(resolve(values['web-directory']))],
+      includeDemo: values.demo,
+    });
+    process.send?.({ origin, inboxUrl: inbox.webUrl, databaseUrl });
+    await parentDisconnected;
+    await app.close();
+  } finally {
+    await dropDatabase(databaseName);
+    await rm(storageDirectory, { recursive: true });
+  }
+  process.exit(0);
+});

@@ -1,0 +1,43 @@
+import { networkInterfaces } from 'node:os';
+import { z } from 'zod';
+import { runEntryPoint } from '../src/common/startup-error.js';
+import { loadEnvironment, parseEnvironment, portSchema } from '../src/config/environment.js';
+import { APP_LINK_PATH, createAppLinkRedirect } from './app-link-redirect.js';
+import { createDatabase } from './databases.js';
+import { startDevServer } from './dev-server.js';
+import { startMailInbox } from './mail-inbox.js';
+import { TEST_LOGINS } from './test-logins.js';
+
+const INBOX_PORT = 1080;
+
+function findLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flat();
+  return addresses.find((address) => address?.family === 'IPv4' && !address.internal)?.address ?? 'localhost';
+}
+
+await runEntryPoint(async () => {
+  const portsSchema = z.object({ PORT: portSchema.default(3000), EXPO_PORT: portSchema.default(8081) });
+  const { PORT, EXPO_PORT } = parseEnvironment(portsSchema, loadEnvironment());
+  const databaseUrl = await createDatabase('firstrung_dev');
+  const inbox = await startMailInbox(INBOX_PORT);
+  const lanAddress = findLanAddress();
+  const publicUrl = `http://${lanAddress}:${PORT}`;
+
+  const app = await startDevServer({
+    environment: { DATABASE_URL: databaseUrl, PORT: String(PORT), PUBLIC_URL: publicUrl, APP_URL: publicUrl + APP_LINK_PATH, SMTP_URL: inbox.smtpUrl },
+    leadingMiddleware: [createAppLinkRedirect(lanAddress, EXPO_PORT)],
+    includeDemo: true,
+  });
+  app.enableShutdownHooks(undefined, { useProcessExit: true });
+
+  console.log(`
+  API              ${publicUrl}/api/v1
+  Mail inbox       ${inbox.webUrl}
+  Browser preview  http://localhost:${EXPO_PORT}
+  Phone            exp://${lanAddress}:${EXPO_PORT}
+
+  Test logins (one tap on the Welcome screen):
+${TEST_LOGINS.map(({ email, description }) => `    ${email.padEnd(30)}${description}`).join('\n')}
+`);
+  process.send?.({ apiPort: PORT, expoPort: EXPO_PORT });
+});

@@ -1,0 +1,32 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import { AuthModule } from './auth/auth.module.js';
+import { ContentModule } from './content/content.module.js';
+import { DatabaseModule } from './database/database.module.js';
+import { type Dependencies, DependenciesModule } from './dependencies.js';
+import { HealthController } from './health/health.controller.js';
+import { PlansModule } from './plans/plans.module.js';
+import { RateLimitsModule } from './rate-limits/rate-limits.module.js';
+import { RealtimeModule } from './realtime/realtime.module.js';
+import { StorageModule } from './storage/storage.module.js';
+import { TasksModule } from './tasks/tasks.module.js';
+
+@Module({
+  imports: [
+    // Infrastructure, available to every module.
+    ContentModule,
+    DatabaseModule,
+    RateLimitsModule,
+    RealtimeModule,
+    StorageModule,
+    TasksModule,
+    // Features, in alphabetical order.
+    AuthModule,
+    PlansModule,
+  ],
+  controllers: [HealthController],
+})
+export class AppModule {
+  static register(dependencies: Dependencies): DynamicModule {
+    return { module: AppModule, imports: [DependenciesModule.register(dependencies)] };
+  }
+}

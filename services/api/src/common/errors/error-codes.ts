@@ -1,0 +1,24 @@
+/** Every stable error code with its HTTP status. The app maps a code to the user's words. */
+export const ERROR_STATUSES = {
+  invalid_request: 400,
+  validation_failed: 400,
+  link_expired: 400,
+  invalid_login_code: 400,
+
+  unauthenticated: 401,
+
+  account_suspended: 403,
+  plan_limit_reached: 403,
+  role_required: 403,
+
+  not_found: 404,
+
+  role_already_chosen: 409,
+
+  payload_too_large: 413,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;

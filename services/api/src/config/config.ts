@@ -1,0 +1,42 @@
+import { Inject } from '@nestjs/common';
+import { z } from 'zod';
+import { type Environment, parseEnvironment, portSchema } from './environment.js';
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+export const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/ });
+
+const configSchema = z.object({
+  DATABASE_URL: databaseUrlSchema,
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  PORT: portSchema.default(3000),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, '')),
+  APP_URL: z.string().endsWith('/').default('firstrung://'),
+  SECRET_KEY: z.string().min(32),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  TIME_ZONE: z.string().refine(isTimeZone, 'Expected an IANA time zone').default('Asia/Kolkata'),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string(),
+
+  STORAGE_DIRECTORY: z.string(),
+});
+
+export type Config = z.infer<typeof configSchema>;
+
+export const CONFIG = Symbol('CONFIG');
+
+export function InjectConfig(): ParameterDecorator {
+  return Inject(CONFIG);
+}
+
+export function parseConfig(environment: Environment): Config {
+  return parseEnvironment(configSchema, environment);
+}

@@ -1,0 +1,33 @@
+import { DataSource } from 'typeorm';
+import { StartupError } from '../common/startup-error.js';
+import * as entities from './entities/index.js';
+import { MIGRATIONS } from './migrations/index.js';
+import { SnakeCaseNamingStrategy } from './naming-strategy.js';
+
+export const CONNECT_TIMEOUT_MS = 10_000;
+
+export function createDataSource(url: string, poolSize: number): DataSource {
+  return new DataSource({
+    type: 'postgres',
+    url,
+    poolSize,
+    connectTimeoutMS: CONNECT_TIMEOUT_MS,
+    entities: Object.values(entities),
+    migrations: MIGRATIONS,
+    namingStrategy: new SnakeCaseNamingStrategy(),
+    // gen_random_uuid() is built in from PostgreSQL 13, so no extension is installed.
+    uuidExtension: 'pgcrypto',
+    installExtensions: false,
+  });
+}
+
+export async function connectDatabase(url: string, poolSize: number = 2): Promise<DataSource> {
+  try {
+    return await createDataSource(url, poolSize).initialize();
+  } catch (error) {
+    const { message } = error instanceof AggregateError ? (error.errors[0] as Error) : (error as Error);
+    throw new StartupError(
+      `Cannot connect to PostgreSQL at ${new URL(url).host} (${message}). Start PostgreSQL, or set DATABASE_URL in the environment or in services/api/.env.`,
+    );
+  }
+}

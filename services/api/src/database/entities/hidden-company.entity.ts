@@ -1,0 +1,17 @@
+import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
+import { Company } from './company.entity.js';
+import { User } from './user.entity.js';
+
+@Entity('hidden_companies')
+export class HiddenCompany {
+  @PrimaryColumn('uuid')
+  @ForeignKey(() => User, { onDelete: 'CASCADE' })
+  candidateId: string;
+
+  @PrimaryColumn('uuid')
+  @ForeignKey(() => Company, { onDelete: 'CASCADE' })
+  companyId: string;
+
+  @Column('timestamptz')
+  createdAt: Date;
+}

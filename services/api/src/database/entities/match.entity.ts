@@ -1,0 +1,21 @@
+import { Check, Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
+import { Application } from './application.entity.js';
+
+/** The match score of an application's candidate and job. */
+@Entity('matches')
+@Check('"score" BETWEEN 0 AND 100')
+export class Match {
+  @PrimaryColumn('uuid')
+  @ForeignKey(() => Application, { onDelete: 'CASCADE' })
+  applicationId: string;
+
+  @Column('smallint')
+  score: number;
+
+  /** Worded for the recruiter. */
+  @Column('text')
+  reason: string;
+
+  @Column('timestamptz')
+  computedAt: Date;
+}

@@ -1,0 +1,19 @@
+import { AppModule } from './app.module.js';
+import { listenOnPort } from './common/listen.js';
+import { JsonLogger } from './common/logging.js';
+import { runEntryPoint } from './common/startup-error.js';
+import { parseConfig } from './config/config.js';
+import { loadEnvironment } from './config/environment.js';
+import { createDependencies } from './dependencies.js';
+import { createHttpApp } from './http-app.js';
+import { TaskWorker } from './tasks/task-worker.js';
+
+await runEntryPoint(async () => {
+  const config = parseConfig(loadEnvironment());
+  const logger = new JsonLogger(config.LOG_LEVEL);
+  const app = await createHttpApp(AppModule.register(createDependencies(config)), logger);
+  app.enableShutdownHooks();
+  await listenOnPort(app, config.PORT, 'PORT');
+  await app.get(TaskWorker).start();
+  logger.info(`Listening on port ${config.PORT}`);
+});

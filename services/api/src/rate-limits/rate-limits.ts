@@ -1,0 +1,10 @@
+const MINUTE_SECONDS = 60;
+
+export const RATE_LIMITS = {
+  loginLinksPerEmail: { maxCount: 5, windowSeconds: 15 * MINUTE_SECONDS },
+  // A campus of 500 students shares one address, and each may need several tries.
+  loginLinksPerAddress: { maxCount: 2500, windowSeconds: 15 * MINUTE_SECONDS },
+  loginAttemptsPerAddress: { maxCount: 5000, windowSeconds: 15 * MINUTE_SECONDS },
+} as const;
+
+export type RateLimitName = keyof typeof RATE_LIMITS;

@@ -1,0 +1,6 @@
+import type { ApplicationStatus } from '../common/enums.js';
+
+/** Every event that the server sends to a user's sockets, by name. */
+export interface RealtimeEvents {
+  'application:status': { applicationId: string; status: ApplicationStatus; at: string };
+}

@@ -1,0 +1,24 @@
+import { Global, Module, type OnModuleInit } from '@nestjs/common';
+import { Disk } from 'flydrive';
+import { FSDriver } from 'flydrive/drivers/fs';
+import { CONFIG, type Config } from '../config/config.js';
+import { TaskWorker } from '../tasks/task-worker.js';
+
+function createDisk(config: Config): Disk {
+  return new Disk(new FSDriver({ location: config.STORAGE_DIRECTORY, visibility: 'private' }));
+}
+
+@Global()
+@Module({ providers: [{ provide: Disk, inject: [CONFIG], useFactory: createDisk }], exports: [Disk] })
+export class StorageModule implements OnModuleInit {
+  constructor(
+    private readonly disk: Disk,
+    private readonly taskWorker: TaskWorker,
+  ) {}
+
+  onModuleInit(): void {
+    this.taskWorker.registerHandler('delete-files', async ({ keys }) => {
+      await Promise.all(keys.map((key) => this.disk.delete(key)));
+    });
+  }
+}

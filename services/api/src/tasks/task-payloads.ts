@@ -1,0 +1,15 @@
+type NoPayload = Record<string, never>;
+
+/** Every task by name. A payload holds ids, never tokens or personal data, because failed tasks stay in the queue. */
+export interface TaskPayloads {
+  'send-login-email': { loginRequestId: string };
+  'delete-expired-credentials': NoPayload;
+  'delete-expired-rate-limits': NoPayload;
+
+  'delete-files': { keys: string[] };
+
+  'recompute-job-matches': { jobId: string };
+  'recompute-candidate-matches': { candidateId: string };
+}
+
+export type TaskName = keyof TaskPayloads;
