@@ -1,4 +1,4 @@
-import { extractSkills, findSkill } from '../../skills/skill-vocabulary.js';
+import { extractSkills, findSkill, getSkillKey } from '../../skills/skill-vocabulary.js';
 import { readVocabularyFile } from '../../skills/vocabulary-files.js';
 import type { MatchCandidate } from './match-inputs.js';
 import {
@@ -6,6 +6,7 @@ import {
   getRolesOfDegree,
   getRolesOfSkills,
   getRolesOfText,
+  limitSum,
   type RoleVector,
   sumRoleVectors,
 } from './role-vocabulary.js';
@@ -14,7 +15,7 @@ import { getImpliedSkills, getRelatedSkills } from './skill-relations.js';
 interface TrackVocabulary {
   id: string;
   label: string;
-  /** The skills that the track's tests and labs prove. */
+  /** The skills that the track's tests and labs prove; the first one names its roles. */
   skills: string[];
 }
 
@@ -26,17 +27,21 @@ export interface TrackResult extends TrackVocabulary {
 }
 
 export interface CandidateAnalysis {
-  /** From 0 to 1, by skill name. */
+  /** From 0 to 1, by skill key. */
   skillCredits: Map<string, number>;
-  /** From 0 to 1 for each role. */
-  roleFits: RoleVector;
+  /** The total evidence for each role, including what carries over from other roles. */
+  roleStrengths: RoleVector;
+  /** The largest role strength that the degree, bio, tests and labs give without any listed skill. */
+  backgroundStrength: number;
+  /** The most that each listed skill adds to a role's strength, by skill key. */
+  skillStrengths: Map<string, number>;
   roleEvidence: { degree: RoleVector; skills: RoleVector; bio: RoleVector };
   trackResults: TrackResult[];
 }
 
 // A claimed skill earns less than full credit, which leaves room for tests and labs.
 const SKILL_CREDITS = { listed: 0.85, implied: 0.75, mentioned: 0.6, related: 0.4 };
-const ROLE_EVIDENCE_WEIGHTS = { degree: 1, skills: 0.5, bio: 0.5, tracks: 0.8 };
+const ROLE_EVIDENCE_WEIGHTS = { degree: 1, skills: 0.4, bio: 0.9, tracks: 0.8 };
 // Guessing among four options scores 25.
 const CHANCE_TEST_SCORE = 25;
 const LABS_PER_PATH = 24;
@@ -64,14 +69,14 @@ function getSkillCredits(
 ): Map<string, number> {
   const credits = new Map<string, number>();
   const raiseCredits = (names: string[], credit: number): void => {
-    for (const name of names) credits.set(name, Math.max(credits.get(name) ?? 0, credit));
+    for (const key of names.map(getSkillKey)) credits.set(key, Math.max(credits.get(key) ?? 0, credit));
   };
   raiseCredits(listedSkills, SKILL_CREDITS.listed);
   raiseCredits(listedSkills.flatMap(getImpliedSkills), SKILL_CREDITS.implied);
   raiseCredits(listedSkills.flatMap(getRelatedSkills), SKILL_CREDITS.related);
   raiseCredits(bioSkills, SKILL_CREDITS.mentioned);
   for (const { skills, proof } of trackResults) {
-    for (const name of skills) credits.set(name, combineEvidence(credits.get(name) ?? 0, proof));
+    for (const key of skills.map(getSkillKey)) credits.set(key, combineEvidence(credits.get(key) ?? 0, proof));
   }
   return credits;
 }
@@ -81,27 +86,40 @@ function getListedSkills(skills: string[]): string[] {
   return [...new Set(skills.flatMap((name) => findSkill(name)?.name ?? [name, ...extractSkills(name)]))];
 }
 
-/** Every step is non-decreasing in the candidate's skills, so that gaining a skill never lowers a score. */
+function getRolesOfFreeText(text: string): RoleVector {
+  const skillRoles = getRolesOfSkills(extractSkills(text));
+  return getRolesOfText(text).map((weight, roleIndex) => Math.max(weight, skillRoles[roleIndex]));
+}
+
+function getRolesOfListedSkill(name: string): RoleVector {
+  return findSkill(name) ? getRolesOfSkills([name]) : limitSum(getRolesOfFreeText(name));
+}
+
 export function analyzeCandidate(candidate: MatchCandidate): CandidateAnalysis {
-  const listedSkills = getListedSkills(candidate.skills);
-  const bioSkills = extractSkills(candidate.bio);
   const trackResults = getTrackResults(candidate);
-  const bioSkillRoles = getRolesOfSkills(bioSkills);
+  const rolesBySkillKey = new Map(candidate.skills.map((name) => [getSkillKey(name), getRolesOfListedSkill(name)]));
   const roleEvidence = {
     degree: getRolesOfDegree(candidate.degree),
-    skills: getRolesOfSkills(listedSkills),
-    bio: getRolesOfText(candidate.bio).map((weight, roleIndex) => Math.max(weight, bioSkillRoles[roleIndex])),
+    skills: sumRoleVectors([...rolesBySkillKey.values()].map((roles) => [1, roles])),
+    bio: getRolesOfFreeText(candidate.bio),
   };
   const trackRoles = sumRoleVectors(trackResults.map(({ proof, skills }) => [proof, getRolesOfSkills([skills[0]])]));
-  const totalEvidence = sumRoleVectors([
+  const background = sumRoleVectors([
     [ROLE_EVIDENCE_WEIGHTS.degree, roleEvidence.degree],
-    [ROLE_EVIDENCE_WEIGHTS.skills, roleEvidence.skills],
     [ROLE_EVIDENCE_WEIGHTS.bio, roleEvidence.bio],
     [ROLE_EVIDENCE_WEIGHTS.tracks, trackRoles],
   ]);
+  const total = sumRoleVectors([
+    [1, background],
+    [ROLE_EVIDENCE_WEIGHTS.skills, roleEvidence.skills],
+  ]);
   return {
-    skillCredits: getSkillCredits(listedSkills, bioSkills, trackResults),
-    roleFits: addTransferredFit(totalEvidence.map((evidence) => 1 - Math.exp(-evidence))),
+    skillCredits: getSkillCredits(getListedSkills(candidate.skills), extractSkills(candidate.bio), trackResults),
+    roleStrengths: addTransferredFit(total),
+    backgroundStrength: Math.max(...background),
+    skillStrengths: new Map(
+      [...rolesBySkillKey].map(([key, roles]) => [key, ROLE_EVIDENCE_WEIGHTS.skills * Math.max(...roles)]),
+    ),
     roleEvidence,
     trackResults,
   };

@@ -1,4 +1,4 @@
-import { findSkill, SKILLS } from '../../skills/skill-vocabulary.js';
+import { findSkill } from '../../skills/skill-vocabulary.js';
 import type { CandidateAnalysis } from './candidate-analysis.js';
 import type { Wording } from './fit-function.js';
 import { Column, type JobTable } from './job-table.js';
@@ -19,8 +19,8 @@ const MIN_QUOTED_ROLE_SHARE = 50;
 const MIN_QUOTED_ROLE_EVIDENCE = 0.55;
 
 function getSpecificJobSkills({ jobs, row }: EvidenceContext): string[] {
-  return jobs.getSkillIds(row).flatMap((skillId) => {
-    const skill = SKILLS.at(skillId);
+  return jobs.skills.getKeys(row).flatMap((key) => {
+    const skill = findSkill(key);
     return skill && !skill.generic ? [skill.name] : [];
   });
 }

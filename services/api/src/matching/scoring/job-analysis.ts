@@ -1,15 +1,17 @@
-import { extractSkills } from '../../skills/skill-vocabulary.js';
+import { extractSkills, findSkill } from '../../skills/skill-vocabulary.js';
 import type { MatchJob } from './match-inputs.js';
-import { getRolesOfSkills, getRolesOfText, type RoleVector, sumRoleVectors } from './role-vocabulary.js';
+import { getRolesOfSkills, getRolesOfText, limitSum, type RoleVector, sumRoleVectors } from './role-vocabulary.js';
 
 export const Seniority = { entry: 0, unstated: 1, experienced: 2 } as const;
 
 export interface JobAnalysis {
   primaryRole: number;
-  /** Percentages; they sum to less than 100 when the job says little about its role or spans more than two. */
+  /** Percentages; they sum to less than 100 when the job says little about its role. */
   primaryRoleShare: number;
   secondaryRole: number;
   secondaryRoleShare: number;
+  /** The specific skills that the title names. */
+  titleSkills: string[];
   seniority: number;
 }
 
@@ -31,34 +33,28 @@ function getSeniority({ title, description }: MatchJob): number {
   return requiredYears >= MIN_EXPERIENCED_YEARS ? Seniority.experienced : Seniority.unstated;
 }
 
-/** Scales `vector` down to a sum of at most 1, so that a long list cannot outvote the title. */
-function limitSum(vector: RoleVector): RoleVector {
-  const divisor = Math.max(
-    1,
-    vector.reduce((total, value) => total + value),
-  );
-  return vector.map((value) => value / divisor);
-}
-
-function getRoleShares(job: MatchJob): RoleVector {
-  const votes = sumRoleVectors([
+/** Each source has a fixed total vote, so that a long list of skills cannot outvote the title. */
+function getRoleVotes(job: MatchJob, titleSkills: string[]): RoleVector {
+  return sumRoleVectors([
     [ROLE_SOURCE_WEIGHTS.title, limitSum(getRolesOfText(job.title))],
-    [ROLE_SOURCE_WEIGHTS.titleSkills, limitSum(getRolesOfSkills(extractSkills(job.title)))],
+    [ROLE_SOURCE_WEIGHTS.titleSkills, limitSum(getRolesOfSkills(titleSkills))],
     [ROLE_SOURCE_WEIGHTS.skills, limitSum(getRolesOfSkills(job.skills))],
     [ROLE_SOURCE_WEIGHTS.description, limitSum(getRolesOfText(job.description.slice(0, DESCRIPTION_OPENING_LENGTH)))],
   ]);
-  // Squaring lets a clear leader take nearly the whole share.
-  return limitSum(votes.map((vote) => vote ** 2));
 }
 
 export function analyzeJob(job: MatchJob): JobAnalysis {
-  const shares = getRoleShares(job);
-  const [primaryRole, secondaryRole] = [...shares.keys()].sort((left, right) => shares[right] - shares[left]);
+  const titleSkills = extractSkills(job.title).filter((name) => !findSkill(name)?.generic);
+  const votes = getRoleVotes(job, titleSkills);
+  const [primaryRole, secondaryRole] = [...votes.keys()].sort((left, right) => votes[right] - votes[left]);
+  // Squaring lets a clear leader take nearly the whole share.
+  const [primaryShare, secondaryShare] = limitSum([votes[primaryRole] ** 2, votes[secondaryRole] ** 2]);
   return {
     primaryRole,
-    primaryRoleShare: Math.floor(100 * shares[primaryRole]),
+    primaryRoleShare: Math.round(100 * primaryShare),
     secondaryRole,
-    secondaryRoleShare: Math.floor(100 * shares[secondaryRole]),
+    secondaryRoleShare: Math.floor(100 * secondaryShare),
+    titleSkills,
     seniority: getSeniority(job),
   };
 }

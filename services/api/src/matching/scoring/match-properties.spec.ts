@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { SKILLS } from '../../skills/skill-vocabulary.js';
 import { TRACKS } from './candidate-analysis.js';
-import { MAX_JOB_SKILLS } from './job-table.js';
 import { computeMatch, createJobTable, MatchScorer } from './match-scorer.js';
 import { DEGREES, ROLES } from './role-vocabulary.js';
 
@@ -33,7 +32,7 @@ const jobs = fc.record({
   description: roleText,
   location: city,
   remote: fc.boolean(),
-  skills: fc.array(skill, { minLength: 1, maxLength: MAX_JOB_SKILLS }),
+  skills: fc.array(skill, { minLength: 1, maxLength: 15 }),
 });
 
 describe('for any candidate and job', () => {

@@ -1,3 +1,4 @@
+import { getSkillKey } from '../../skills/skill-vocabulary.js';
 import type { CandidateFit, FitFunction, Wording } from './fit-function.js';
 import { Column, JobTable } from './job-table.js';
 import type { MatchCandidate, MatchJob } from './match-inputs.js';
@@ -41,7 +42,7 @@ function formatReasons(sharedCount: number, skillCount: number, evidence?: Wordi
 
 /** Applies the match formula to one candidate and the rows of `jobs`. It is valid until `jobs` changes. */
 export class MatchScorer {
-  private readonly ownedSkills: Float64Array;
+  private readonly sharedSkillCounts: Float32Array;
   private readonly fit: CandidateFit | undefined;
   private hasReportedError = false;
 
@@ -50,11 +51,7 @@ export class MatchScorer {
     private readonly jobs: JobTable,
     private readonly options: MatchScorerOptions = {},
   ) {
-    this.ownedSkills = new Float64Array(jobs.skillIdCount);
-    for (const name of candidate.skills) {
-      const skillId = jobs.findSkillId(name);
-      if (skillId !== undefined) this.ownedSkills[skillId] = 1;
-    }
+    this.sharedSkillCounts = jobs.skills.countKeys(candidate.skills.map(getSkillKey));
     try {
       this.fit = (options.fitFunction ?? createVocabularyFit)(candidate, jobs);
     } catch (error) {
@@ -64,7 +61,7 @@ export class MatchScorer {
 
   getScore(row: number): number {
     const skillCount = this.jobs.getCell(row, Column.skillCount);
-    const overlap = (100 * this.jobs.sumSkillValues(row, this.ownedSkills)) / Math.max(1, skillCount);
+    const overlap = (100 * this.sharedSkillCounts[row]) / Math.max(1, skillCount);
     const fitScore = this.getFitScore(row);
     return Math.round(Number.isNaN(fitScore) ? overlap : OVERLAP_WEIGHT * overlap + FIT_WEIGHT * fitScore);
   }
@@ -73,7 +70,7 @@ export class MatchScorer {
     const score = this.getScore(row);
     if (Number.isNaN(this.getFitScore(row)))
       return { score, reason: FALLBACK_REASON, recruiterReason: FALLBACK_REASON };
-    const sharedCount = this.jobs.sumSkillValues(row, this.ownedSkills);
+    const sharedCount = this.sharedSkillCounts[row];
     return { score, ...formatReasons(sharedCount, this.jobs.getCell(row, Column.skillCount), this.getEvidence(row)) };
   }
 

@@ -70,6 +70,15 @@ export function sumRoleVectors(weightedVectors: [weight: number, vector: RoleVec
   );
 }
 
+/** Scales `vector` down to a sum of at most 1. */
+export function limitSum(vector: RoleVector): RoleVector {
+  const divisor = Math.max(
+    1,
+    vector.reduce((total, value) => total + value),
+  );
+  return vector.map((value) => value / divisor);
+}
+
 /** Counts each distinct role term of `text` once. */
 export function getRolesOfText(text: string): RoleVector {
   const entries = new Set(ROLE_TERM_INDEX.findMatches(text).map((match) => match.entry));

@@ -1,0 +1,51 @@
+interface Posting {
+  key: string;
+  rows: number[];
+}
+
+/** Maps keys to the rows that have them, so that a lookup touches only those rows. */
+export class InvertedIndex {
+  private readonly postingsByKey = new Map<string, Posting>();
+  private readonly postingsByRow: Posting[][] = [];
+
+  setKeys(row: number, keys: string[]): void {
+    for (const posting of this.postingsByRow.at(row) ?? []) this.removeRow(posting, row);
+    this.postingsByRow[row] = [...new Set(keys)].map((key) => {
+      const posting = this.postingsByKey.get(key) ?? { key, rows: [] };
+      this.postingsByKey.set(key, posting);
+      posting.rows.push(row);
+      return posting;
+    });
+  }
+
+  getKeys(row: number): string[] {
+    return this.postingsByRow[row].map((posting) => posting.key);
+  }
+
+  getAllKeys(): string[] {
+    return [...this.postingsByKey.keys()];
+  }
+
+  getRows(key: string): readonly number[] {
+    return this.postingsByKey.get(key)?.rows ?? [];
+  }
+
+  /** Returns, for each row, the sum of the values of its keys. */
+  sumValues(valuesByKey: Iterable<[string, number]>): Float32Array {
+    const sums = new Float32Array(this.postingsByRow.length);
+    for (const [key, value] of valuesByKey) {
+      for (const row of this.getRows(key)) sums[row] += value;
+    }
+    return sums;
+  }
+
+  /** Returns, for each row, how many of `keys` it has. */
+  countKeys(keys: string[]): Float32Array {
+    return this.sumValues(new Map(keys.map((key) => [key, 1])));
+  }
+
+  private removeRow(posting: Posting, row: number): void {
+    posting.rows.splice(posting.rows.indexOf(row), 1);
+    if (posting.rows.length === 0) this.postingsByKey.delete(posting.key);
+  }
+}
