@@ -4,6 +4,7 @@ import { ContentModule } from './content/content.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { type Dependencies, DependenciesModule } from './dependencies.js';
 import { HealthController } from './health/health.controller.js';
+import { NotificationsModule } from './notifications/notifications.module.js';
 import { PlansModule } from './plans/plans.module.js';
 import { RateLimitsModule } from './rate-limits/rate-limits.module.js';
 import { RealtimeModule } from './realtime/realtime.module.js';
@@ -21,6 +22,7 @@ import { TasksModule } from './tasks/tasks.module.js';
     TasksModule,
     // Features, in alphabetical order.
     AuthModule,
+    NotificationsModule,
     PlansModule,
   ],
   controllers: [HealthController],

@@ -14,7 +14,15 @@ export type JobType = (typeof JOB_TYPES)[number];
 export const JOB_STATES = ['draft', 'open', 'closed'] as const;
 export type JobState = (typeof JOB_STATES)[number];
 
-export const APPLICATION_STATUSES = ['applied', 'viewed', 'shortlisted', 'interview', 'offered', 'rejected', 'withdrawn'] as const;
+export const APPLICATION_STATUSES = [
+  'applied',
+  'viewed',
+  'shortlisted',
+  'interview',
+  'offered',
+  'rejected',
+  'withdrawn',
+] as const;
 export type ApplicationStatus = (typeof APPLICATION_STATUSES)[number];
 
 export const TRACKS = ['java', 'react', 'devops', 'python', 'datascience'] as const;
@@ -29,5 +37,30 @@ export type Trait = (typeof TRAITS)[number];
 export const ENROLLMENT_STATES = ['active', 'completed', 'dropped'] as const;
 export type EnrollmentState = (typeof ENROLLMENT_STATES)[number];
 
-export const PLAN_LIMIT_NAMES = ['applications', 'testAttempts', 'trainingWeeks', 'openJobs', 'candidateSearch'] as const;
+export const PLAN_LIMIT_NAMES = [
+  'applications',
+  'testAttempts',
+  'trainingWeeks',
+  'openJobs',
+  'candidateSearch',
+] as const;
 export type PlanLimitName = (typeof PLAN_LIMIT_NAMES)[number];
+
+export const NOTIFICATION_TYPES = [
+  'application_status',
+  'interview_rescheduled',
+  'job_deleted',
+  'invitation',
+  'new_applicants',
+  'referral_qualified',
+] as const;
+export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+
+export const PUSH_CATEGORIES = ['applicationUpdates', 'invitations', 'referrals', 'newApplicants'] as const;
+export type PushCategory = (typeof PUSH_CATEGORIES)[number];
+
+export const DEVICE_PLATFORMS = ['ios', 'android'] as const;
+export type DevicePlatform = (typeof DEVICE_PLATFORMS)[number];
+
+export const REFERRAL_STATES = ['pending', 'qualified'] as const;
+export type ReferralState = (typeof REFERRAL_STATES)[number];

@@ -8,6 +8,8 @@ export interface TaskPayloads {
 
   'delete-files': { keys: string[] };
 
+  'deliver-notifications': { notificationIds: string[] };
+
   'recompute-job-matches': { jobId: string };
   'recompute-candidate-matches': { candidateId: string };
 }

@@ -1,4 +1,5 @@
 import type { MigrationInterface } from 'typeorm';
 import { InitialSchema1799588631965 } from './1799588631965-InitialSchema.js';
+import { AddAccountTables1799588872500 } from './1799588872500-AddAccountTables.js';
 
-export const MIGRATIONS: (new () => MigrationInterface)[] = [InitialSchema1799588631965];
+export const MIGRATIONS: (new () => MigrationInterface)[] = [InitialSchema1799588631965, AddAccountTables1799588872500];
