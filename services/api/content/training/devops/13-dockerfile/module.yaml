@@ -20,17 +20,17 @@ checks:
       touch package.json package-lock.json server.js
       query_dockerfile '.[] | select(.instruction | IN("COPY", "RUN")) | "\(.instruction) \(.arguments | gsub("[\\[\\]\",]"; " "))"' |
         while read -r instruction arguments; do
-          if [[ $instruction == COPY ]]; then
+          if [[ $instruction == COPY && ${arguments##* } =~ ^(\.|/app)(/|/package.*)?$ ]]; then
             copied+=" $(ls -1 ${arguments% *} | xargs -n 1 basename | grep -E 'js(on)?$')"
           elif [[ $arguments =~ npm\ +ci ]]; then
-            echo "Before npm ci:" $(printf '%s\n' $copied | LC_ALL=C sort -u)
+            echo "In /app before npm ci:" $(printf '%s\n' $copied | LC_ALL=C sort -u)
           fi
           echo "$copied" > copied.txt
         done
-      echo "At the end:" $(printf '%s\n' $(cat copied.txt) | LC_ALL=C sort -u)
+      echo "In /app at the end:" $(printf '%s\n' $(cat copied.txt) | LC_ALL=C sort -u)
     expected: |
-      Before npm ci: package-lock.json package.json
-      At the end: package-lock.json package.json server.js
+      In /app before npm ci: package-lock.json package.json
+      In /app at the end: package-lock.json package.json server.js
   - name: "Documents the port"
     code: |
       query_dockerfile() { dockerfile-to-json Dockerfile | jq -r "$1"; }

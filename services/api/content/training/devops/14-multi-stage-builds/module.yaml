@@ -16,6 +16,13 @@ checks:
       maven:3.9-eclipse-temurin-17 as build
       mvn package
       eclipse-temurin:17-jre
+  - name: "Copies the source before running Maven"
+    code: |
+      query_dockerfile() { dockerfile-to-json Dockerfile | jq -r "$1"; }
+      query_final_stage() { query_dockerfile ".[(map(.instruction) | rindex(\"FROM\")):] | $1"; }
+      query_dockerfile '.[:(map(.instruction == "RUN" and (.arguments | test("mvn package"))) | index(true) // 0)][] | select(.instruction == "COPY") | .arguments' | tail -n 1
+    expected: |
+      . .
   - name: "Copies only the jar into the final stage"
     code: |
       query_dockerfile() { dockerfile-to-json Dockerfile | jq -r "$1"; }
