@@ -1,4 +1,5 @@
 import { type DynamicModule, Module } from '@nestjs/common';
+import { AssessmentsModule } from './assessments/assessments.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { ContentModule } from './content/content.module.js';
 import { DatabaseModule } from './database/database.module.js';
@@ -6,6 +7,7 @@ import { type Dependencies, DependenciesModule } from './dependencies.js';
 import { HealthController } from './health/health.controller.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PlansModule } from './plans/plans.module.js';
+import { RankingsModule } from './rankings/rankings.module.js';
 import { RateLimitsModule } from './rate-limits/rate-limits.module.js';
 import { RealtimeModule } from './realtime/realtime.module.js';
 import { StorageModule } from './storage/storage.module.js';
@@ -21,9 +23,11 @@ import { TasksModule } from './tasks/tasks.module.js';
     StorageModule,
     TasksModule,
     // Features, in alphabetical order.
+    AssessmentsModule,
     AuthModule,
     NotificationsModule,
     PlansModule,
+    RankingsModule,
   ],
   controllers: [HealthController],
 })

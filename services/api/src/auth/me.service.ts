@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../common/clock.js';
-import { buildPlanSql } from '../plans/plan-sql.js';
+import { buildPlanSql } from '../users/user-plan.js';
 import { UsersService } from '../users/users.service.js';
 import type { ChooseRoleDto, UserDto } from './dto/user.dto.js';
 

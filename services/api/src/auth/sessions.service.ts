@@ -5,7 +5,7 @@ import type { SessionUser } from '../common/access.js';
 import { Clock } from '../common/clock.js';
 import { generateToken, hashToken } from '../common/tokens.js';
 import { Session } from '../database/entities/index.js';
-import { buildPlanSql } from '../plans/plan-sql.js';
+import { buildPlanSql } from '../users/user-plan.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
 
 const SESSION_IDLE_DAYS = 90;
@@ -37,7 +37,8 @@ export class SessionsService {
     if (!row || row.lastUsedAt < subDays(now, SESSION_IDLE_DAYS)) return undefined;
 
     const { lastUsedAt, ...user } = row;
-    if (lastUsedAt < subDays(now, 1)) await this.dataSource.manager.update(Session, user.sessionId, { lastUsedAt: now });
+    if (lastUsedAt < subDays(now, 1))
+      await this.dataSource.manager.update(Session, user.sessionId, { lastUsedAt: now });
     return user;
   }
 
@@ -52,6 +53,8 @@ export class SessionsService {
   }
 
   async deleteExpiredSessions(): Promise<void> {
-    await this.dataSource.manager.delete(Session, { lastUsedAt: LessThan(subDays(this.clock.now(), SESSION_IDLE_DAYS)) });
+    await this.dataSource.manager.delete(Session, {
+      lastUsedAt: LessThan(subDays(this.clock.now(), SESSION_IDLE_DAYS)),
+    });
   }
 }

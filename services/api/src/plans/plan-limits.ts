@@ -13,8 +13,6 @@ export const PLAN_LIMITS: Record<PlanLimitName, Record<Plan, number>> = {
   candidateSearch: { free: 0, premium: 0, pro: Infinity },
 };
 
-export const HIGHLIGHTED_PLAN: Plan = 'pro';
-
 /** Throws unless `plan` allows one more after `usedCount`. */
 export function assertWithinPlanLimit(limitName: PlanLimitName, plan: Plan, usedCount: number): void {
   const limit = PLAN_LIMITS[limitName][plan];

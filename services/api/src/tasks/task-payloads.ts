@@ -7,6 +7,7 @@ export interface TaskPayloads {
   'delete-expired-rate-limits': NoPayload;
 
   'delete-files': { keys: string[] };
+  'recompute-ranks': NoPayload;
 
   'deliver-notifications': { notificationIds: string[] };
 

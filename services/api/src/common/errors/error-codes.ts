@@ -13,6 +13,8 @@ export const ERROR_STATUSES = {
 
   not_found: 404,
 
+  assessment_already_finished: 409,
+  assessment_incomplete: 409,
   role_already_chosen: 409,
 
   payload_too_large: 413,

@@ -1,5 +1,10 @@
 import type { MigrationInterface } from 'typeorm';
+import { IndexRankEntryDate1799588901900 } from './1799588901900-IndexRankEntryDate.js';
 import { InitialSchema1799588631965 } from './1799588631965-InitialSchema.js';
 import { AddAccountTables1799588872500 } from './1799588872500-AddAccountTables.js';
 
-export const MIGRATIONS: (new () => MigrationInterface)[] = [InitialSchema1799588631965, AddAccountTables1799588872500];
+export const MIGRATIONS: (new () => MigrationInterface)[] = [
+  InitialSchema1799588631965,
+  AddAccountTables1799588872500,
+  IndexRankEntryDate1799588901900,
+];

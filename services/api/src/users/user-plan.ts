@@ -1,3 +1,8 @@
+import type { Plan } from '../common/enums.js';
+
+/** Candidates on this plan get a badge and a border. It never changes a score or an order. */
+export const HIGHLIGHTED_PLAN: Plan = 'pro';
+
 /** Returns an SQL expression for the user's plan: the highest unexpired entitlement. Both arguments are SQL expressions. */
 export function buildPlanSql(userId: string, now: string): string {
   return `COALESCE((
