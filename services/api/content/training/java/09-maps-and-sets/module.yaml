@@ -8,11 +8,11 @@ hints:
 checks:
   - name: Counts dishes in alphabetical order
     code: |
-      String[][] votes = {{"A", "poha"}, {"B", "dosa"}, {"C", "poha"}, {"D", "idli"}};
+      String[][] votes = {{"A", "poha"}, {"B", "dosa"}, {"C", "poha"}, {"D", "idli"}, {"E", "biryani"}, {"F", "vada"}, {"G", "chaat"}};
       System.out.println(Poll.countVotes(votes));
       System.out.println(Poll.getWinner(votes));
     expected: |
-      {dosa=1, idli=1, poha=2}
+      {biryani=1, chaat=1, dosa=1, idli=1, poha=2, vada=1}
       poha
   - name: Counts only a voter's first vote
     code: |
