@@ -7,9 +7,13 @@ import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import express, { type RequestHandler } from 'express';
 import getPort from 'get-port';
+import { Clock } from '../src/common/clock.js';
 import { runEntryPoint } from '../src/common/startup-error.js';
+import { prepareSandbox, SandboxRunner } from '../src/lab-server/runner/sandbox-runner.js';
 import { createDatabase, dropDatabase, generateTestDatabaseName } from './databases.js';
 import { startDevServer } from './dev-server.js';
+import { startDevLabServer } from './labs/dev-lab-server.js';
+import { StandInRunner } from './labs/stand-in-runner.js';
 import { startMailInbox } from './mail-inbox.js';
 
 function createWebBuildRouter(webDirectory: string): RequestHandler {
@@ -21,7 +25,11 @@ function createWebBuildRouter(webDirectory: string): RequestHandler {
 
 await runEntryPoint(async () => {
   const { values } = parseArgs({
-    options: { 'web-directory': { type: 'string', default: '.' }, demo: { type: 'boolean', default: false } },
+    options: {
+      'web-directory': { type: 'string', default: '.' },
+      demo: { type: 'boolean', default: false },
+      'lab-sandbox': { type: 'boolean', default: false },
+    },
   });
   const parentDisconnected = once(process, 'disconnect');
   const databaseName = generateTestDatabaseName();
@@ -30,12 +38,23 @@ await runEntryPoint(async () => {
   try {
     const inbox = await startMailInbox();
     const port = await getPort();
+    const labPort = await getPort();
     const origin = `http://localhost:${port}`;
     const app = await startDevServer({
-      environment: { DATABASE_URL: databaseUrl, PORT: String(port), PUBLIC_URL: origin, APP_URL: `${origin}/`, SMTP_URL: inbox.smtpUrl, STORAGE_DIRECTORY: storageDirectory },
+      environment: {
+        DATABASE_URL: databaseUrl,
+        PORT: String(port),
+        PUBLIC_URL: origin,
+        LAB_PUBLIC_URL: `http://localhost:${labPort}`,
+        APP_URL: `${origin}/`,
+        SMTP_URL: inbox.smtpUrl,
+        STORAGE_DIRECTORY: storageDirectory,
+      },
       leadingMiddleware: [createWebBuildRouter(resolve(values['web-directory']))],
       includeDemo: values.demo,
     });
+    const labRunner = values['lab-sandbox'] ? new SandboxRunner(await prepareSandbox()) : new StandInRunner();
+    await startDevLabServer({ LAB_PORT: String(labPort) }, app.get(Clock), labRunner);
     process.send?.({ origin, inboxUrl: inbox.webUrl, databaseUrl });
     await parentDisconnected;
     await app.close();

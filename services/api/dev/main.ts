@@ -1,10 +1,12 @@
 import { networkInterfaces } from 'node:os';
 import { z } from 'zod';
+import { Clock } from '../src/common/clock.js';
 import { runEntryPoint } from '../src/common/startup-error.js';
 import { loadEnvironment, parseEnvironment, portSchema } from '../src/config/environment.js';
 import { APP_LINK_PATH, createAppLinkRedirect } from './app-link-redirect.js';
 import { createDatabase } from './databases.js';
 import { startDevServer } from './dev-server.js';
+import { createSandboxOrStandInRunner, startDevLabServer } from './labs/dev-lab-server.js';
 import { startMailInbox } from './mail-inbox.js';
 import { TEST_LOGINS } from './test-logins.js';
 
@@ -16,22 +18,36 @@ function findLanAddress(): string {
 }
 
 await runEntryPoint(async () => {
-  const portsSchema = z.object({ PORT: portSchema.default(3000), EXPO_PORT: portSchema.default(8081) });
-  const { PORT, EXPO_PORT } = parseEnvironment(portsSchema, loadEnvironment());
+  const portsSchema = z.object({
+    PORT: portSchema.default(3000),
+    LAB_PORT: portSchema.default(3001),
+    EXPO_PORT: portSchema.default(8081),
+  });
+  const { PORT, LAB_PORT, EXPO_PORT } = parseEnvironment(portsSchema, loadEnvironment());
   const databaseUrl = await createDatabase('firstrung_dev');
   const inbox = await startMailInbox(INBOX_PORT);
   const lanAddress = findLanAddress();
   const publicUrl = `http://${lanAddress}:${PORT}`;
+  const labUrl = `http://${lanAddress}:${LAB_PORT}`;
 
   const app = await startDevServer({
-    environment: { DATABASE_URL: databaseUrl, PORT: String(PORT), PUBLIC_URL: publicUrl, APP_URL: publicUrl + APP_LINK_PATH, SMTP_URL: inbox.smtpUrl },
+    environment: {
+      DATABASE_URL: databaseUrl,
+      PORT: String(PORT),
+      PUBLIC_URL: publicUrl,
+      LAB_PUBLIC_URL: labUrl,
+      APP_URL: publicUrl + APP_LINK_PATH,
+      SMTP_URL: inbox.smtpUrl,
+    },
     leadingMiddleware: [createAppLinkRedirect(lanAddress, EXPO_PORT)],
     includeDemo: true,
   });
   app.enableShutdownHooks(undefined, { useProcessExit: true });
+  await startDevLabServer({ LAB_PORT: String(LAB_PORT) }, app.get(Clock), await createSandboxOrStandInRunner());
 
   console.log(`
   API              ${publicUrl}/api/v1
+  Lab server       ${labUrl}
   Mail inbox       ${inbox.webUrl}
   Browser preview  http://localhost:${EXPO_PORT}
   Phone            exp://${lanAddress}:${EXPO_PORT}

@@ -12,6 +12,7 @@ import { RateLimitsModule } from './rate-limits/rate-limits.module.js';
 import { RealtimeModule } from './realtime/realtime.module.js';
 import { StorageModule } from './storage/storage.module.js';
 import { TasksModule } from './tasks/tasks.module.js';
+import { TrainingModule } from './training/training.module.js';
 
 @Module({
   imports: [
@@ -28,6 +29,7 @@ import { TasksModule } from './tasks/tasks.module.js';
     NotificationsModule,
     PlansModule,
     RankingsModule,
+    TrainingModule,
   ],
   controllers: [HealthController],
 })

@@ -1,6 +1,6 @@
 import { Inject } from '@nestjs/common';
 import { z } from 'zod';
-import { type Environment, parseEnvironment, portSchema } from './environment.js';
+import { type Environment, logLevelSchema, parseEnvironment, portSchema, secretSchema } from './environment.js';
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -18,10 +18,13 @@ const configSchema = z.object({
   PORT: portSchema.default(3000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, '')),
   APP_URL: z.string().endsWith('/').default('firstrung://'),
-  SECRET_KEY: z.string().min(32),
+  SECRET_KEY: secretSchema,
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   TIME_ZONE: z.string().refine(isTimeZone, 'Expected an IANA time zone').default('Asia/Kolkata'),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  LOG_LEVEL: logLevelSchema,
+
+  LAB_PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+  LAB_SECRET_KEY: secretSchema,
 
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),

@@ -6,6 +6,8 @@ import { StartupError } from '../common/startup-error.js';
 export type Environment = Record<string, string | undefined>;
 
 export const portSchema = z.coerce.number().int().min(0).max(65_535);
+export const secretSchema = z.string().min(32);
+export const logLevelSchema = z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info');
 
 /** Returns the process environment, completed from the package's optional `.env` file. */
 export function loadEnvironment(): Environment {

@@ -1,5 +1,6 @@
 import { describe, inject, it } from 'vitest';
-import { listModuleDirectories, loadLab, TRACKS } from '../../src/lab-server/content/training-content.js';
+import { TRACKS } from '../../src/common/enums.js';
+import { listModuleDirectories, loadLab } from '../../src/lab-server/content/training-content.js';
 import { SandboxRunner } from '../../src/lab-server/runner/sandbox-runner.js';
 
 // Longer than in production, so that a loaded machine does not fail a correct solution.

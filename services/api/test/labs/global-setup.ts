@@ -1,5 +1,4 @@
 import type { TestProject } from 'vitest/node';
-import { removeRuntimeDirectory } from '../../src/lab-server/runner/runtime-directory.js';
 import { prepareSandbox } from '../../src/lab-server/runner/sandbox-runner.js';
 
 declare module 'vitest' {
@@ -9,7 +8,5 @@ declare module 'vitest' {
 }
 
 export default async function prepareRuntime(project: TestProject) {
-  const runtimeDirectory = await prepareSandbox();
-  project.provide('runtimeDirectory', runtimeDirectory);
-  return () => removeRuntimeDirectory(runtimeDirectory);
+  project.provide('runtimeDirectory', await prepareSandbox());
 }

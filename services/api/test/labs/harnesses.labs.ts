@@ -1,5 +1,6 @@
 import { describe, expect, inject, it } from 'vitest';
-import type { Lab, Track } from '../../src/lab-server/content/training-content.js';
+import type { Track } from '../../src/common/enums.js';
+import type { Lab } from '../../src/lab-server/content/training-content.js';
 import { SandboxRunner } from '../../src/lab-server/runner/sandbox-runner.js';
 
 const runner = new SandboxRunner(inject('runtimeDirectory'), 60_000);

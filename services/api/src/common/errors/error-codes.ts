@@ -4,6 +4,7 @@ export const ERROR_STATUSES = {
   validation_failed: 400,
   link_expired: 400,
   invalid_login_code: 400,
+  invalid_lab_completion: 400,
 
   unauthenticated: 401,
 
@@ -19,6 +20,7 @@ export const ERROR_STATUSES = {
 
   payload_too_large: 413,
   rate_limited: 429,
+  lab_queue_full: 429,
   internal_error: 500,
   service_unavailable: 503,
 } as const;

@@ -24,4 +24,8 @@ export class Enrollment {
 
   @Column('timestamptz')
   startedAt: Date;
+
+  /** Added to every target date. It grows when a dropped path is resumed. */
+  @Column('integer', { default: 0 })
+  scheduleOffsetDays: number;
 }

@@ -26,5 +26,5 @@ export { SavedJob } from './saved-job.entity.js';
 export { Session } from './session.entity.js';
 export { TestAttempt } from './test-attempt.entity.js';
 export { TrackScore } from './track-score.entity.js';
-export { TrainingPath } from './training-path.entity.js';
+export { type TrainingModule, TrainingPath } from './training-path.entity.js';
 export { User } from './user.entity.js';

@@ -2,9 +2,11 @@ import type { MigrationInterface } from 'typeorm';
 import { IndexRankEntryDate1799588901900 } from './1799588901900-IndexRankEntryDate.js';
 import { InitialSchema1799588631965 } from './1799588631965-InitialSchema.js';
 import { AddAccountTables1799588872500 } from './1799588872500-AddAccountTables.js';
+import { EnrollmentScheduleOffset1799589021639 } from './1799589021639-EnrollmentScheduleOffset.js';
 
 export const MIGRATIONS: (new () => MigrationInterface)[] = [
   InitialSchema1799588631965,
   AddAccountTables1799588872500,
   IndexRankEntryDate1799588901900,
+  EnrollmentScheduleOffset1799589021639,
 ];

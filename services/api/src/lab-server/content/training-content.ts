@@ -2,17 +2,15 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parse } from 'yaml';
 import { z } from 'zod';
+import { type Track, TRACKS } from '../../common/enums.js';
 import { resolvePackagePath } from '../../common/package-path.js';
-
-export const TRACKS = ['java', 'react', 'devops', 'python', 'datascience'] as const;
-export type Track = (typeof TRACKS)[number];
 
 const CONTENT_DIRECTORY = resolvePackagePath('content', 'training');
 const MODULE_DIRECTORY_PATTERN = /^\d{2}-[a-z0-9-]+$/;
 
 const textSchema = z.string().trim().min(1);
 
-const pathSchema = z.strictObject({
+export const pathContentSchema = z.strictObject({
   title: textSchema,
   description: textSchema,
   months: z.array(textSchema).length(6),
@@ -30,7 +28,7 @@ const moduleSchema = z.strictObject({
     .max(6),
 });
 
-export type PathContent = z.infer<typeof pathSchema>;
+export type PathContent = z.infer<typeof pathContentSchema>;
 
 export interface Lab extends z.infer<typeof moduleSchema> {
   /** The lab's path on the lab server, such as `/labs/java/07-streams`. */
@@ -52,8 +50,12 @@ function readYamlFile<Value>(filePath: string, schema: z.ZodType<Value>): Value 
   return result.data;
 }
 
+function getLabUrl(track: Track, directoryName: string): string {
+  return `/labs/${track}/${directoryName}`;
+}
+
 export function loadPathContent(track: Track): PathContent {
-  return readYamlFile(join(CONTENT_DIRECTORY, track, 'path.yaml'), pathSchema);
+  return readYamlFile(join(CONTENT_DIRECTORY, track, 'path.yaml'), pathContentSchema);
 }
 
 export function listModuleDirectories(track: Track): string[] {
@@ -71,7 +73,7 @@ export function loadLab(track: Track, directoryName: string): Lab {
   }
   return {
     ...readYamlFile(join(directory, 'module.yaml'), moduleSchema),
-    url: `/labs/${track}/${directoryName}`,
+    url: getLabUrl(track, directoryName),
     track,
     week: Number.parseInt(directoryName, 10),
     lesson: readTextFile('lesson.md'),
@@ -84,6 +86,13 @@ export function loadLab(track: Track, directoryName: string): Lab {
 
 export function loadTrackLabs(track: Track): Lab[] {
   return listModuleDirectories(track).map((directoryName) => loadLab(track, directoryName));
+}
+
+export function findLab(url: string): Lab | undefined {
+  const track = TRACKS.find((name) => url.startsWith(`/labs/${name}/`));
+  if (!track) return undefined;
+  const directoryName = listModuleDirectories(track).find((name) => url === getLabUrl(track, name));
+  return directoryName ? loadLab(track, directoryName) : undefined;
 }
 
 export function loadAllLabs(): Lab[] {

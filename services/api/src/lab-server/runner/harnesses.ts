@@ -1,4 +1,4 @@
-import type { Track } from '../content/training-content.js';
+import type { Track } from '../../common/enums.js';
 import { RUNTIME_MOUNT, WORKING_DIRECTORY } from '../sandbox/sandbox-arguments.js';
 import type { SandboxRequest } from '../sandbox/sandbox.js';
 

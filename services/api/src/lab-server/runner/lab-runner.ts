@@ -18,11 +18,10 @@ export interface RunResult {
   log: string;
 }
 
-export interface LabRunner {
+export abstract class LabRunner {
   /** Shown at the top of the lab page. */
-  readonly notice?: string;
-  run(lab: Lab, code: string): Promise<RunResult>;
-  close(): Promise<void>;
+  abstract readonly notice: string | null;
+  abstract run(lab: Lab, code: string): Promise<RunResult>;
 }
 
 export function hasPassed(result: RunResult): boolean {

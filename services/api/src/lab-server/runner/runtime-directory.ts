@@ -1,10 +1,10 @@
 import { execFile } from 'node:child_process';
-import { cp, mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { build } from 'esbuild';
 import { resolvePackagePath } from '../../common/package-path.js';
+import { createTemporaryDirectory } from '../temporary-directory.js';
 import { JAVA_CLASS_ARCHIVE, JVM_OPTIONS } from './harnesses.js';
 
 const SOURCE_DIRECTORY = resolvePackagePath('lab-runtime');
@@ -44,24 +44,15 @@ async function compileJavaHarness(directory: string): Promise<void> {
 }
 
 /**
- * Builds the harnesses into a new temporary directory, which the caller removes. They are copied, with the Node
+ * Builds the harnesses into a new temporary directory. They are copied, with the Node
  * binary, because the sandbox's unprivileged user may be unable to reach the directories they are installed in.
  */
 export async function createRuntimeDirectory(): Promise<string> {
-  const directory = await mkdtemp(join(tmpdir(), 'firstrung-lab-runtime-'));
-  try {
-    await cp(SOURCE_DIRECTORY, directory, { recursive: true });
-    await cp(process.execPath, join(directory, 'bin', 'node'));
-    await bundleNodePrograms(directory);
-    await compileJavaHarness(directory);
-    await runProgram('chmod', ['-R', 'a+rX', directory]);
-    return directory;
-  } catch (error) {
-    await removeRuntimeDirectory(directory);
-    throw error;
-  }
-}
-
-export function removeRuntimeDirectory(directory: string): Promise<void> {
-  return rm(directory, { recursive: true, force: true });
+  const directory = createTemporaryDirectory('firstrung-lab-runtime-');
+  await cp(SOURCE_DIRECTORY, directory, { recursive: true });
+  await cp(process.execPath, join(directory, 'bin', 'node'));
+  await bundleNodePrograms(directory);
+  await compileJavaHarness(directory);
+  await runProgram('chmod', ['-R', 'a+rX', directory]);
+  return directory;
 }

@@ -1,10 +1,11 @@
 import { existsSync } from 'node:fs';
+import { StartupError } from '../../common/startup-error.js';
 import type { Lab } from '../content/training-content.js';
 import { Sandbox } from '../sandbox/sandbox.js';
 import { gradeOutput } from './grade-output.js';
 import { buildSandboxRequest } from './harnesses.js';
 import type { LabRunner, RunResult } from './lab-runner.js';
-import { createRuntimeDirectory, removeRuntimeDirectory } from './runtime-directory.js';
+import { createRuntimeDirectory } from './runtime-directory.js';
 
 const REQUIRED_PROGRAMS = ['bwrap', 'prlimit', 'choom', 'java', 'javac', 'python3', 'git', 'jq', 'awk'];
 const TRIAL_SCRIPT = `
@@ -12,29 +13,23 @@ import importlib.util, sys
 missing = [name for name in ("pandas", "sklearn") if not importlib.util.find_spec(name)]
 sys.exit("missing Python modules: " + ", ".join(missing) if missing else 0)`;
 
-export class SandboxUnavailableError extends Error {
+export class SandboxUnavailableError extends StartupError {
   constructor(cause: string) {
     super(`The lab sandbox is unavailable: ${cause}`);
   }
 }
 
 export class SandboxRunner implements LabRunner {
+  readonly notice = null;
   private readonly sandbox: Sandbox;
 
-  constructor(
-    private readonly runtimeDirectory: string,
-    timeoutMs?: number,
-  ) {
+  constructor(runtimeDirectory: string, timeoutMs?: number) {
     this.sandbox = new Sandbox(runtimeDirectory, timeoutMs);
   }
 
   async run({ track, fileName, checks }: Lab, code: string): Promise<RunResult> {
     const request = buildSandboxRequest({ track, fileName, code, checkCodes: checks.map((check) => check.code) });
     return gradeOutput(checks, await this.sandbox.run(request));
-  }
-
-  close(): Promise<void> {
-    return removeRuntimeDirectory(this.runtimeDirectory);
   }
 }
 
@@ -49,7 +44,6 @@ export async function prepareSandbox(): Promise<string> {
   });
   const trial = await new Sandbox(runtimeDirectory).run({ command: ['python3', '-c', TRIAL_SCRIPT] });
   if (trial.exitCode !== 0) {
-    await removeRuntimeDirectory(runtimeDirectory);
     throw new SandboxUnavailableError(`the trial run failed: ${trial.stderr.trim()}`);
   }
   return runtimeDirectory;

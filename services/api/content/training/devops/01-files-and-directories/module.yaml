@@ -1,6 +1,6 @@
 title: "Files and directories"
 minutes: 30
-skills: [Linux, Bash]
+skills: [Linux, Shell Scripting]
 fileName: setup.sh
 hints:
   - "`mkdir -p shop/logs shop/config` creates the parent too, and is safe to repeat."

@@ -1,6 +1,6 @@
 title: "Pipes and grep"
 minutes: 35
-skills: [Linux, Bash]
+skills: [Linux, Shell Scripting]
 fileName: failures.sh
 hints:
   - "`grep '^FAILED,'` matches the word only at the start of a line."

@@ -1,6 +1,6 @@
 title: "Project: traffic report"
 minutes: 60
-skills: [Linux, Bash]
+skills: [Linux, Shell Scripting]
 fileName: report.sh
 hints:
   - "Capture a result inside text with `echo \"Requests: $(wc -l < access.log)\"`."

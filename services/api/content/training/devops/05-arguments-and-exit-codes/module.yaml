@@ -1,6 +1,6 @@
 title: "Arguments and exit codes"
 minutes: 40
-skills: [Bash, Shell Scripting]
+skills: [Shell Scripting]
 fileName: disk.sh
 hints:
   - "Validate first: `[[ ! $1 =~ ^[0-9]+$ ]]` is true for a missing or non-numeric argument."

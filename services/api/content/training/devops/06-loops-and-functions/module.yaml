@@ -1,6 +1,6 @@
 title: "Loops and functions"
 minutes: 40
-skills: [Bash, Shell Scripting]
+skills: [Shell Scripting]
 fileName: compress.sh
 hints:
   - "Loop with `for file in \"$directory\"/*.log; do ... done`."

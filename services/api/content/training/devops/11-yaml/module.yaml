@@ -1,6 +1,6 @@
 title: "YAML configuration"
 minutes: 35
-skills: [YAML]
+skills: [DevOps]
 fileName: config.yaml
 hints:
   - "Indent `name`, `port` and `debug` by two spaces under `service:`."

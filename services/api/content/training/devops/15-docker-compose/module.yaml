@@ -1,6 +1,6 @@
 title: "Docker Compose"
 minutes: 40
-skills: [Docker, Docker Compose]
+skills: [Docker]
 fileName: compose.yaml
 hints:
   - "A port mapping is `\"HOST:CONTAINER\"`, in quotes."

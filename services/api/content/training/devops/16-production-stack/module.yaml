@@ -1,6 +1,6 @@
 title: "Project: a reliable stack"
 minutes: 70
-skills: [Docker, Docker Compose]
+skills: [Docker]
 fileName: compose.yaml
 hints:
   - "Replace both passwords with `${DB_PASSWORD}`, and give both services `restart: unless-stopped`."

@@ -1,6 +1,6 @@
 title: "Metrics and alerts"
 minutes: 45
-skills: [Monitoring, Shell Scripting]
+skills: [DevOps, Shell Scripting]
 fileName: alerts.sh
 hints:
   - "Start with `jq -r '.services[] | ...' \"$1\"`, and add one filter at a time."

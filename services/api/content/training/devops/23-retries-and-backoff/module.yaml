@@ -1,6 +1,6 @@
 title: "Retries and backoff"
 minutes: 45
-skills: [Shell Scripting, Bash]
+skills: [Shell Scripting]
 fileName: retry.sh
 hints:
   - "After `shift`, `\"$@\"` is the command with its arguments intact."

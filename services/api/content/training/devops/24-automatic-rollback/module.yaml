@@ -1,6 +1,6 @@
 title: "Project: automatic rollback"
 minutes: 90
-skills: [Shell Scripting, Linux, Incident Management]
+skills: [Shell Scripting, Linux]
 fileName: deploy.sh
 hints:
   - "Save `previous=$(readlink current)` before switching with `ln -sfn \"releases/$version\" current`."

@@ -1,6 +1,6 @@
 title: Classes and objects
 minutes: 35
-skills: [Java, OOP]
+skills: [Java, Object-Oriented Programming]
 fileName: MetroCard.java
 hints:
   - Add a `private int balance` field and set it in the constructor.

@@ -1,6 +1,6 @@
 title: Interfaces and inheritance
 minutes: 40
-skills: [Java, OOP]
+skills: [Java, Object-Oriented Programming]
 fileName: Checkout.java
 hints:
   - Override `getDiscount` in `CappedOffer`, using `Math.min` and `super`.

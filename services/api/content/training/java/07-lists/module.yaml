@@ -1,6 +1,6 @@
 title: Lists
 minutes: 35
-skills: [Java, Java Collections]
+skills: [Java, Data Structures]
 fileName: Playlist.java
 hints:
   - Copy `recent`, remove the song, then call `add(0, song)`.

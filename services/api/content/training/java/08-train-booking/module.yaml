@@ -1,6 +1,6 @@
 title: "Project: train booking"
 minutes: 60
-skills: [Java, OOP, Java Collections]
+skills: [Java, Object-Oriented Programming, Data Structures]
 fileName: Coach.java
 hints:
   - You can keep two collections, or one list of all passengers in booking order.

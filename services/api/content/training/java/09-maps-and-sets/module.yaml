@@ -1,6 +1,6 @@
 title: Maps and sets
 minutes: 40
-skills: [Java, Java Collections]
+skills: [Java, Data Structures]
 fileName: Poll.java
 hints:
   - Keep the voters in a `HashSet` and the counts in a `TreeMap`.

@@ -1,6 +1,6 @@
 title: Records, enums and sorting
 minutes: 40
-skills: [Java, OOP, Java Collections]
+skills: [Java, Object-Oriented Programming, Data Structures]
 fileName: Helpdesk.java
 hints:
   - Copying the tickets into a `HashSet` removes equal records.

@@ -1,6 +1,6 @@
 title: Generics
 minutes: 40
-skills: [Java, Generics]
+skills: [Java]
 fileName: Pages.java
 hints:
   - A page starts at index `(number - 1) * size`. Limit both ends to `items.size()`.

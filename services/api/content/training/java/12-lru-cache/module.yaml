@@ -1,6 +1,6 @@
 title: "Project: a price cache"
 minutes: 60
-skills: [Java, Java Collections, Data Structures]
+skills: [Java, Data Structures]
 fileName: Cache.java
 hints:
   - Keep the entries in a `LinkedHashMap<K, V>`.

@@ -1,6 +1,6 @@
 title: Exceptions
 minutes: 40
-skills: [Java, Exception Handling]
+skills: [Java]
 fileName: Upi.java
 hints:
   - Catch `NumberFormatException` and throw a `PaymentException` instead.

@@ -1,6 +1,6 @@
 title: Streams and lambdas
 minutes: 45
-skills: [Java, Streams]
+skills: [Java]
 fileName: Orders.java
 hints:
   - Chain `filter`, `map`, `distinct`, `sorted` and `toList`.

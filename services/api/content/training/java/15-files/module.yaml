@@ -1,6 +1,6 @@
 title: Reading and writing files
 minutes: 40
-skills: [Java, File Handling]
+skills: [Java]
 fileName: Logs.java
 hints:
   - Filter with `startsWith("ERROR ")`, then drop the prefix with `substring(6)`.

@@ -1,6 +1,6 @@
 title: "Project: expense import"
 minutes: 70
-skills: [Java, File Handling, Exception Handling]
+skills: [Java]
 fileName: Expenses.java
 hints:
   - Loop from index 1, and report a bad row as `index + 1`.

@@ -1,6 +1,6 @@
 title: Services and repositories
 minutes: 50
-skills: [Java, OOP, Design Patterns]
+skills: [Java, Object-Oriented Programming, Design Patterns]
 fileName: SignupService.java
 hints:
   - Keep both constructor parameters in `private final` fields.

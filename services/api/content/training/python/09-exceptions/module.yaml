@@ -1,6 +1,6 @@
 title: Handling errors
 minutes: 40
-skills: [Python, Exception Handling]
+skills: [Python]
 fileName: marks.py
 hints:
   - Catch the `ValueError` from `int` and raise a new one with your own message.

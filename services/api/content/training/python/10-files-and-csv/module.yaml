@@ -1,6 +1,6 @@
 title: Files and CSV
 minutes: 45
-skills: [Python, File Handling]
+skills: [Python]
 fileName: sales.py
 hints:
   - Read with `csv.DictReader` and the `utf-8-sig` encoding, adding to a dictionary of totals.

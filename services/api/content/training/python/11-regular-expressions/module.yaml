@@ -1,6 +1,6 @@
 title: Regular expressions
 minutes: 45
-skills: [Python, Regular Expressions]
+skills: [Python]
 fileName: patterns.py
 hints:
   - Use `re.fullmatch` for the PAN, and `\b` at both ends of the other patterns.

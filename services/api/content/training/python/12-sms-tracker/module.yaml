@@ -1,6 +1,6 @@
 title: "Project: SMS expense tracker"
 minutes: 70
-skills: [Python, JSON, Regular Expressions]
+skills: [Python, JSON]
 fileName: tracker.py
 hints:
   - "Try `rs (\\d[\\d,]*(?:\\.\\d+)?) paid to `, then a group for the payee. `(?:...)` groups without capturing."

@@ -1,6 +1,6 @@
 title: Classes and objects
 minutes: 45
-skills: [Python, OOP]
+skills: [Python, Object-Oriented Programming]
 fileName: cart.py
 hints:
   - In `__init__`, create a list or dictionary on `self`.

@@ -1,6 +1,6 @@
 title: "Project: library desk"
 minutes: 70
-skills: [Python, OOP]
+skills: [Python, Object-Oriented Programming]
 fileName: library.py
 hints:
   - Store a `Loan` under each book in `self._loans`.

@@ -1,6 +1,6 @@
 title: Automating file chores
 minutes: 45
-skills: [Python, Automation, File Handling]
+skills: [Python]
 fileName: organise.py
 hints:
   - "`path.suffix[1:].lower() or \"other\"` gives the subdirectory's name."

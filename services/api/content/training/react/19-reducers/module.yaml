@@ -1,6 +1,6 @@
 title: "Reducers"
 minutes: 40
-skills: [React, State Management]
+skills: [React]
 fileName: seats.js
 hints:
   - "Use `switch (action.type)`, with a `default` that returns the state."

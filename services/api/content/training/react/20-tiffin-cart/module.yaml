@@ -1,6 +1,6 @@
 title: "Project: tiffin cart"
 minutes: 75
-skills: [React, State Management]
+skills: [React]
 fileName: Cart.jsx
 hints:
   - "Store the cart as an object keyed by dish id, where each entry holds `price` and `quantity`."

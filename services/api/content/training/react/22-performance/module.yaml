@@ -1,6 +1,6 @@
 title: "Avoiding wasted renders"
 minutes: 45
-skills: [React, Performance Optimization]
+skills: [React]
 fileName: RankList.jsx
 hints:
   - "Wrap the ranking in `useMemo`, with `[rankColleges, colleges]` as its dependencies."

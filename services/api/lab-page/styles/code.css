@@ -1,0 +1,87 @@
+code,
+pre {
+  font: 400 13px/1.54 var(--code-font);
+}
+
+:not(pre) > code {
+  color: var(--text);
+}
+
+pre {
+  white-space: pre-wrap;
+}
+
+.prose pre {
+  margin: 12px -8px;
+  padding: 12px;
+  overflow-x: auto;
+  border-radius: 14px;
+  background: var(--code-background);
+  color: var(--code-text);
+  white-space: pre;
+}
+
+.token-keyword {
+  color: var(--code-keyword);
+}
+
+.token-literal {
+  color: var(--code-literal);
+}
+
+.token-comment {
+  color: var(--code-comment);
+}
+
+.editor {
+  border-radius: 22px;
+  background: var(--code-background);
+  color: var(--code-text);
+}
+
+.editor header {
+  display: flex;
+  align-items: center;
+  padding: 0 8px 0 16px;
+}
+
+.editor header .caption {
+  flex: 1;
+  color: var(--code-comment);
+}
+
+.editor header button {
+  gap: 4px;
+  padding: 0 8px;
+  color: var(--code-keyword);
+  font-size: 12px;
+}
+
+.editor header .icon {
+  width: 15px;
+  height: 15px;
+}
+
+/* Sticky, so that the keys stay just above the keyboard in a long file. */
+.symbol-keys {
+  position: sticky;
+  bottom: 0;
+  display: flex;
+  gap: 4px;
+  overflow-x: auto;
+  border: solid var(--code-background);
+  border-width: 8px 8px 12px;
+  border-radius: 0 0 22px 22px;
+  background: var(--code-background);
+  scrollbar-width: none;
+}
+
+.symbol-keys button {
+  flex: none;
+  min-width: 44px;
+  padding: 0 6px;
+  border-radius: 8px;
+  background: var(--hero-raised);
+  color: var(--on-hero);
+  font: 400 14px var(--code-font);
+}
