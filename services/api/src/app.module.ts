@@ -1,4 +1,5 @@
 import { type DynamicModule, Module } from '@nestjs/common';
+import { ApplicationsModule } from './applications/applications.module.js';
 import { AssessmentsModule } from './assessments/assessments.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { ContentModule } from './content/content.module.js';
@@ -24,6 +25,7 @@ import { TrainingModule } from './training/training.module.js';
     StorageModule,
     TasksModule,
     // Features, in alphabetical order.
+    ApplicationsModule,
     AssessmentsModule,
     AuthModule,
     NotificationsModule,

@@ -16,6 +16,10 @@ export const ERROR_STATUSES = {
 
   assessment_already_finished: 409,
   assessment_incomplete: 409,
+  already_applied: 409,
+  invalid_status_transition: 409,
+  job_not_open: 409,
+  profile_incomplete: 409,
   role_already_chosen: 409,
 
   payload_too_large: 413,

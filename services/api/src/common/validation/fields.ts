@@ -1,9 +1,30 @@
 // Each decorator declares one request field once, for both validation and the OpenAPI file.
 // Validation messages are shown beside the field, so they are in the user's words.
-import { applyDecorators } from '@nestjs/common';
+import { applyDecorators, type Type as Class } from '@nestjs/common';
 import { ApiProperty, type ApiPropertyOptions } from '@nestjs/swagger';
-import { Transform } from 'class-transformer';
-import { ArrayMaxSize, ArrayMinSize, IsArray, IsBoolean, IsEmail, IsIn, IsInt, IsString, IsUUID, Matches, Max, MaxLength, Min, MinLength, ValidateIf } from 'class-validator';
+import { Transform, Type } from 'class-transformer';
+import {
+  ArrayMaxSize,
+  ArrayMinSize,
+  IsArray,
+  IsBoolean,
+  IsEmail,
+  IsIn,
+  IsInt,
+  IsObject,
+  IsString,
+  IsUrl,
+  IsUUID,
+  Matches,
+  Max,
+  MaxLength,
+  Min,
+  MinLength,
+  ValidateBy,
+  ValidateIf,
+  ValidateNested,
+} from 'class-validator';
+import { z } from 'zod';
 
 export interface FieldOptions {
   /** The field may be absent. */
@@ -23,9 +44,14 @@ export interface TextOptions extends FieldOptions {
 export const STORABLE_TEXT_PATTERN = /^[^\u0000\p{Surrogate}]*$/u;
 const UNSTORABLE_TEXT_MESSAGE = 'Remove the unsupported character.';
 const MAX_EMAIL_LENGTH = 254;
+const URL_SCHEME_PATTERN = /^[a-z]+:/i;
 
 /** Combines the OpenAPI `schema` of a field with its validation `decorators`, which run in the order given. */
-export function Field(options: FieldOptions, schema: ApiPropertyOptions, ...decorators: PropertyDecorator[]): PropertyDecorator {
+export function Field(
+  options: FieldOptions,
+  schema: ApiPropertyOptions,
+  ...decorators: PropertyDecorator[]
+): PropertyDecorator {
   const { optional = false, nullable, description } = options;
   return applyDecorators(
     ApiProperty({ ...schema, required: !optional, nullable, description } as ApiPropertyOptions),
@@ -51,7 +77,12 @@ export function TextField({ minLength = 0, maxLength, ...options }: TextOptions)
   );
 }
 
-export function TextListField({ minItems = 0, maxItems, maxLength, ...options }: TextOptions & { minItems?: number; maxItems: number }): PropertyDecorator {
+export function TextListField({
+  minItems = 0,
+  maxItems,
+  maxLength,
+  ...options
+}: TextOptions & { minItems?: number; maxItems: number }): PropertyDecorator {
   return Field(
     options,
     { type: 'array', items: { type: 'string', maxLength }, minItems, maxItems },
@@ -100,9 +131,51 @@ export function BooleanField(options: FieldOptions = {}): PropertyDecorator {
 }
 
 export function EnumField(values: readonly string[], enumName: string, options: FieldOptions = {}): PropertyDecorator {
-  return Field(options, { enum: [...values], enumName }, IsIn(values, { message: `Choose one of: ${values.join(', ')}.` }));
+  return Field(
+    options,
+    { enum: [...values], enumName },
+    IsIn(values, { message: `Choose one of: ${values.join(', ')}.` }),
+  );
 }
 
 export function UuidField(options: FieldOptions = {}): PropertyDecorator {
   return Field(options, { type: String, format: 'uuid' }, IsUUID(undefined, { message: 'This id is not valid.' }));
+}
+
+/** An ISO 8601 time with its offset, because a local time would be read in the server's zone. */
+export function DateTimeField(options: FieldOptions = {}): PropertyDecorator {
+  const schema = z.iso.datetime({ offset: true });
+  const validate = (value: unknown): boolean => schema.safeParse(value).success;
+  return Field(
+    options,
+    { type: String, format: 'date-time' },
+    ValidateBy(
+      { name: 'isDateTime', validator: { validate } },
+      { message: 'Enter a date and time like 2030-01-15T11:00:00+05:30.' },
+    ),
+  );
+}
+
+/** An http(s) address. "example.com/page" becomes "https://example.com/page". */
+export function WebUrlField({ maxLength, ...options }: TextOptions): PropertyDecorator {
+  const message = 'Enter a web address like https://example.com.';
+  return Field(
+    options,
+    { type: String, maxLength },
+    TransformText((text) => (URL_SCHEME_PATTERN.test(text.trim()) ? text.trim() : `https://${text.trim()}`)),
+    Matches(STORABLE_TEXT_PATTERN, { message }),
+    MaxLength(maxLength, { message: `Use at most ${maxLength} characters.` }),
+    IsUrl({ protocols: ['http', 'https'], require_protocol: true, disallow_auth: true }, { message }),
+  );
+}
+
+/** A nested object, validated by the fields of `dtoClass`. */
+export function ObjectField(dtoClass: Class, options: FieldOptions = {}): PropertyDecorator {
+  return Field(
+    options,
+    { type: dtoClass },
+    Type(() => dtoClass),
+    IsObject({ message: 'Send an object.' }),
+    ValidateNested(),
+  );
 }
