@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import { createElement, type ReactElement } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { createDeviceAdapters } from '@/adapters/device-adapters';
+import { App } from '@/app';
+import { parseApiUrl } from '@/lib/parse-api-url';
+
+const adapters = createDeviceAdapters(parseApiUrl(process.env.EXPO_PUBLIC_API_URL));
+
+function Root(): ReactElement {
+  return createElement(SafeAreaProvider, { initialMetrics: initialWindowMetrics }, createElement(App, { adapters }));
+}
+
+registerRootComponent(Root);

@@ -1,0 +1,23 @@
+import { createContext, useContext } from 'react';
+import type { FilePicker } from './file-picker';
+import type { FileViewer } from './file-viewer';
+import type { TextSharer } from './text-sharer';
+import type { TokenStore } from './token-store';
+
+/** Everything that differs between a device, the browser preview and a test. The entry point supplies it. */
+export interface Adapters {
+  /** The API's origin, without a trailing slash. */
+  apiUrl: string;
+  tokenStore: TokenStore;
+  filePicker: FilePicker;
+  fileViewer: FileViewer;
+  textSharer: TextSharer;
+}
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  const adapters = useContext(AdaptersContext);
+  if (!adapters) throw new Error('useAdapters was called outside AdaptersContext');
+  return adapters;
+}

@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { getErrorMessage } from '@/lib/error-messages';
+import { isRejectedRequest } from '@/lib/errors';
+import { spacing } from '@/theme';
+import { Button, type ButtonProps } from './button';
+import { IconTile } from './icon-tile';
+import { Illustration, type IllustrationProps } from './illustration';
+import { Column } from './layout';
+import { Text } from './text';
+
+const MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION = 700;
+
+interface EmptyStateProps extends IllustrationProps {
+  title: string;
+  message: string;
+  action?: ButtonProps;
+  footnote?: string;
+  /** Shows an icon instead of the illustration, for a state below other content. Short windows always do. */
+  compact?: boolean;
+}
+
+export function EmptyState({
+  title,
+  message,
+  action,
+  footnote,
+  compact = false,
+  ...illustration
+}: EmptyStateProps): ReactElement {
+  const isWindowShort = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION;
+  return (
+    <View style={styles.container}>
+      {compact || isWindowShort ? (
+        <IconTile icon={illustration.icon} tone={illustration.muted ? 'neutral' : 'primary'} size={72} round />
+      ) : (
+        <Illustration {...illustration} />
+      )}
+      <Column gap="sm">
+        <Text variant={compact ? 'heading' : 'title'} role="heading" align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </Column>
+      {action && <Button style={styles.action} {...action} />}
+      {footnote ? (
+        <Text variant="caption" color="textSecondary" align="center">
+          {footnote}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => void;
+  compact?: boolean;
+}
+
+export function ErrorState({ error, onRetry, compact }: ErrorStateProps): ReactElement {
+  if (isRejectedRequest(error)) {
+    return (
+      <EmptyState
+        muted
+        compact={compact}
+        icon="eye-off-outline"
+        title="Not available"
+        message={getErrorMessage(error)}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      muted
+      compact={compact}
+      icon="warning-outline"
+      badgeIcon="refresh"
+      title="Couldn’t load this"
+      message="The problem is on our side. Try again in a moment."
+      action={{ label: 'Try again', onPress: onRetry }}
+    />
+  );
+}
+
+export function OfflineState({ compact }: { compact?: boolean }): ReactElement {
+  return (
+    <EmptyState
+      muted
+      compact={compact}
+      icon="cloud-offline-outline"
+      badgeIcon="wifi"
+      title="No connection"
+      message="This isn’t saved on your phone yet. It will load as soon as you reconnect."
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.lg,
+  },
+  action: { alignSelf: 'stretch' },
+});

@@ -1,0 +1,74 @@
+import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, type ColorName } from '@/theme';
+import { Card } from './card';
+import { Icon } from './icon';
+import { Column, Divider } from './layout';
+import { Text } from './text';
+import { Touchable, type TouchableProps } from './touchable';
+
+export interface ListRowProps extends Omit<TouchableProps, 'children'> {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  /** Defaults to a chevron when the row has `onPress`; `null` removes it. */
+  trailing?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  onPress,
+  trailing = onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />,
+  style,
+  ...props
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <Column flex gap="xxs">
+        <Text variant="subheading" color={titleColor}>
+          {title}
+        </Text>
+        {typeof subtitle === 'string' ? (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : (
+          subtitle
+        )}
+      </Column>
+      {trailing}
+    </>
+  );
+  if (!onPress) return <View style={[styles.row, style]}>{content}</View>;
+  return (
+    <Touchable onPress={onPress} style={[styles.row, style]} {...props}>
+      {content}
+    </Touchable>
+  );
+}
+
+/** A card that puts a divider between its rows. */
+export function ListCard({ children }: PropsWithChildren): ReactElement {
+  return (
+    <Card style={styles.card}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((child, index) => (
+          <Fragment key={child.key}>
+            {index > 0 && <Divider />}
+            {child}
+          </Fragment>
+        ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 56, paddingVertical: spacing.sm },
+  card: { gap: 0, paddingVertical: spacing.xs },
+});

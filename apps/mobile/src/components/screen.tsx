@@ -1,0 +1,114 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { createContext, useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, spacing, type SpacingName } from '@/theme';
+import { OfflineBanner } from './offline-banner';
+import type { QueryState } from './query-view';
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { Text } from './text';
+import { useRefreshControl } from './use-refresh-control';
+
+/** The padding that keeps the end of a screen's scrolling content clear of the home indicator. */
+export const ContentBottomPaddingContext = createContext<number>(spacing.lg);
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Replaces the standard header. */
+  header?: ReactNode;
+  /** The screen's main query: gives pull to refresh and the banner's "last updated" time. */
+  query?: QueryState;
+  /** Replaces the pull-to-refresh action when the screen has several queries. */
+  onRefresh?: () => Promise<unknown>;
+  /** False for content that scrolls by itself, such as a `PagedList`. It then gets no padding. */
+  scroll?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  gap?: SpacingName;
+  /** Stays between the header and the scrolling content. */
+  toolbar?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** A caption above the footer's buttons. */
+  footerNote?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Screen({
+  header,
+  query,
+  onRefresh = query?.refetch,
+  scroll = true,
+  scrollRef,
+  gap = 'md',
+  toolbar,
+  footer,
+  footerNote,
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const contentBottomPadding = spacing.lg + (footer ? 0 : bottomInset);
+  const footerBottomPadding = Math.max(bottomInset, spacing.md);
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      {header ?? <ScreenHeader {...headerProps} />}
+      <OfflineBanner query={query} />
+      {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      {scroll ? (
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          bottomOffset={(footer ? footerHeight : 0) + spacing.xxxl}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          style={styles.body}
+          contentContainerStyle={[styles.content, { gap: spacing[gap], paddingBottom: contentBottomPadding }]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <ContentBottomPaddingContext value={contentBottomPadding}>
+          <View style={styles.body}>{children}</View>
+        </ContentBottomPaddingContext>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: footerBottomPadding - spacing.md }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: footerBottomPadding }]}
+          >
+            {footerNote ? (
+              <Text variant="caption" color="textSecondary" align="center">
+                {footerNote}
+              </Text>
+            ) : null}
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, shadows }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  toolbar: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  body: { flex: 1 },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.bar,
+  },
+}));

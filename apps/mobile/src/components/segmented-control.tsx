@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createStyles, radii, spacing } from '@/theme';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface SegmentedControlProps<Value extends string> {
+  options: readonly { value: Value; label: string; count?: number }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            haptic="selection"
+            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <Text variant="label" color={isSelected ? 'text' : 'textSecondary'} align="center">
+              {option.label}
+            </Text>
+            {option.count !== undefined && (
+              <Text variant="label" color={isSelected ? 'primary' : 'textSecondary'}>
+                {option.count}
+              </Text>
+            )}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  track: { flexDirection: 'row', padding: spacing.xs, borderRadius: radii.card, backgroundColor: colors.surfaceMuted },
+  segment: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+    minHeight: 36,
+    borderRadius: radii.card - spacing.xs,
+  },
+  selected: { backgroundColor: colors.surface },
+}));

@@ -1,0 +1,92 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, durations, radii, spacing, useEasedValue } from '@/theme';
+import { ConfirmDialogHost } from './confirm-dialog';
+import { IconButton } from './icon-button';
+import { Column, Row } from './layout';
+import { Overlay } from './overlay';
+import { Text } from './text';
+import { ToastHost } from './toast-host';
+
+export interface SheetProps extends PropsWithChildren {
+  visible: boolean;
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Stays visible below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+}
+
+function SheetPanel({ title, subtitle, onClose, footer, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const progress = useEasedValue(1, durations.transition);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: `${(1 - progress.get()) * 100}%` }] }));
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.container, { paddingTop: insets.top + spacing.md }]}
+    >
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }, slideStyle]}
+      >
+        <Row style={styles.header}>
+          <Column flex>
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" color="textSecondary" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </Column>
+          <IconButton icon="close" label="Close" background="background" onPress={onClose} />
+        </Row>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer ? (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        ) : null}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Sheet(props: SheetProps): ReactElement | null {
+  if (!props.visible) return null;
+  // A native modal covers the root hosts, so the sheet mounts its own.
+  return (
+    <Overlay label={props.title} onDismiss={props.onClose}>
+      <SheetPanel {...props} />
+      <ConfirmDialogHost />
+      <ToastHost />
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: { paddingTop: spacing.lg, paddingBottom: spacing.sm, paddingLeft: spacing.xl, paddingRight: spacing.lg },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
+  footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+}));

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import type { ToastAction } from '@/lib/toast';
+import { createStyles, radii, spacing } from '@/theme';
+import { Button } from './button';
+import type { IconName } from './icon';
+import { IconTile } from './icon-tile';
+import { Text } from './text';
+
+interface ToastCardProps extends ToastConfigParams<{ action?: ToastAction }> {
+  icon: IconName;
+  tone: 'success' | 'danger' | 'primary';
+}
+
+function ToastCard({ icon, tone, text1, isVisible, hide, props: { action } }: ToastCardProps): ReactElement | null {
+  const styles = useStyles();
+  if (!isVisible) return null;
+  return (
+    <View style={styles.toast}>
+      <IconTile icon={icon} tone={tone} size={36} round />
+      <Text variant="label" role="alert" aria-live="polite" flex>
+        {text1}
+      </Text>
+      {action && (
+        <Button
+          variant="secondary"
+          size="small"
+          label={action.label}
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: (params) => <ToastCard icon="checkmark" tone="success" {...params} />,
+  error: (params) => <ToastCard icon="alert" tone="danger" {...params} />,
+  info: (params) => <ToastCard icon="notifications" tone="primary" {...params} />,
+};
+
+export function ToastHost(): ReactElement {
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+}
+
+const useStyles = createStyles(({ colors, shadows }) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: spacing.md,
+    marginHorizontal: spacing.lg,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+}));

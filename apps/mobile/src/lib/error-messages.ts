@@ -1,0 +1,30 @@
+import { ApiError, NetworkError } from './errors';
+
+const MESSAGES_BY_CODE: Record<string, string> = {
+  account_suspended: 'This account is suspended. Contact support for help.',
+  link_expired: 'Link expired, request a new one',
+  plan_limit_reached: 'You’ve reached the limit of your plan.',
+};
+
+const MESSAGES_BY_STATUS: Record<number, string> = {
+  401: 'You’ve been signed out. Sign in again to continue.',
+  403: 'Your account doesn’t have access to this.',
+  404: 'This is no longer available.',
+  409: 'This has changed since you opened it. Check it and try again.',
+  413: 'That’s too large to send. Try a smaller one.',
+  429: 'Too many tries. Wait a moment and try again.',
+};
+
+const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
+
+/** Returns a sentence for the user. `error.message` is technical and is never shown. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof NetworkError) return 'Couldn’t reach Firstrung. Check your connection.';
+  if (!(error instanceof ApiError)) return DEFAULT_MESSAGE;
+  return (
+    MESSAGES_BY_CODE[error.code] ??
+    Object.values(error.fieldErrors)[0] ??
+    MESSAGES_BY_STATUS[error.statusCode] ??
+    DEFAULT_MESSAGE
+  );
+}

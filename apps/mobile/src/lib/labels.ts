@@ -1,0 +1,36 @@
+export const JOB_TYPE_LABELS = { 'full-time': 'Full-time', internship: 'Internship', contract: 'Contract' } as const;
+
+export const PLAN_LABELS = { free: 'Free', premium: 'Premium', pro: 'Pro' } as const;
+
+export const STATUS_LABELS = {
+  applied: 'Applied',
+  viewed: 'Viewed',
+  shortlisted: 'Shortlisted',
+  interview: 'Interview',
+  offered: 'Offered',
+  rejected: 'Rejected',
+  withdrawn: 'Withdrawn',
+} as const;
+
+export const TRACK_LABELS = {
+  java: 'Java',
+  python: 'Python',
+  react: 'React',
+  devops: 'DevOps',
+  datascience: 'Data Science',
+} as const;
+
+export type Track = keyof typeof TRACK_LABELS;
+
+export const TRAIT_LABELS = {
+  ownership: 'Ownership',
+  teamwork: 'Teamwork',
+  problemSolving: 'Problem solving',
+  adaptability: 'Adaptability',
+  communication: 'Communication',
+} as const;
+
+/** Joins the parts that are present: "Paylekha · Bengaluru". */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

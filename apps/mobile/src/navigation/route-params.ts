@@ -1,0 +1,63 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PlanLimit } from '@/lib/errors';
+import type { Track } from '@/lib/labels';
+
+export type TabParams = {
+  Home: undefined;
+  Applications: undefined;
+  Learn: undefined;
+  Rank: undefined;
+  Profile: undefined;
+  Jobs: undefined;
+  Search: undefined;
+  Company: undefined;
+};
+
+export type StackParams = {
+  Welcome: undefined;
+  CheckEmail: { email: string };
+  RoleChoice: undefined;
+  ProfileSetup: undefined;
+  CompanySetup: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  JobDetail: { jobId: string };
+  SavedJobs: undefined;
+  CompanyPage: { companyId: string };
+  ApplicationDetail: { applicationId: string };
+  ProfileEdit: undefined;
+
+  TestIntro: { track: Track };
+  TestAttempt: { attemptId: string };
+  TestReview: { attemptId: string };
+  Assessment: undefined;
+  AssessmentResult: undefined;
+
+  TrainingCatalog: undefined;
+  PathDetail: { track: Track; week?: number };
+  Lab: { track: Track; week: number };
+
+  JobEditor: { jobId?: string } | undefined;
+  Applicants: { jobId: string };
+  ApplicantDetail: { applicationId: string; jobId: string };
+  CompanyEdit: undefined;
+
+  Plans: { limit?: PlanLimit } | undefined;
+  Referrals: undefined;
+  Inbox: undefined;
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+/** The argument of `useNavigation` where a component needs `push`, `replace` or `popTo`. */
+export type StackNavigation = NativeStackNavigationProp<StackParams>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types from this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
+    interface RootParamList extends StackParams {}
+  }
+}

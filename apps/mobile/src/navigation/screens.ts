@@ -1,0 +1,16 @@
+import type { ComponentType } from 'react';
+import type { ScreenProps, StackParams, TabParams } from './route-params';
+
+type Screens = { [Name in Exclude<keyof StackParams, 'Tabs'>]: ComponentType<ScreenProps<Name>> } & Record<
+  keyof TabParams,
+  ComponentType
+>;
+
+// prettier-ignore
+export const SCREENS: Partial<Screens> = {
+};
+
+/** Mounted once while an onboarded user is signed in: socket listeners, queue synchronisation, push registration. */
+// prettier-ignore
+export const SESSION_COMPONENTS: ComponentType[] = [
+];

@@ -1,0 +1,6 @@
+export * from './appearance-store';
+export * from './metrics';
+export * from './motion';
+export * from './palette';
+export * from './theme';
+export * from './typography';

@@ -1,0 +1,94 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, render } from '@testing-library/react-native';
+import type { Adapters } from '@/adapters/adapters';
+import { CurrentUserContext } from '@/api/current-user';
+import type { UserDto } from '@/api/generated/api.schemas';
+import { useApiConnection } from '@/api/use-api-connection';
+import { App } from '@/app';
+import { AppProviders } from '@/app-providers';
+import { navigationRef } from '@/navigation/navigation-ref';
+import { STACK_ROUTE_NAMES } from '@/navigation/routes';
+import { createFakeAdapters } from './fake-adapters';
+import { mockApi } from './mock-api';
+
+export function createUser(overrides: Partial<UserDto> = {}): UserDto {
+  return {
+    id: 'user-1',
+    email: 'ananya.rao@example.com',
+    role: 'candidate',
+    plan: 'free',
+    referralCode: 'ANYA7K2Q',
+    points: 0,
+    displayName: 'Ananya Rao',
+    onboarded: true,
+    createdAt: '2026-01-01T00:00:00.000Z',
+    ...overrides,
+  };
+}
+
+interface RenderOptions {
+  /** `null` starts signed out. */
+  user?: UserDto | null;
+  adapters?: Partial<Adapters>;
+}
+
+async function prepareAdapters({ user = createUser(), adapters: overrides }: RenderOptions) {
+  const adapters = createFakeAdapters(overrides);
+  mockApi.onGet('/health').reply(200);
+  if (user) {
+    await adapters.tokenStore.save({ token: `token-of-${user.id}`, userId: user.id });
+    mockApi.onGet('/me').reply(200, user);
+  }
+  return adapters;
+}
+
+async function renderAndSettle(element) {
+  render(element);
+  await act(async () => undefined);
+}
+
+/** Renders the whole app, as an entry point does. */
+export async function renderApp(options: RenderOptions = {}) {
+  const adapters = await prepareAdapters(options);
+  await renderAndSettle(<App adapters={adapters} />);
+  return { adapters };
+}
+
+const Stack = createNativeStackNavigator();
+const EmptyScreen = () => null;
+
+function ScreenHost({ adapters, user, component, params }) {
+  if (!useApiConnection(adapters)) return null;
+  return (
+    <AppProviders adapters={adapters}>
+      <CurrentUserContext value={user}>
+        <NavigationContainer
+          ref={navigationRef}
+          initialState={{ routes: [{ name: 'Tabs' }, { name: 'ScreenUnderTest', params }] }}
+        >
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="ScreenUnderTest" component={component} />
+            {STACK_ROUTE_NAMES.map((name) => (
+              <Stack.Screen key={name} name={name} component={EmptyScreen} />
+            ))}
+          </Stack.Navigator>
+        </NavigationContainer>
+      </CurrentUserContext>
+    </AppProviders>
+  );
+}
+
+/** Renders one screen above the tabs, with the real providers and API client. Every other route is empty. */
+export async function renderScreen(
+  component,
+  { params, user = createUser(), ...options }: RenderOptions & { params?: object } = {},
+) {
+  const adapters = await prepareAdapters({ user, ...options });
+  await renderAndSettle(<ScreenHost adapters={adapters} user={user} component={component} params={params} />);
+  return { adapters };
+}
+
+export function getCurrentRoute() {
+  return navigationRef.getCurrentRoute();
+}
