@@ -7,6 +7,7 @@ import { DatabaseModule } from './database/database.module.js';
 import { type Dependencies, DependenciesModule } from './dependencies.js';
 import { HealthController } from './health/health.controller.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
+import { MatchingModule } from './matching/matching.module.js';
 import { PlansModule } from './plans/plans.module.js';
 import { RankingsModule } from './rankings/rankings.module.js';
 import { RateLimitsModule } from './rate-limits/rate-limits.module.js';
@@ -29,6 +30,7 @@ import { TrainingModule } from './training/training.module.js';
     AssessmentsModule,
     AuthModule,
     NotificationsModule,
+    MatchingModule,
     PlansModule,
     RankingsModule,
     TrainingModule,

@@ -1,3 +1,4 @@
+import type { Track } from '../../common/enums.js';
 import { extractSkills, findSkill, getSkillKey } from '../../skills/skill-vocabulary.js';
 import { readVocabularyFile } from '../../skills/vocabulary-files.js';
 import type { MatchCandidate } from './match-inputs.js';
@@ -13,7 +14,7 @@ import {
 import { getImpliedSkills, getRelatedSkills } from './skill-relations.js';
 
 interface TrackVocabulary {
-  id: string;
+  id: Track;
   label: string;
   /** The skills that the track's tests and labs prove; the first one names its roles. */
   skills: string[];
@@ -46,7 +47,7 @@ const ROLE_EVIDENCE_WEIGHTS = { degree: 1, skills: 0.4, bio: 0.9, tracks: 0.8 };
 const CHANCE_TEST_SCORE = 25;
 const LABS_PER_PATH = 24;
 
-export const TRACKS: readonly TrackVocabulary[] = readVocabularyFile<TrackVocabulary>('tracks.json');
+export const TRACK_VOCABULARY: readonly TrackVocabulary[] = readVocabularyFile<TrackVocabulary>('tracks.json');
 
 /** Combines two independent pieces of evidence from 0 to 1; the result is at least as large as either. */
 function combineEvidence(first: number, second: number): number {
@@ -54,7 +55,7 @@ function combineEvidence(first: number, second: number): number {
 }
 
 function getTrackResults(candidate: MatchCandidate): TrackResult[] {
-  return TRACKS.map((track) => {
+  return TRACK_VOCABULARY.map((track) => {
     const testScore = candidate.testScores[track.id] ?? 0;
     const labCount = candidate.labCounts[track.id] ?? 0;
     const testProof = Math.max(0, testScore - CHANCE_TEST_SCORE) / (100 - CHANCE_TEST_SCORE);

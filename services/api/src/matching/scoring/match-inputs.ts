@@ -1,3 +1,5 @@
+import type { Track } from '../../common/enums.js';
+
 /** Everything that a match may read about a candidate. Name, email, college and plan are absent by design. */
 export interface MatchCandidate {
   skills: string[];
@@ -5,9 +7,9 @@ export interface MatchCandidate {
   city: string;
   bio: string;
   /** The best mock-test score (0–100) by track. */
-  testScores: Partial<Record<string, number>>;
+  testScores: Partial<Record<Track, number>>;
   /** The number of completed labs by track. */
-  labCounts: Partial<Record<string, number>>;
+  labCounts: Partial<Record<Track, number>>;
 }
 
 export interface MatchJob {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { SKILLS } from '../../skills/skill-vocabulary.js';
-import { TRACKS } from './candidate-analysis.js';
+import { TRACK_VOCABULARY } from './candidate-analysis.js';
 import { computeMatch, createJobTable, MatchScorer } from './match-scorer.js';
 import { DEGREES, ROLES } from './role-vocabulary.js';
 
@@ -9,7 +9,7 @@ const SETTINGS = { seed: 20_270_110, numRuns: 300 };
 
 const buildText = (terms) =>
   fc.array(fc.oneof(fc.constantFrom(...terms), fc.string()), { maxLength: 4 }).map((words) => words.join(' '));
-const buildTrackValues = (max) => fc.dictionary(fc.constantFrom(...TRACKS.map(({ id }) => id)), fc.nat(max));
+const buildTrackValues = (max) => fc.dictionary(fc.constantFrom(...TRACK_VOCABULARY.map(({ id }) => id)), fc.nat(max));
 
 const skill = fc.oneof(
   fc.constantFrom(...SKILLS.map(({ name }) => name)),
