@@ -12,6 +12,7 @@ import { PlansModule } from './plans/plans.module.js';
 import { RankingsModule } from './rankings/rankings.module.js';
 import { RateLimitsModule } from './rate-limits/rate-limits.module.js';
 import { RealtimeModule } from './realtime/realtime.module.js';
+import { SkillsModule } from './skills/skills.module.js';
 import { StorageModule } from './storage/storage.module.js';
 import { TasksModule } from './tasks/tasks.module.js';
 import { TrainingModule } from './training/training.module.js';
@@ -34,6 +35,7 @@ import { TrainingModule } from './training/training.module.js';
     PlansModule,
     RankingsModule,
     TrainingModule,
+    SkillsModule,
   ],
   controllers: [HealthController],
 })

@@ -6,6 +6,7 @@ import { parseConfig } from './config/config.js';
 import { loadEnvironment } from './config/environment.js';
 import { createDependencies } from './dependencies.js';
 import { createHttpApp } from './http-app.js';
+import { OpenJobsService } from './matching/feed/open-jobs.service.js';
 import { TaskWorker } from './tasks/task-worker.js';
 
 await runEntryPoint(async () => {
@@ -13,6 +14,7 @@ await runEntryPoint(async () => {
   const logger = new JsonLogger(config.LOG_LEVEL);
   const app = await createHttpApp(AppModule.register(createDependencies(config)), logger);
   app.enableShutdownHooks();
+  await app.get(OpenJobsService).preloadIndex();
   await listenOnPort(app, config.PORT, 'PORT');
   await app.get(TaskWorker).start();
   logger.info(`Listening on port ${config.PORT}`);

@@ -16,7 +16,7 @@ export interface Skill {
   generic?: boolean;
 }
 
-const SUGGESTION_LIMIT = 8;
+export const SUGGESTION_LIMIT = 8;
 // A separator inside parentheses belongs to its skill: "Cloud (AWS, Azure)".
 const LIST_SEPARATOR_PATTERN = /[,;](?![^()]*\))|[\r\n•]/;
 const QUALIFIER_PATTERN = /^(?:good|excellent|strong|basic|knowledge of) | (?:skills?|basics|knowledge)$/gi;

@@ -11,7 +11,7 @@ import {
   type RoleVector,
   sumRoleVectors,
 } from './role-vocabulary.js';
-import { getImpliedSkills, getRelatedSkills } from './skill-relations.js';
+import { getImpliedSkills, getRelatedSkills } from '../../skills/skill-relations.js';
 
 interface TrackVocabulary {
   id: Track;

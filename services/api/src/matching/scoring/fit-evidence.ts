@@ -4,7 +4,7 @@ import type { Wording } from './fit-function.js';
 import { Column, type JobTable } from './job-table.js';
 import type { MatchCandidate } from './match-inputs.js';
 import { ROLES } from './role-vocabulary.js';
-import { getImpliedSkills, getRelatedSkills } from './skill-relations.js';
+import { getImpliedSkills, getRelatedSkills } from '../../skills/skill-relations.js';
 
 interface EvidenceContext {
   candidate: MatchCandidate;

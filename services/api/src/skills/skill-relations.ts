@@ -1,4 +1,6 @@
-import { SKILLS } from '../../skills/skill-vocabulary.js';
+import { canonicalizeSkills, SKILLS, SUGGESTION_LIMIT } from './skill-vocabulary.js';
+
+const MAX_SPECIALIZATION_COUNT = 2;
 
 const DIRECTLY_IMPLIED = new Map(SKILLS.map((skill) => [skill.name, skill.implies ?? []]));
 const IMPLIED = new Map(SKILLS.map((skill) => [skill.name, collectImpliedSkills(skill.name)]));
@@ -23,4 +25,20 @@ export function getImpliedSkills(canonicalName: string): string[] {
 
 export function getRelatedSkills(canonicalName: string): string[] {
   return RELATED.get(canonicalName) ?? [];
+}
+
+/** Returns skills that are often listed with `names`: related ones, and those that build on them. */
+export function suggestRelatedSkills(names: string[]): string[] {
+  const ownSkills = canonicalizeSkills(names);
+  const linkedSkills = ownSkills.flatMap((name) => [
+    ...SKILLS.filter((skill) => getImpliedSkills(skill.name).includes(name))
+      .slice(0, MAX_SPECIALIZATION_COUNT)
+      .map((skill) => skill.name),
+    ...getRelatedSkills(name),
+  ]);
+  const getLinkCount = (name: string): number => linkedSkills.filter((linkedName) => linkedName === name).length;
+  return [...new Set(linkedSkills)]
+    .filter((name) => !ownSkills.includes(name))
+    .sort((left, right) => getLinkCount(right) - getLinkCount(left))
+    .slice(0, SUGGESTION_LIMIT);
 }

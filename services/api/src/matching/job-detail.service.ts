@@ -1,0 +1,76 @@
+import { Injectable } from '@nestjs/common';
+import { DataSource } from 'typeorm';
+import type { SessionUser } from '../common/access.js';
+import { NotFoundError } from '../common/errors/api-error.js';
+import { JOB_COLUMNS, type JobRow, mapJob } from '../jobs/job-rows.js';
+import { QuotasService } from '../plans/quotas.service.js';
+import { getSkillKey } from '../skills/skill-vocabulary.js';
+import { IS_APPLIED_SQL, IS_PUBLISHED_SQL, IS_SAVED_SQL } from './candidate-job-sql.js';
+import type { JobDetailDto, JobMatchDto, OwnApplicationDto } from './dto/job-detail.dto.js';
+import { buildMatchCandidateSql } from './match-candidate-sql.js';
+import { MatchingService } from './matching.service.js';
+import type { MatchCandidate } from './scoring/match-inputs.js';
+import { buildTrainingWeeksSql, findTrainingWeek, type SkillTrainingWeekRow } from './training-weeks-sql.js';
+
+interface CandidateJobRow extends JobRow {
+  candidate: MatchCandidate;
+  saved: boolean;
+  application: OwnApplicationDto | null;
+  trainingWeeks: SkillTrainingWeekRow[];
+}
+
+@Injectable()
+export class JobDetailService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly matchingService: MatchingService,
+    private readonly quotasService: QuotasService,
+  ) {}
+
+  getJob(user: SessionUser, jobId: string): Promise<JobDetailDto> {
+    return user.role === 'candidate' ? this.getJobForCandidate(user, jobId) : this.getOwnJob(user.id, jobId);
+  }
+
+  private async getOwnJob(recruiterId: string, jobId: string): Promise<JobDetailDto> {
+    const [row] = await this.dataSource.query<JobRow[]>(
+      `SELECT ${JOB_COLUMNS} FROM jobs JOIN companies ON companies.id = jobs.company_id
+       WHERE companies.owner_id = $1 AND jobs.id = $2 AND jobs.deleted_at IS NULL`,
+      [recruiterId, jobId],
+    );
+    if (!row) throw new NotFoundError('Job', jobId);
+    return { ...mapJob(row), match: null, saved: false, application: null, applicationQuota: null };
+  }
+
+  private async getJobForCandidate(user: SessionUser, jobId: string): Promise<JobDetailDto> {
+    const [[row], applicationQuota] = await Promise.all([
+      this.dataSource.query<CandidateJobRow[]>(
+        `SELECT ${JOB_COLUMNS}, ${buildMatchCandidateSql('$1')} AS candidate, ${IS_SAVED_SQL} AS saved,
+           (SELECT json_build_object('id', id, 'status', status) FROM applications
+            WHERE candidate_id = $1 AND job_id = jobs.id) AS application,
+           (SELECT COALESCE(json_agg(weeks), '[]') FROM (${buildTrainingWeeksSql('jobs.skills')}) weeks) AS "trainingWeeks"
+         FROM jobs JOIN companies ON companies.id = jobs.company_id
+         WHERE jobs.id = $2 AND (${IS_PUBLISHED_SQL} OR ${IS_APPLIED_SQL})`,
+        [user.id, jobId],
+      ),
+      this.quotasService.getApplicationQuota(this.dataSource.manager, user),
+    ]);
+    if (!row) throw new NotFoundError('Job', jobId);
+    return {
+      ...mapJob(row),
+      match: this.getMatch(row),
+      saved: row.saved,
+      application: row.application,
+      applicationQuota,
+    };
+  }
+
+  private getMatch(row: CandidateJobRow): JobMatchDto {
+    const [{ score, reason }] = this.matchingService.scoreJobs(row.candidate, [row]);
+    const ownSkillKeys = new Set(row.candidate.skills.map(getSkillKey));
+    const sharedSkills = row.skills.filter((name) => ownSkillKeys.has(getSkillKey(name)));
+    const missingSkills = row.skills
+      .filter((name) => !sharedSkills.includes(name))
+      .map((name) => ({ name, trainingWeek: findTrainingWeek(row.trainingWeeks, name) }));
+    return { score, reason, sharedSkills, missingSkills };
+  }
+}

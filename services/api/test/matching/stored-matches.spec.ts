@@ -1,0 +1,60 @@
+import { describe, expect, it } from 'vitest';
+import { CandidateProfile, Match } from '../../src/database/entities/index.js';
+import { MatchingService } from '../../src/matching/matching.service.js';
+import { TaskQueue } from '../../src/tasks/task-queue.js';
+import { createJob } from '../factories/jobs.js';
+import { insertApplication, updateJob } from '../factories/matching.js';
+import { createCandidate, createRecruiter } from '../factories/users.js';
+import { useTestServer } from '../support/test-server.js';
+
+const server = useTestServer();
+
+async function createMatchedApplication() {
+  const candidate = await createCandidate(server);
+  const job = await createJob(server, await createRecruiter(server));
+  const { id: applicationId } = await insertApplication(server, candidate, job);
+  await server.app.get(MatchingService).storeMatches(server.manager, [applicationId]);
+  return { candidate, job, getMatch: () => server.manager.findOneBy(Match, { applicationId }) };
+}
+
+async function runTask(name, payload) {
+  await server.app.get(TaskQueue).enqueue(server.manager, name, payload);
+  await server.runTasks();
+}
+
+describe('the stored match of an application', () => {
+  it("has the candidate's score, with a reason for the recruiter", async () => {
+    const { candidate, job, getMatch } = await createMatchedApplication();
+
+    const { body } = await candidate.client.get(`/jobs/${job.id}`);
+
+    expect(await getMatch()).toMatchObject({
+      score: body.match.score,
+      reason: expect.stringMatching(/^Has 2 of 3 skills/),
+    });
+  });
+
+  it('follows a job edit', async () => {
+    const { job, getMatch } = await createMatchedApplication();
+    await updateJob(server, job, { skills: ['Java', 'Kafka'] });
+
+    await runTask('recompute-job-matches', { jobId: job.id });
+
+    expect((await getMatch()).reason).toContain('1 of 2 skills');
+  });
+
+  it('follows a profile edit', async () => {
+    const { candidate, getMatch } = await createMatchedApplication();
+    await server.manager.update(CandidateProfile, candidate.id, { skills: ['Java', 'SQL', 'Docker'] });
+
+    await runTask('recompute-candidate-matches', { candidateId: candidate.id });
+
+    expect((await getMatch()).reason).toContain('all 3 skills');
+  });
+
+  it('needs no work for a candidate without applications', async () => {
+    const candidate = await createCandidate(server);
+
+    await expect(runTask('recompute-candidate-matches', { candidateId: candidate.id })).resolves.toBeUndefined();
+  });
+});
