@@ -2,6 +2,217 @@ export interface HealthDto {
   status: string;
 }
 
+export interface AssessmentItemDto {
+  id: string;
+  situation: string;
+  response: string;
+  /**
+   * The saved answer in the unfinished attempt.
+   * @nullable
+   */
+  answer: number | null;
+}
+
+export type Trait = (typeof Trait)[keyof typeof Trait];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const Trait = {
+  teamwork: 'teamwork',
+  communication: 'communication',
+  adaptability: 'adaptability',
+  ownership: 'ownership',
+  problemSolving: 'problemSolving',
+} as const;
+
+export interface TraitResultDto {
+  trait: Trait;
+  score: number;
+  advice: string;
+}
+
+export interface AssessmentResultDto {
+  headline: string;
+  summary: string;
+  /** Highest score first. */
+  traits: TraitResultDto[];
+  finishedAt: string;
+}
+
+/**
+ * The latest finished attempt.
+ * @nullable
+ */
+export type AssessmentDtoResult = AssessmentResultDto | null;
+
+export interface AssessmentDto {
+  items: AssessmentItemDto[];
+  /**
+   * The latest finished attempt.
+   * @nullable
+   */
+  result: AssessmentDtoResult;
+  /**
+   * When answers are accepted again. Null if they are now.
+   * @nullable
+   */
+  retakeAt: string | null;
+  /** The rank points that finishing would add. */
+  availablePoints: number;
+}
+
+export interface AssessmentAnswerDto {
+  itemId: string;
+  /**
+   * @minimum 1
+   * @maximum 5
+   */
+  value: number;
+}
+
+export interface SaveAssessmentAnswersDto {
+  /** @maxItems 30 */
+  answers: AssessmentAnswerDto[];
+}
+
+/**
+ * The latest finished attempt.
+ * @nullable
+ */
+export type AssessmentSubmissionDtoResult = AssessmentResultDto | null;
+
+export interface AssessmentSubmissionDto {
+  items: AssessmentItemDto[];
+  /**
+   * The latest finished attempt.
+   * @nullable
+   */
+  result: AssessmentSubmissionDtoResult;
+  /**
+   * When answers are accepted again. Null if they are now.
+   * @nullable
+   */
+  retakeAt: string | null;
+  /** The rank points that finishing would add. */
+  availablePoints: number;
+  pointsGained: number;
+}
+
+export type RankTrack = (typeof RankTrack)[keyof typeof RankTrack];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const RankTrack = {
+  overall: 'overall',
+  java: 'java',
+  react: 'react',
+  devops: 'devops',
+  python: 'python',
+  datascience: 'datascience',
+} as const;
+
+export interface LeaderboardEntryDto {
+  rank: number;
+  points: number;
+  /** First name and last initial. */
+  name: string;
+  highlighted: boolean;
+  isOwn: boolean;
+}
+
+export interface StandingDto {
+  rank: number;
+  points: number;
+}
+
+/**
+ * @nullable
+ */
+export type LeaderboardDtoOwnEntry = StandingDto | null;
+
+export interface LeaderboardDto {
+  /** The top 100. */
+  items: LeaderboardEntryDto[];
+  /** @nullable */
+  ownEntry: LeaderboardDtoOwnEntry;
+}
+
+export interface RankHistoryEntryDto {
+  rank: number;
+  points: number;
+  date: string;
+}
+
+export type PointSource = (typeof PointSource)[keyof typeof PointSource];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const PointSource = {
+  tests: 'tests',
+  assessment: 'assessment',
+  labs: 'labs',
+  paths: 'paths',
+} as const;
+
+export interface PointSourceTotalDto {
+  source: PointSource;
+  points: number;
+}
+
+export type Track = (typeof Track)[keyof typeof Track];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const Track = {
+  java: 'java',
+  react: 'react',
+  devops: 'devops',
+  python: 'python',
+  datascience: 'datascience',
+} as const;
+
+export type NextStepDtoSource = (typeof NextStepDtoSource)[keyof typeof NextStepDtoSource];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const NextStepDtoSource = {
+  tests: 'tests',
+  assessment: 'assessment',
+  labs: 'labs',
+} as const;
+
+/**
+ * @nullable
+ */
+export type NextStepDtoTrack = Track | null;
+
+export interface NextStepDto {
+  source: NextStepDtoSource;
+  /** @nullable */
+  track: NextStepDtoTrack;
+  /** The most that the step can add. */
+  points: number;
+}
+
+/**
+ * Null while the candidate has no points.
+ * @nullable
+ */
+export type RankSummaryDtoStanding = StandingDto | null;
+
+/**
+ * @nullable
+ */
+export type RankSummaryDtoNextStep = NextStepDto | null;
+
+export interface RankSummaryDto {
+  /**
+   * Null while the candidate has no points.
+   * @nullable
+   */
+  standing: RankSummaryDtoStanding;
+  /** Up to 30 days, oldest first, ending with today's live rank. */
+  history: RankHistoryEntryDto[];
+  breakdown: PointSourceTotalDto[];
+  /** @nullable */
+  nextStep: RankSummaryDtoNextStep;
+}
+
 export interface RequestLoginLinkDto {
   /** @maxLength 254 */
   email: string;
@@ -77,6 +288,357 @@ export interface ChooseRoleDto {
   referralCode?: string;
 }
 
+export type JobType = (typeof JobType)[keyof typeof JobType];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const JobType = {
+  'full-time': 'full-time',
+  internship: 'internship',
+  contract: 'contract',
+} as const;
+
+export type MatchSort = (typeof MatchSort)[keyof typeof MatchSort];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const MatchSort = {
+  match: 'match',
+  date: 'date',
+} as const;
+
+export interface CompanySummaryDto {
+  id: string;
+  name: string;
+  /**
+   * Relative to the API's origin.
+   * @nullable
+   */
+  logoUrl: string | null;
+}
+
+export type JobState = (typeof JobState)[keyof typeof JobState];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const JobState = {
+  draft: 'draft',
+  open: 'open',
+  closed: 'closed',
+} as const;
+
+export interface JobSummaryDto {
+  id: string;
+  title: string;
+  company: CompanySummaryDto;
+  location: string;
+  remote: boolean;
+  type: JobType;
+  /**
+   * Whole rupees: per month for an internship, per year otherwise.
+   * @nullable
+   */
+  salaryMin: number | null;
+  /**
+   * Whole rupees: per month for an internship, per year otherwise.
+   * @nullable
+   */
+  salaryMax: number | null;
+  state: JobState;
+  /**
+   * Null until the job is first opened.
+   * @nullable
+   */
+  publishedAt: string | null;
+}
+
+export interface MatchedJobDto {
+  /**
+   * @minimum 0
+   * @maximum 100
+   */
+  score: number;
+  /** @maxLength 200 */
+  reason: string;
+  job: JobSummaryDto;
+  applied: boolean;
+  saved: boolean;
+}
+
+export interface MatchPageDto {
+  items: MatchedJobDto[];
+  /** @nullable */
+  nextCursor: string | null;
+  /** The number of jobs on all pages. */
+  totalCount: number;
+}
+
+export interface SkillTrainingWeekDto {
+  pathId: string;
+  track: Track;
+  pathTitle: string;
+  week: number;
+  title: string;
+}
+
+/**
+ * Null when no path teaches the skill.
+ * @nullable
+ */
+export type MissingSkillDtoTrainingWeek = SkillTrainingWeekDto | null;
+
+export interface MissingSkillDto {
+  name: string;
+  /**
+   * Null when no path teaches the skill.
+   * @nullable
+   */
+  trainingWeek: MissingSkillDtoTrainingWeek;
+}
+
+export interface JobMatchDto {
+  /**
+   * @minimum 0
+   * @maximum 100
+   */
+  score: number;
+  /** @maxLength 200 */
+  reason: string;
+  sharedSkills: string[];
+  missingSkills: MissingSkillDto[];
+}
+
+export type ApplicationStatus = (typeof ApplicationStatus)[keyof typeof ApplicationStatus];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ApplicationStatus = {
+  applied: 'applied',
+  viewed: 'viewed',
+  shortlisted: 'shortlisted',
+  interview: 'interview',
+  offered: 'offered',
+  rejected: 'rejected',
+  withdrawn: 'withdrawn',
+} as const;
+
+export interface OwnApplicationDto {
+  id: string;
+  status: ApplicationStatus;
+}
+
+export interface QuotaDto {
+  used: number;
+  /**
+   * Null when unlimited.
+   * @nullable
+   */
+  limit: number | null;
+  /**
+   * Null when unlimited.
+   * @nullable
+   */
+  remaining: number | null;
+  /**
+   * Null when the limit is not per period.
+   * @nullable
+   */
+  resetsAt: string | null;
+}
+
+/**
+ * Null for the recruiter.
+ * @nullable
+ */
+export type JobDetailDtoMatch = JobMatchDto | null;
+
+/**
+ * @nullable
+ */
+export type JobDetailDtoApplication = OwnApplicationDto | null;
+
+/**
+ * Null for the recruiter.
+ * @nullable
+ */
+export type JobDetailDtoApplicationQuota = QuotaDto | null;
+
+export interface JobDetailDto {
+  id: string;
+  title: string;
+  company: CompanySummaryDto;
+  location: string;
+  remote: boolean;
+  type: JobType;
+  /**
+   * Whole rupees: per month for an internship, per year otherwise.
+   * @nullable
+   */
+  salaryMin: number | null;
+  /**
+   * Whole rupees: per month for an internship, per year otherwise.
+   * @nullable
+   */
+  salaryMax: number | null;
+  state: JobState;
+  /**
+   * Null until the job is first opened.
+   * @nullable
+   */
+  publishedAt: string | null;
+  description: string;
+  skills: string[];
+  createdAt: string;
+  /**
+   * Null for the recruiter.
+   * @nullable
+   */
+  match: JobDetailDtoMatch;
+  saved: boolean;
+  /** @nullable */
+  application: JobDetailDtoApplication;
+  /**
+   * Null for the recruiter.
+   * @nullable
+   */
+  applicationQuota: JobDetailDtoApplicationQuota;
+}
+
+/**
+ * Null when no path teaches the skill.
+ * @nullable
+ */
+export type SkillGapDtoTrainingWeek = SkillTrainingWeekDto | null;
+
+export interface SkillGapDto {
+  name: string;
+  /**
+   * Null when no path teaches the skill.
+   * @nullable
+   */
+  trainingWeek: SkillGapDtoTrainingWeek;
+  /** How many of the candidate's best matches ask for the skill. */
+  jobCount: number;
+  /** The average rise in the score of those matches. */
+  scoreGain: number;
+}
+
+export interface SkillGapListDto {
+  items: SkillGapDto[];
+}
+
+export interface SavedJobPageDto {
+  items: MatchedJobDto[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface TrainingModuleDto {
+  week: number;
+  title: string;
+  minutes: number;
+  skills: string[];
+  done: boolean;
+  /** The candidate's plan does not include this week. */
+  locked: boolean;
+  /**
+   * Null unless the enrollment is active.
+   * @nullable
+   */
+  targetDate: string | null;
+}
+
+export type EnrollmentState = (typeof EnrollmentState)[keyof typeof EnrollmentState];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const EnrollmentState = {
+  active: 'active',
+  completed: 'completed',
+  dropped: 'dropped',
+} as const;
+
+export interface EnrollmentDto {
+  state: EnrollmentState;
+  startedAt: string;
+  /** Week numbers, ascending. */
+  labsDone: number[];
+}
+
+/**
+ * @nullable
+ */
+export type TrainingPathDtoEnrollment = EnrollmentDto | null;
+
+export interface TrainingPathDto {
+  id: string;
+  track: Track;
+  title: string;
+  description: string;
+  monthTitles: string[];
+  modules: TrainingModuleDto[];
+  /** @nullable */
+  enrollment: TrainingPathDtoEnrollment;
+  /**
+   * The first week that is not done.
+   * @nullable
+   */
+  nextWeek: number | null;
+  /** Rank points for each lab. */
+  labPoints: number;
+  /** Rank points for completing the path. */
+  completionPoints: number;
+}
+
+export interface TrainingPathPageDto {
+  items: TrainingPathDto[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface LabSessionDto {
+  /** The absolute address of the lab page. */
+  url: string;
+  /** Opens this lab for this candidate, and nothing else. */
+  token: string;
+}
+
+export interface CompleteLabDto {
+  /**
+   * Signed by the lab server when every check passes.
+   * @minLength 1
+   * @maxLength 2000
+   */
+  completion: string;
+}
+
+export interface LabCompletionDto {
+  path: TrainingPathDto;
+  /** Zero when the lab was already done. */
+  pointsGained: number;
+  /** @nullable */
+  previousRank: number | null;
+  /** @nullable */
+  rank: number | null;
+}
+
+export interface NameListDto {
+  items: string[];
+}
+
+export interface SkillListDto {
+  /**
+   * An entry may be a pasted list.
+   * @minItems 0
+   * @maxItems 50
+   */
+  skills: string[];
+}
+
+export interface SkillTextDto {
+  /**
+   * Free text, such as a job's title and description.
+   * @minLength 0
+   * @maxLength 6000
+   */
+  text: string;
+}
+
 export type ErrorCode = (typeof ErrorCode)[keyof typeof ErrorCode];
 
 // eslint-disable-next-line @typescript-eslint/no-redeclare
@@ -85,14 +647,22 @@ export const ErrorCode = {
   validation_failed: 'validation_failed',
   link_expired: 'link_expired',
   invalid_login_code: 'invalid_login_code',
+  invalid_lab_completion: 'invalid_lab_completion',
   unauthenticated: 'unauthenticated',
   account_suspended: 'account_suspended',
   plan_limit_reached: 'plan_limit_reached',
   role_required: 'role_required',
   not_found: 'not_found',
+  assessment_already_finished: 'assessment_already_finished',
+  assessment_incomplete: 'assessment_incomplete',
+  already_applied: 'already_applied',
+  invalid_status_transition: 'invalid_status_transition',
+  job_not_open: 'job_not_open',
+  profile_incomplete: 'profile_incomplete',
   role_already_chosen: 'role_already_chosen',
   payload_too_large: 'payload_too_large',
   rate_limited: 'rate_limited',
+  lab_queue_full: 'lab_queue_full',
   internal_error: 'internal_error',
   service_unavailable: 'service_unavailable',
 } as const;
@@ -118,3 +688,89 @@ export interface ErrorDto {
   limit?: PlanLimitName;
   retryAfterSeconds?: number;
 }
+
+export type GetLeaderboardParams = {
+  track?: RankTrack;
+};
+
+export type GetRankSummaryParams = {
+  track?: RankTrack;
+};
+
+export type ListMatchesParams = {
+  /**
+   * @minLength 0
+   * @maxLength 500
+   */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /**
+   * Words of a title, skill or company name.
+   * @minLength 0
+   * @maxLength 100
+   */
+  query?: string;
+  /**
+   * @minLength 0
+   * @maxLength 100
+   */
+  city?: string;
+  type?: JobType;
+  /**
+   * True keeps only remote jobs, false only the others.
+   */
+  remote?: boolean;
+  /**
+   * Rupees a year; a stipend counts 12 times.
+   * @minimum 0
+   * @maximum 1000000000
+   */
+  minSalary?: number;
+  sort?: MatchSort;
+};
+
+export type ListCompanyJobsParams = {
+  /**
+   * @minLength 0
+   * @maxLength 500
+   */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+};
+
+export type ListSavedJobsParams = {
+  /**
+   * @minLength 0
+   * @maxLength 500
+   */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+};
+
+export type SuggestSkillsParams = {
+  /**
+   * @minLength 0
+   * @maxLength 100
+   */
+  prefix: string;
+};
+
+export type SuggestCitiesParams = {
+  /**
+   * @minLength 0
+   * @maxLength 100
+   */
+  prefix: string;
+};
