@@ -23,6 +23,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
   JobDetail: { jobId: string };
+  Apply: { jobId: string };
   SavedJobs: undefined;
   CompanyPage: { companyId: string };
   ApplicationDetail: { applicationId: string };

@@ -23,6 +23,7 @@ export const STACK_ROUTES: Record<keyof StackParams, StackRoute> = {
   Tabs: { stages: ['candidate', 'recruiter'] },
 
   JobDetail: { stages: ['candidate'], path: 'jobs/:jobId' },
+  Apply: { stages: ['candidate'], path: 'jobs/:jobId/apply' },
   SavedJobs: { stages: ['candidate'], path: 'saved-jobs' },
   CompanyPage: { stages: ['candidate', 'recruiter'], path: 'companies/:companyId' },
   ApplicationDetail: { stages: ['candidate'], path: 'applications/:applicationId' },

@@ -2,6 +2,607 @@ export interface HealthDto {
   status: string;
 }
 
+export type ApplicationStatus = (typeof ApplicationStatus)[keyof typeof ApplicationStatus];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ApplicationStatus = {
+  applied: 'applied',
+  viewed: 'viewed',
+  shortlisted: 'shortlisted',
+  interview: 'interview',
+  offered: 'offered',
+  rejected: 'rejected',
+  withdrawn: 'withdrawn',
+} as const;
+
+export type ApplicantSort = (typeof ApplicantSort)[keyof typeof ApplicantSort];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ApplicantSort = {
+  match: 'match',
+  rank: 'rank',
+  testScore: 'testScore',
+  date: 'date',
+} as const;
+
+export type Track = (typeof Track)[keyof typeof Track];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const Track = {
+  java: 'java',
+  react: 'react',
+  devops: 'devops',
+  python: 'python',
+  datascience: 'datascience',
+} as const;
+
+export interface BestTestDto {
+  track: Track;
+  bestScore: number;
+}
+
+/**
+ * @nullable
+ */
+export type ApplicantCandidateDtoBestTest = BestTestDto | null;
+
+export interface ApplicantCandidateDto {
+  name: string;
+  degree: string;
+  /** @nullable */
+  gradYear: number | null;
+  city: string;
+  /**
+   * The overall rank; null when unranked.
+   * @nullable
+   */
+  rank: number | null;
+  /** @nullable */
+  bestTest: ApplicantCandidateDtoBestTest;
+  /** The candidate has the Pro plan. */
+  highlighted: boolean;
+}
+
+/**
+ * Null once the account is deleted.
+ * @nullable
+ */
+export type ApplicantDtoCandidate = ApplicantCandidateDto | null;
+
+export interface ApplicantDto {
+  /** The id of the application. */
+  id: string;
+  status: ApplicationStatus;
+  /** @nullable */
+  matchScore: number | null;
+  /**
+   * Null once the account is deleted.
+   * @nullable
+   */
+  candidate: ApplicantDtoCandidate;
+  createdAt: string;
+}
+
+export interface ApplicantStatusCountDto {
+  status: ApplicationStatus;
+  count: number;
+  /** The statuses to which a bulk change can move these applicants. */
+  nextStatuses: ApplicationStatus[];
+}
+
+export interface ApplicantPageDto {
+  items: ApplicantDto[];
+  /** @nullable */
+  nextCursor: string | null;
+  jobTitle: string;
+  jobSkills: string[];
+  /** Follows every filter except status. A status with no applicant is absent. */
+  statusCounts: ApplicantStatusCountDto[];
+  listedAt: string;
+}
+
+export interface InterviewDto {
+  startsAt: string;
+  /**
+   * @minLength 0
+   * @maxLength 300
+   */
+  location?: string;
+  /** @maxLength 1000 */
+  meetingUrl?: string;
+}
+
+export interface BulkFilterDto {
+  status?: ApplicationStatus;
+  /**
+   * @minLength 0
+   * @maxLength 100
+   */
+  skill?: string;
+  /**
+   * @minLength 0
+   * @maxLength 100
+   */
+  city?: string;
+  /**
+   * @minimum 1950
+   * @maximum 2100
+   */
+  gradYear?: number;
+  /**
+   * Compared with the best score on any track.
+   * @minimum 0
+   * @maximum 100
+   */
+  minTestScore?: number;
+  /** Leaves out applicants in these statuses. */
+  excludedStatuses?: ApplicationStatus[];
+  /**
+   * Leaves out these applications.
+   * @maxItems 1000
+   */
+  excludedIds?: string[];
+  /** The listedAt of the list on screen, so that later arrivals are left out. */
+  appliedUntil?: string;
+}
+
+export interface BulkStatusChangeDto {
+  status: ApplicationStatus;
+  /**
+   * Shown to the candidate.
+   * @minLength 0
+   * @maxLength 1000
+   */
+  message?: string;
+  /** Needs a location or a meetingUrl. Required to reschedule. */
+  interview?: InterviewDto;
+  /**
+   * Send either this or filter.
+   * @maxItems 1000
+   */
+  applicationIds?: string[];
+  /** An empty object selects every applicant. */
+  filter?: BulkFilterDto;
+}
+
+export interface BulkStatusResultDto {
+  changedCount: number;
+  /** Selected applicants whose current status does not allow the change. */
+  skippedCount: number;
+}
+
+export interface ApplicantTestDto {
+  track: Track;
+  bestScore: number;
+  firstScore: number;
+  attemptCount: number;
+}
+
+export interface ApplicantTraitsDto {
+  teamwork: number;
+  communication: number;
+  adaptability: number;
+  ownership: number;
+  problemSolving: number;
+}
+
+export interface ApplicantResumeDto {
+  fileName: string;
+  sizeBytes: number;
+}
+
+/**
+ * @nullable
+ */
+export type ApplicantProfileDtoBestTest = BestTestDto | null;
+
+/**
+ * From the latest finished assessment.
+ * @nullable
+ */
+export type ApplicantProfileDtoTraits = ApplicantTraitsDto | null;
+
+/**
+ * Null after a withdrawal.
+ * @nullable
+ */
+export type ApplicantProfileDtoResume = ApplicantResumeDto | null;
+
+export interface ApplicantProfileDto {
+  name: string;
+  degree: string;
+  /** @nullable */
+  gradYear: number | null;
+  city: string;
+  /**
+   * The overall rank; null when unranked.
+   * @nullable
+   */
+  rank: number | null;
+  /** @nullable */
+  bestTest: ApplicantProfileDtoBestTest;
+  /** The candidate has the Pro plan. */
+  highlighted: boolean;
+  college: string;
+  bio: string;
+  skills: string[];
+  /** Best score first. */
+  tests: ApplicantTestDto[];
+  /**
+   * From the latest finished assessment.
+   * @nullable
+   */
+  traits: ApplicantProfileDtoTraits;
+  /**
+   * Null after a withdrawal.
+   * @nullable
+   */
+  email: string | null;
+  /**
+   * Null after a withdrawal.
+   * @nullable
+   */
+  resume: ApplicantProfileDtoResume;
+}
+
+export interface ApplicantMatchDto {
+  score: number;
+  reason: string;
+  sharedSkills: string[];
+  missingSkills: string[];
+}
+
+export interface ApplicationEventDto {
+  status: ApplicationStatus;
+  at: string;
+  message?: string;
+  interview?: InterviewDto;
+}
+
+/**
+ * Null once the account is deleted.
+ * @nullable
+ */
+export type ApplicantDetailDtoCandidate = ApplicantProfileDto | null;
+
+/**
+ * @nullable
+ */
+export type ApplicantDetailDtoMatch = ApplicantMatchDto | null;
+
+export interface ApplicantDetailDto {
+  id: string;
+  status: ApplicationStatus;
+  /** The statuses that the caller can set. */
+  nextStatuses: ApplicationStatus[];
+  jobId: string;
+  jobTitle: string;
+  /**
+   * Null once the account is deleted.
+   * @nullable
+   */
+  candidate: ApplicantDetailDtoCandidate;
+  /** @nullable */
+  match: ApplicantDetailDtoMatch;
+  /** @nullable */
+  coverNote: string | null;
+  /** Private to the recruiter. */
+  note: string;
+  /** Oldest first. */
+  history: ApplicationEventDto[];
+}
+
+export interface ApplicantNoteDto {
+  /**
+   * Empty text removes the note.
+   * @minLength 0
+   * @maxLength 2000
+   */
+  note: string;
+}
+
+export interface ApplyDto {
+  /**
+   * @minLength 0
+   * @maxLength 1000
+   */
+  coverNote?: string;
+}
+
+export type JobAvailability = (typeof JobAvailability)[keyof typeof JobAvailability];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const JobAvailability = {
+  open: 'open',
+  closed: 'closed',
+  deleted: 'deleted',
+} as const;
+
+export interface CompanySummaryDto {
+  id: string;
+  name: string;
+  /**
+   * Relative to the API's origin.
+   * @nullable
+   */
+  logoUrl: string | null;
+}
+
+export interface AppliedJobDto {
+  id: string;
+  title: string;
+  location: string;
+  remote: boolean;
+  availability: JobAvailability;
+  company: CompanySummaryDto;
+}
+
+export interface ApplicationDto {
+  id: string;
+  status: ApplicationStatus;
+  /** The statuses that the caller can set. */
+  nextStatuses: ApplicationStatus[];
+  job: AppliedJobDto;
+  /** @nullable */
+  coverNote: string | null;
+  /** Oldest first. */
+  history: ApplicationEventDto[];
+  /** 14 days have passed with no reply. Being viewed is not a reply. */
+  replyOverdue: boolean;
+  createdAt: string;
+  updatedAt: string;
+}
+
+export interface StatusCountDto {
+  status: ApplicationStatus;
+  count: number;
+}
+
+export interface ApplicationPageDto {
+  items: ApplicationDto[];
+  /** @nullable */
+  nextCursor: string | null;
+  /** Ignores the status filter. A status with no application is absent. */
+  statusCounts: StatusCountDto[];
+}
+
+export interface ChangeStatusDto {
+  status: ApplicationStatus;
+  /**
+   * Shown to the candidate.
+   * @minLength 0
+   * @maxLength 1000
+   */
+  message?: string;
+  /** Needs a location or a meetingUrl. Required to reschedule. */
+  interview?: InterviewDto;
+}
+
+export interface ApplicationStatusDto {
+  id: string;
+  status: ApplicationStatus;
+  /** The statuses that the caller can set. */
+  nextStatuses: ApplicationStatus[];
+}
+
+export type JobType = (typeof JobType)[keyof typeof JobType];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const JobType = {
+  'full-time': 'full-time',
+  internship: 'internship',
+  contract: 'contract',
+} as const;
+
+export type MatchSort = (typeof MatchSort)[keyof typeof MatchSort];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const MatchSort = {
+  match: 'match',
+  date: 'date',
+} as const;
+
+export type JobState = (typeof JobState)[keyof typeof JobState];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const JobState = {
+  draft: 'draft',
+  open: 'open',
+  closed: 'closed',
+} as const;
+
+export interface JobSummaryDto {
+  id: string;
+  title: string;
+  company: CompanySummaryDto;
+  location: string;
+  remote: boolean;
+  type: JobType;
+  /**
+   * Whole rupees: per month for an internship, per year otherwise.
+   * @nullable
+   */
+  salaryMin: number | null;
+  /**
+   * Whole rupees: per month for an internship, per year otherwise.
+   * @nullable
+   */
+  salaryMax: number | null;
+  state: JobState;
+  /**
+   * Null until the job is first opened.
+   * @nullable
+   */
+  publishedAt: string | null;
+}
+
+export interface MatchedJobDto {
+  /**
+   * @minimum 0
+   * @maximum 100
+   */
+  score: number;
+  /** @maxLength 200 */
+  reason: string;
+  job: JobSummaryDto;
+  applied: boolean;
+  saved: boolean;
+}
+
+export interface MatchPageDto {
+  items: MatchedJobDto[];
+  /** @nullable */
+  nextCursor: string | null;
+  /** The number of jobs on all pages. */
+  totalCount: number;
+}
+
+export interface SkillTrainingWeekDto {
+  pathId: string;
+  track: Track;
+  pathTitle: string;
+  week: number;
+  title: string;
+}
+
+/**
+ * Null when no path teaches the skill.
+ * @nullable
+ */
+export type MissingSkillDtoTrainingWeek = SkillTrainingWeekDto | null;
+
+export interface MissingSkillDto {
+  name: string;
+  /**
+   * Null when no path teaches the skill.
+   * @nullable
+   */
+  trainingWeek: MissingSkillDtoTrainingWeek;
+}
+
+export interface JobMatchDto {
+  /**
+   * @minimum 0
+   * @maximum 100
+   */
+  score: number;
+  /** @maxLength 200 */
+  reason: string;
+  sharedSkills: string[];
+  missingSkills: MissingSkillDto[];
+}
+
+export interface OwnApplicationDto {
+  id: string;
+  status: ApplicationStatus;
+}
+
+export interface QuotaDto {
+  used: number;
+  /**
+   * Null when unlimited.
+   * @nullable
+   */
+  limit: number | null;
+  /**
+   * Null when unlimited.
+   * @nullable
+   */
+  remaining: number | null;
+  /**
+   * Null when the limit is not per period.
+   * @nullable
+   */
+  resetsAt: string | null;
+}
+
+/**
+ * Null for the recruiter.
+ * @nullable
+ */
+export type JobDetailDtoMatch = JobMatchDto | null;
+
+/**
+ * @nullable
+ */
+export type JobDetailDtoApplication = OwnApplicationDto | null;
+
+/**
+ * Null for the recruiter.
+ * @nullable
+ */
+export type JobDetailDtoApplicationQuota = QuotaDto | null;
+
+export interface JobDetailDto {
+  id: string;
+  title: string;
+  company: CompanySummaryDto;
+  location: string;
+  remote: boolean;
+  type: JobType;
+  /**
+   * Whole rupees: per month for an internship, per year otherwise.
+   * @nullable
+   */
+  salaryMin: number | null;
+  /**
+   * Whole rupees: per month for an internship, per year otherwise.
+   * @nullable
+   */
+  salaryMax: number | null;
+  state: JobState;
+  /**
+   * Null until the job is first opened.
+   * @nullable
+   */
+  publishedAt: string | null;
+  description: string;
+  skills: string[];
+  createdAt: string;
+  /**
+   * Null for the recruiter.
+   * @nullable
+   */
+  match: JobDetailDtoMatch;
+  saved: boolean;
+  /** @nullable */
+  application: JobDetailDtoApplication;
+  /**
+   * Null for the recruiter.
+   * @nullable
+   */
+  applicationQuota: JobDetailDtoApplicationQuota;
+}
+
+/**
+ * Null when no path teaches the skill.
+ * @nullable
+ */
+export type SkillGapDtoTrainingWeek = SkillTrainingWeekDto | null;
+
+export interface SkillGapDto {
+  name: string;
+  /**
+   * Null when no path teaches the skill.
+   * @nullable
+   */
+  trainingWeek: SkillGapDtoTrainingWeek;
+  /** How many of the candidate's best matches ask for the skill. */
+  jobCount: number;
+  /** The average rise in the score of those matches. */
+  scoreGain: number;
+}
+
+export interface SkillGapListDto {
+  items: SkillGapDto[];
+}
+
+export interface SavedJobPageDto {
+  items: MatchedJobDto[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
 export interface AssessmentItemDto {
   id: string;
   situation: string;
@@ -156,17 +757,6 @@ export interface PointSourceTotalDto {
   points: number;
 }
 
-export type Track = (typeof Track)[keyof typeof Track];
-
-// eslint-disable-next-line @typescript-eslint/no-redeclare
-export const Track = {
-  java: 'java',
-  react: 'react',
-  devops: 'devops',
-  python: 'python',
-  datascience: 'datascience',
-} as const;
-
 export type NextStepDtoSource = (typeof NextStepDtoSource)[keyof typeof NextStepDtoSource];
 
 // eslint-disable-next-line @typescript-eslint/no-redeclare
@@ -286,247 +876,6 @@ export interface ChooseRoleDto {
    * @maxLength 20
    */
   referralCode?: string;
-}
-
-export type JobType = (typeof JobType)[keyof typeof JobType];
-
-// eslint-disable-next-line @typescript-eslint/no-redeclare
-export const JobType = {
-  'full-time': 'full-time',
-  internship: 'internship',
-  contract: 'contract',
-} as const;
-
-export type MatchSort = (typeof MatchSort)[keyof typeof MatchSort];
-
-// eslint-disable-next-line @typescript-eslint/no-redeclare
-export const MatchSort = {
-  match: 'match',
-  date: 'date',
-} as const;
-
-export interface CompanySummaryDto {
-  id: string;
-  name: string;
-  /**
-   * Relative to the API's origin.
-   * @nullable
-   */
-  logoUrl: string | null;
-}
-
-export type JobState = (typeof JobState)[keyof typeof JobState];
-
-// eslint-disable-next-line @typescript-eslint/no-redeclare
-export const JobState = {
-  draft: 'draft',
-  open: 'open',
-  closed: 'closed',
-} as const;
-
-export interface JobSummaryDto {
-  id: string;
-  title: string;
-  company: CompanySummaryDto;
-  location: string;
-  remote: boolean;
-  type: JobType;
-  /**
-   * Whole rupees: per month for an internship, per year otherwise.
-   * @nullable
-   */
-  salaryMin: number | null;
-  /**
-   * Whole rupees: per month for an internship, per year otherwise.
-   * @nullable
-   */
-  salaryMax: number | null;
-  state: JobState;
-  /**
-   * Null until the job is first opened.
-   * @nullable
-   */
-  publishedAt: string | null;
-}
-
-export interface MatchedJobDto {
-  /**
-   * @minimum 0
-   * @maximum 100
-   */
-  score: number;
-  /** @maxLength 200 */
-  reason: string;
-  job: JobSummaryDto;
-  applied: boolean;
-  saved: boolean;
-}
-
-export interface MatchPageDto {
-  items: MatchedJobDto[];
-  /** @nullable */
-  nextCursor: string | null;
-  /** The number of jobs on all pages. */
-  totalCount: number;
-}
-
-export interface SkillTrainingWeekDto {
-  pathId: string;
-  track: Track;
-  pathTitle: string;
-  week: number;
-  title: string;
-}
-
-/**
- * Null when no path teaches the skill.
- * @nullable
- */
-export type MissingSkillDtoTrainingWeek = SkillTrainingWeekDto | null;
-
-export interface MissingSkillDto {
-  name: string;
-  /**
-   * Null when no path teaches the skill.
-   * @nullable
-   */
-  trainingWeek: MissingSkillDtoTrainingWeek;
-}
-
-export interface JobMatchDto {
-  /**
-   * @minimum 0
-   * @maximum 100
-   */
-  score: number;
-  /** @maxLength 200 */
-  reason: string;
-  sharedSkills: string[];
-  missingSkills: MissingSkillDto[];
-}
-
-export type ApplicationStatus = (typeof ApplicationStatus)[keyof typeof ApplicationStatus];
-
-// eslint-disable-next-line @typescript-eslint/no-redeclare
-export const ApplicationStatus = {
-  applied: 'applied',
-  viewed: 'viewed',
-  shortlisted: 'shortlisted',
-  interview: 'interview',
-  offered: 'offered',
-  rejected: 'rejected',
-  withdrawn: 'withdrawn',
-} as const;
-
-export interface OwnApplicationDto {
-  id: string;
-  status: ApplicationStatus;
-}
-
-export interface QuotaDto {
-  used: number;
-  /**
-   * Null when unlimited.
-   * @nullable
-   */
-  limit: number | null;
-  /**
-   * Null when unlimited.
-   * @nullable
-   */
-  remaining: number | null;
-  /**
-   * Null when the limit is not per period.
-   * @nullable
-   */
-  resetsAt: string | null;
-}
-
-/**
- * Null for the recruiter.
- * @nullable
- */
-export type JobDetailDtoMatch = JobMatchDto | null;
-
-/**
- * @nullable
- */
-export type JobDetailDtoApplication = OwnApplicationDto | null;
-
-/**
- * Null for the recruiter.
- * @nullable
- */
-export type JobDetailDtoApplicationQuota = QuotaDto | null;
-
-export interface JobDetailDto {
-  id: string;
-  title: string;
-  company: CompanySummaryDto;
-  location: string;
-  remote: boolean;
-  type: JobType;
-  /**
-   * Whole rupees: per month for an internship, per year otherwise.
-   * @nullable
-   */
-  salaryMin: number | null;
-  /**
-   * Whole rupees: per month for an internship, per year otherwise.
-   * @nullable
-   */
-  salaryMax: number | null;
-  state: JobState;
-  /**
-   * Null until the job is first opened.
-   * @nullable
-   */
-  publishedAt: string | null;
-  description: string;
-  skills: string[];
-  createdAt: string;
-  /**
-   * Null for the recruiter.
-   * @nullable
-   */
-  match: JobDetailDtoMatch;
-  saved: boolean;
-  /** @nullable */
-  application: JobDetailDtoApplication;
-  /**
-   * Null for the recruiter.
-   * @nullable
-   */
-  applicationQuota: JobDetailDtoApplicationQuota;
-}
-
-/**
- * Null when no path teaches the skill.
- * @nullable
- */
-export type SkillGapDtoTrainingWeek = SkillTrainingWeekDto | null;
-
-export interface SkillGapDto {
-  name: string;
-  /**
-   * Null when no path teaches the skill.
-   * @nullable
-   */
-  trainingWeek: SkillGapDtoTrainingWeek;
-  /** How many of the candidate's best matches ask for the skill. */
-  jobCount: number;
-  /** The average rise in the score of those matches. */
-  scoreGain: number;
-}
-
-export interface SkillGapListDto {
-  items: SkillGapDto[];
-}
-
-export interface SavedJobPageDto {
-  items: MatchedJobDto[];
-  /** @nullable */
-  nextCursor: string | null;
 }
 
 export interface TrainingModuleDto {
@@ -689,12 +1038,80 @@ export interface ErrorDto {
   retryAfterSeconds?: number;
 }
 
-export type GetLeaderboardParams = {
-  track?: RankTrack;
+export type ListApplicantsParams = {
+  status?: ApplicationStatus;
+  /**
+   * @minLength 0
+   * @maxLength 100
+   */
+  skill?: string;
+  /**
+   * @minLength 0
+   * @maxLength 100
+   */
+  city?: string;
+  /**
+   * @minimum 1950
+   * @maximum 2100
+   */
+  gradYear?: number;
+  /**
+   * Compared with the best score on any track.
+   * @minimum 0
+   * @maximum 100
+   */
+  minTestScore?: number;
+  sort?: ApplicantSort;
+  /**
+   * @minLength 0
+   * @maxLength 500
+   */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
 };
 
-export type GetRankSummaryParams = {
-  track?: RankTrack;
+export type ExportApplicantsParams = {
+  status?: ApplicationStatus;
+  /**
+   * @minLength 0
+   * @maxLength 100
+   */
+  skill?: string;
+  /**
+   * @minLength 0
+   * @maxLength 100
+   */
+  city?: string;
+  /**
+   * @minimum 1950
+   * @maximum 2100
+   */
+  gradYear?: number;
+  /**
+   * Compared with the best score on any track.
+   * @minimum 0
+   * @maximum 100
+   */
+  minTestScore?: number;
+  sort?: ApplicantSort;
+};
+
+export type ListApplicationsParams = {
+  /**
+   * @minLength 0
+   * @maxLength 500
+   */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  status?: ApplicationStatus;
 };
 
 export type ListMatchesParams = {
@@ -757,6 +1174,14 @@ export type ListSavedJobsParams = {
    * @maximum 100
    */
   limit?: number;
+};
+
+export type GetLeaderboardParams = {
+  track?: RankTrack;
+};
+
+export type GetRankSummaryParams = {
+  track?: RankTrack;
 };
 
 export type SuggestSkillsParams = {
