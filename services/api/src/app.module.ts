@@ -6,6 +6,8 @@ import { ContentModule } from './content/content.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { type Dependencies, DependenciesModule } from './dependencies.js';
 import { HealthController } from './health/health.controller.js';
+import { JobDeletionModule } from './job-deletion/job-deletion.module.js';
+import { JobsModule } from './jobs/jobs.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { MatchingModule } from './matching/matching.module.js';
 import { PlansModule } from './plans/plans.module.js';
@@ -30,6 +32,8 @@ import { TrainingModule } from './training/training.module.js';
     ApplicationsModule,
     AssessmentsModule,
     AuthModule,
+    JobDeletionModule,
+    JobsModule,
     NotificationsModule,
     MatchingModule,
     PlansModule,

@@ -2,6 +2,8 @@ import { ApiError, NetworkError } from './errors';
 
 const MESSAGES_BY_CODE: Record<string, string> = {
   account_suspended: 'This account is suspended. Contact support for help.',
+  invitation_limit_reached: 'You’ve sent all of today’s invitations. You can send more tomorrow.',
+  job_taken_down: 'This job was taken down, so it can’t be changed or reopened.',
   link_expired: 'Link expired, request a new one',
   plan_limit_reached: 'You’ve reached the limit of your plan.',
 };

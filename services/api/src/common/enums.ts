@@ -14,6 +14,9 @@ export type JobType = (typeof JOB_TYPES)[number];
 export const JOB_STATES = ['draft', 'open', 'closed'] as const;
 export type JobState = (typeof JOB_STATES)[number];
 
+export const REPORT_REASONS = ['asks_for_money', 'fake_company', 'misleading', 'offensive', 'other'] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
 export const APPLICATION_STATUSES = [
   'applied',
   'viewed',

@@ -19,6 +19,10 @@ export const ERROR_STATUSES = {
   already_applied: 409,
   invalid_status_transition: 409,
   job_not_open: 409,
+  job_taken_down: 409,
+  invalid_job_state: 409,
+  invitation_limit_reached: 409,
+  company_required: 409,
   profile_incomplete: 409,
   role_already_chosen: 409,
 

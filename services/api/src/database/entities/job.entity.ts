@@ -10,6 +10,7 @@ import { Company } from './company.entity.js';
 @EnumCheck('state', JOB_STATES)
 @Check('"salary_min" <= "salary_max"')
 @Check(`"state" <> 'open' OR ("deleted_at" IS NULL AND "published_at" IS NOT NULL)`)
+@Check(`"state" = 'closed' OR "takedown_reason" IS NULL`)
 export class Job {
   @PrimaryGeneratedColumn('uuid')
   id: string;
@@ -56,6 +57,10 @@ export class Job {
   /** When the job was first opened. */
   @Column('timestamptz', { nullable: true })
   publishedAt: Date | null;
+
+  /** Set by an operator's takedown, after which the job cannot reopen. The recruiter sees it. */
+  @Column('text', { nullable: true })
+  takedownReason: string | null;
 
   /** Deleted jobs keep their row, so that timelines stay readable and replicas learn of the deletion. */
   @Column('timestamptz', { nullable: true })

@@ -3,10 +3,12 @@ import { IndexRankEntryDate1799588901900 } from './1799588901900-IndexRankEntryD
 import { InitialSchema1799588631965 } from './1799588631965-InitialSchema.js';
 import { AddAccountTables1799588872500 } from './1799588872500-AddAccountTables.js';
 import { EnrollmentScheduleOffset1799589021639 } from './1799589021639-EnrollmentScheduleOffset.js';
+import { AddReportsAndInvitations1799589281581 } from './1799589281581-AddReportsAndInvitations.js';
 
 export const MIGRATIONS: (new () => MigrationInterface)[] = [
   InitialSchema1799588631965,
   AddAccountTables1799588872500,
   IndexRankEntryDate1799588901900,
   EnrollmentScheduleOffset1799589021639,
+  AddReportsAndInvitations1799589281581,
 ];

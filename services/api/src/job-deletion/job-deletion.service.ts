@@ -1,0 +1,61 @@
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { type StatusChange, StatusChangesService } from '../applications/status-changes.service.js';
+import { Clock } from '../common/clock.js';
+import { ApiError } from '../common/errors/api-error.js';
+import type { Job } from '../database/entities/index.js';
+import { lockOwnJob, lockOwnJobs } from '../jobs/job-locks.js';
+import { JobWriterService } from '../jobs/job-writer.service.js';
+import type { JobClosureDto } from './dto/job-closure.dto.js';
+
+/** Ends a job together with its applications, in one transaction. */
+@Injectable()
+export class JobDeletionService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly jobWriter: JobWriterService,
+    private readonly statusChangesService: StatusChangesService,
+  ) {}
+
+  async deleteJob(recruiterId: string, jobId: string): Promise<void> {
+    const changes = await this.dataSource.transaction(async (manager) => {
+      const job = await lockOwnJob(manager, recruiterId, jobId);
+      return this.deleteLockedJobs(manager, [job]);
+    });
+    this.statusChangesService.emitStatusChanges(changes);
+  }
+
+  /** The caller holds the user's row lock, and emits the returned changes after the commit. */
+  async deleteRecruiterJobs(manager: EntityManager, recruiterId: string): Promise<StatusChange[]> {
+    return this.deleteLockedJobs(manager, await lockOwnJobs(manager, recruiterId));
+  }
+
+  async closeAndReject(recruiterId: string, jobId: string, message?: string): Promise<JobClosureDto> {
+    const changes = await this.dataSource.transaction(async (manager) => {
+      const job = await lockOwnJob(manager, recruiterId, jobId);
+      if (job.state === 'draft') throw new ApiError('invalid_job_state', `Cannot close job "${jobId}": it is a draft`);
+      const rejections = await this.statusChangesService.rejectJobApplications(manager, jobId, {
+        cause: 'job-closed',
+        message,
+      });
+      await this.jobWriter.updateJobs(manager, [jobId], { state: 'closed' });
+      return rejections;
+    });
+    this.statusChangesService.emitStatusChanges(changes);
+    return { rejectedCount: changes.length };
+  }
+
+  private async deleteLockedJobs(manager: EntityManager, jobs: Job[]): Promise<StatusChange[]> {
+    const changesByJob: StatusChange[][] = [];
+    // The applicants of a job that was taken down have been rejected and notified already.
+    for (const job of jobs.filter(({ takedownReason }) => takedownReason === null)) {
+      changesByJob.push(
+        await this.statusChangesService.rejectJobApplications(manager, job.id, { cause: 'job-deleted' }),
+      );
+    }
+    const jobIds = jobs.map((job) => job.id);
+    await this.jobWriter.updateJobs(manager, jobIds, { state: 'closed', deletedAt: this.clock.now() });
+    return changesByJob.flat();
+  }
+}
