@@ -5,9 +5,8 @@ import type { MatchCandidate } from './match-inputs.js';
 import {
   addTransferredFit,
   getRolesOfDegree,
-  getRolesOfSkills,
-  getRolesOfText,
-  limitSum,
+  getRolesOfFreeText,
+  getRolesOfSkill,
   type RoleVector,
   sumRoleVectors,
 } from './role-vocabulary.js';
@@ -42,7 +41,7 @@ export interface CandidateAnalysis {
 
 // A claimed skill earns less than full credit, which leaves room for tests and labs.
 const SKILL_CREDITS = { listed: 0.85, implied: 0.75, mentioned: 0.6, related: 0.4 };
-const ROLE_EVIDENCE_WEIGHTS = { degree: 1, skills: 0.4, bio: 0.9, tracks: 0.8 };
+const ROLE_EVIDENCE_WEIGHTS = { degree: 0.8, skills: 0.5, bio: 0.9, tracks: 0.8 };
 // Guessing among four options scores 25.
 const CHANCE_TEST_SCORE = 25;
 const LABS_PER_PATH = 24;
@@ -87,24 +86,15 @@ function getListedSkills(skills: string[]): string[] {
   return [...new Set(skills.flatMap((name) => findSkill(name)?.name ?? [name, ...extractSkills(name)]))];
 }
 
-function getRolesOfFreeText(text: string): RoleVector {
-  const skillRoles = getRolesOfSkills(extractSkills(text));
-  return getRolesOfText(text).map((weight, roleIndex) => Math.max(weight, skillRoles[roleIndex]));
-}
-
-function getRolesOfListedSkill(name: string): RoleVector {
-  return findSkill(name) ? getRolesOfSkills([name]) : limitSum(getRolesOfFreeText(name));
-}
-
 export function analyzeCandidate(candidate: MatchCandidate): CandidateAnalysis {
   const trackResults = getTrackResults(candidate);
-  const rolesBySkillKey = new Map(candidate.skills.map((name) => [getSkillKey(name), getRolesOfListedSkill(name)]));
+  const rolesBySkillKey = new Map(candidate.skills.map((name) => [getSkillKey(name), getRolesOfSkill(name)]));
   const roleEvidence = {
     degree: getRolesOfDegree(candidate.degree),
     skills: sumRoleVectors([...rolesBySkillKey.values()].map((roles) => [1, roles])),
     bio: getRolesOfFreeText(candidate.bio),
   };
-  const trackRoles = sumRoleVectors(trackResults.map(({ proof, skills }) => [proof, getRolesOfSkills([skills[0]])]));
+  const trackRoles = sumRoleVectors(trackResults.map(({ proof, skills }) => [proof, getRolesOfSkill(skills[0])]));
   const background = sumRoleVectors([
     [ROLE_EVIDENCE_WEIGHTS.degree, roleEvidence.degree],
     [ROLE_EVIDENCE_WEIGHTS.bio, roleEvidence.bio],

@@ -1,4 +1,4 @@
-import { findSkill } from '../../skills/skill-vocabulary.js';
+import { extractSkills, findSkill } from '../../skills/skill-vocabulary.js';
 import { TermIndex } from '../../skills/term-index.js';
 import { readVocabularyDirectory, readVocabularyFile } from '../../skills/vocabulary-files.js';
 
@@ -85,14 +85,22 @@ export function getRolesOfText(text: string): RoleVector {
   return sumWeights([...entries].map(([, weights]) => weights));
 }
 
-/** A skill that serves several roles says less about each of them. */
-export function getRolesOfSkills(skillNames: string[]): RoleVector {
-  return sumWeights(
-    skillNames.map((name) => {
-      const roleIds = findSkill(name)?.roles ?? [];
-      return Object.fromEntries(roleIds.map((roleId) => [roleId, 1 / Math.sqrt(roleIds.length)]));
-    }),
-  );
+/** Reads both the role terms and the skills of `text`. */
+export function getRolesOfFreeText(text: string): RoleVector {
+  const skillRoles = getRolesOfSkills(extractSkills(text));
+  return getRolesOfText(text).map((weight, roleIndex) => Math.max(weight, skillRoles[roleIndex]));
+}
+
+/** A skill that serves several roles says less about each of them. An unknown skill is read as free text. */
+export function getRolesOfSkill(name: string): RoleVector {
+  const skill = findSkill(name);
+  if (!skill) return limitSum(getRolesOfFreeText(name));
+  const { roles = [] } = skill;
+  return ROLES.map(({ id }) => (roles.includes(id) ? 1 / Math.sqrt(roles.length) : 0));
+}
+
+export function getRolesOfSkills(names: string[]): RoleVector {
+  return sumRoleVectors(names.map((name) => [1, getRolesOfSkill(name)]));
 }
 
 export function getRolesOfDegree(degree: string): RoleVector {

@@ -21,6 +21,7 @@ export class VocabularyFit implements CandidateFit {
   private readonly roleStrengths: Float64Array;
   private readonly topStrength: number;
   private readonly minFullStrength: number;
+  private readonly otherCityFactor: number;
   private readonly skillStrengthsByRow: Float32Array;
   private readonly skillCreditsByRow: Float32Array;
   private readonly titleCreditsByRow: Float32Array;
@@ -35,6 +36,7 @@ export class VocabularyFit implements CandidateFit {
     this.roleStrengths = Float64Array.from(roleStrengths);
     this.topStrength = Math.max(...roleStrengths);
     this.minFullStrength = Math.max(MIN_FULL_STRENGTH, backgroundStrength);
+    this.otherCityFactor = candidate.city === '' ? 1 : OTHER_CITY_FACTOR;
     this.skillStrengthsByRow = jobs.skills.sumValues(skillStrengths);
     this.skillCreditsByRow = jobs.skills.sumValues(
       [...skillCredits].map(([key, credit]) => [key, findSkill(key)?.generic ? GENERIC_SKILL_WEIGHT * credit : credit]),
@@ -45,9 +47,9 @@ export class VocabularyFit implements CandidateFit {
 
   getScore(row: number): number {
     const relevance = ROLE_WEIGHT * this.getRoleFit(row) + SKILL_WEIGHT * this.getSkillFit(row);
-    const isReachable = this.jobs.getCell(row, Column.remote) + this.sharedCitiesByRow[row] > 0;
     const seniorityFactor = SENIORITY_FACTORS[this.jobs.getCell(row, Column.seniority)];
-    return 100 * relevance * seniorityFactor * (isReachable ? 1 : OTHER_CITY_FACTOR);
+    const isReachable = this.jobs.getCell(row, Column.remote) + this.sharedCitiesByRow[row] > 0;
+    return 100 * relevance * seniorityFactor * (isReachable ? 1 : this.otherCityFactor);
   }
 
   getEvidence(row: number): Wording | undefined {
