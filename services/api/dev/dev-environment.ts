@@ -10,6 +10,7 @@ export const DEV_ENVIRONMENT: Environment = {
   LAB_SECRET_KEY: 'dev-only-lab-key-that-protects-nothing',
   SMTP_URL: 'smtp://127.0.0.1:1025',
   MAIL_FROM: 'Firstrung <no-reply@firstrung.example>',
+  SUPPORT_EMAIL: 'support@firstrung.example',
   STORAGE_DIRECTORY: resolvePackagePath('.data', 'files'),
   LOG_LEVEL: 'warn',
 };

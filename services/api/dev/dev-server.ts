@@ -13,6 +13,8 @@ import { AdjustableClock } from './adjustable-clock.js';
 import { seedDemo } from './demo/seed-demo.js';
 import { DEV_ENVIRONMENT } from './dev-environment.js';
 import { DevModule } from './dev.module.js';
+import { SandboxReceiptVerifier } from './sandbox-receipt-verifier.js';
+import { SocketPushGateway } from './socket-push-gateway.js';
 
 export interface DevServerOptions {
   /** Overrides `DEV_ENVIRONMENT`. */
@@ -27,10 +29,12 @@ export async function startDevServer({ environment, leadingMiddleware, includeDe
   await runMigrations(config.DATABASE_URL);
 
   const clock = new AdjustableClock();
-  const dependencies: Dependencies = { ...createDependencies(config), clock };
+  const pushGateway = new SocketPushGateway();
+  const dependencies: Dependencies = { ...createDependencies(config), clock, pushGateway, storeReceiptVerifiers: [new SandboxReceiptVerifier()] };
   const app = await createHttpApp(DevModule.register(dependencies), new JsonLogger(config.LOG_LEVEL), leadingMiddleware);
   // The browser preview runs on another origin. Phones need no CORS, so production has none.
   app.enableCors({ exposedHeaders: ['Content-Disposition', 'Date'], maxAge: 3600 });
+  pushGateway.acceptConnections(app.getHttpServer());
   await app.init();
   await app.get(ContentImporters).importContent();
   if (includeDemo) await seedDemo(app, clock);

@@ -8,6 +8,7 @@ import { type Dependencies, DependenciesModule } from './dependencies.js';
 import { HealthController } from './health/health.controller.js';
 import { JobDeletionModule } from './job-deletion/job-deletion.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
+import { LegalModule } from './legal/legal.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { MatchingModule } from './matching/matching.module.js';
 import { PlansModule } from './plans/plans.module.js';
@@ -15,6 +16,7 @@ import { RankingsModule } from './rankings/rankings.module.js';
 import { RateLimitsModule } from './rate-limits/rate-limits.module.js';
 import { RealtimeModule } from './realtime/realtime.module.js';
 import { SkillsModule } from './skills/skills.module.js';
+import { ReferralsModule } from './referrals/referrals.module.js';
 import { StorageModule } from './storage/storage.module.js';
 import { TasksModule } from './tasks/tasks.module.js';
 import { TrainingModule } from './training/training.module.js';
@@ -34,10 +36,12 @@ import { TrainingModule } from './training/training.module.js';
     AuthModule,
     JobDeletionModule,
     JobsModule,
+    LegalModule,
     NotificationsModule,
     MatchingModule,
     PlansModule,
     RankingsModule,
+    ReferralsModule,
     TrainingModule,
     SkillsModule,
   ],

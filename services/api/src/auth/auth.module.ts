@@ -1,5 +1,6 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
+import { ReferralsModule } from '../referrals/referrals.module.js';
 import { TaskWorker } from '../tasks/task-worker.js';
 import { UsersModule } from '../users/users.module.js';
 import { AuthController } from './auth.controller.js';
@@ -11,7 +12,7 @@ import { SessionGuard } from './session.guard.js';
 import { SessionsService } from './sessions.service.js';
 
 @Module({
-  imports: [UsersModule],
+  imports: [ReferralsModule, UsersModule],
   controllers: [AuthController, MeController],
   providers: [AuthService, LoginRequestsService, MeService, SessionsService, { provide: APP_GUARD, useClass: SessionGuard }],
   exports: [AuthService, LoginRequestsService, SessionsService],

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../common/clock.js';
+import { ReferralsService } from '../referrals/referrals.service.js';
 import { buildPlanSql } from '../users/user-plan.js';
 import { UsersService } from '../users/users.service.js';
 import type { ChooseRoleDto, UserDto } from './dto/user.dto.js';
@@ -10,6 +11,7 @@ export class MeService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
+    private readonly referralsService: ReferralsService,
     private readonly usersService: UsersService,
   ) {}
 
@@ -27,9 +29,10 @@ export class MeService {
     return { ...user, onboarded: user.displayName !== null };
   }
 
-  async chooseRole(userId: string, { role }: ChooseRoleDto): Promise<UserDto> {
+  async chooseRole(userId: string, { role, referralCode }: ChooseRoleDto): Promise<UserDto> {
     await this.dataSource.transaction(async (manager) => {
       await this.usersService.setRole(manager, userId, role);
+      if (referralCode) await this.referralsService.createReferral(manager, userId, referralCode);
     });
     return this.getUser(userId);
   }

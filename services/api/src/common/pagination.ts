@@ -1,6 +1,6 @@
 import type { Type } from '@nestjs/common';
 import { ApiProperty } from '@nestjs/swagger';
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 import { ValidationError } from './errors/api-error.js';
 import { IntegerField, TextField } from './validation/fields.js';
 
@@ -28,6 +28,9 @@ export function createPageDto<Item>(itemClass: Type<Item>): Type<Page<Item>> {
   }
   return PageDto;
 }
+
+/** The sort key of a list ordered by time, then id. PostgreSQL has no year 0, which ISO 8601 allows. */
+export const timeAndIdCursorSchema = z.tuple([z.iso.datetime().refine((time) => !time.startsWith('0000')), z.guid()]);
 
 export function encodeCursor(sortKey: unknown): string {
   return Buffer.from(JSON.stringify(sortKey)).toString('base64url');

@@ -11,12 +11,14 @@ function isTimeZone(timeZone: string): boolean {
 }
 
 export const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/ });
+const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, ''));
+const priceSchema = z.coerce.number().int().positive();
 
 const configSchema = z.object({
   DATABASE_URL: databaseUrlSchema,
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   PORT: portSchema.default(3000),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, '')),
+  PUBLIC_URL: httpUrlSchema,
   APP_URL: z.string().endsWith('/').default('firstrung://'),
   SECRET_KEY: secretSchema,
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
@@ -28,6 +30,17 @@ const configSchema = z.object({
 
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
+  SUPPORT_EMAIL: z.email(),
+
+  PUSH_GATEWAY_URL: httpUrlSchema.optional(),
+  IOS_BUNDLE_ID: z.string().default('app.firstrung.mobile'),
+  PLAY_STORE_URL: httpUrlSchema.optional(),
+  APP_STORE_URL: httpUrlSchema.optional(),
+
+  CANDIDATE_PREMIUM_PRICE: priceSchema.default(199),
+  CANDIDATE_PRO_PRICE: priceSchema.default(399),
+  RECRUITER_PREMIUM_PRICE: priceSchema.default(1499),
+  RECRUITER_PRO_PRICE: priceSchema.default(3999),
 
   STORAGE_DIRECTORY: z.string(),
 });

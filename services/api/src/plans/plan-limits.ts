@@ -1,4 +1,4 @@
-import type { Plan, PlanLimitName } from '../common/enums.js';
+import type { Plan, PlanLimitName, Role } from '../common/enums.js';
 import { ApiError } from '../common/errors/api-error.js';
 
 /** The one table behind both enforcement and the Plans screen. */
@@ -11,6 +11,11 @@ export const PLAN_LIMITS: Record<PlanLimitName, Record<Plan, number>> = {
   trainingWeeks: { free: 1, premium: Infinity, pro: Infinity },
   openJobs: { free: 2, premium: 10, pro: Infinity },
   candidateSearch: { free: 0, premium: 0, pro: Infinity },
+};
+
+export const PLAN_LIMIT_NAMES_BY_ROLE: Record<Role, PlanLimitName[]> = {
+  candidate: ['applications', 'testAttempts', 'trainingWeeks'],
+  recruiter: ['openJobs', 'candidateSearch'],
 };
 
 /** Throws unless `plan` allows one more after `usedCount`. */

@@ -29,6 +29,10 @@ export class UsersService {
     if (rows.length === 0) throw new ApiError('unauthenticated', `User "${userId}" was deleted`);
   }
 
+  async addPoints(manager: EntityManager, userId: string, points: number): Promise<void> {
+    await manager.increment(User, { id: userId }, 'points', points);
+  }
+
   async setRole(manager: EntityManager, userId: string, role: Role): Promise<void> {
     const { affected } = await manager.update(User, { id: userId, role: IsNull() }, { role });
     if (affected === 0) throw new ApiError('role_already_chosen', `Cannot set role "${role}": the role is already set`);

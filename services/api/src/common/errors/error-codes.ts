@@ -4,6 +4,8 @@ export const ERROR_STATUSES = {
   validation_failed: 400,
   link_expired: 400,
   invalid_login_code: 400,
+  invalid_receipt: 400,
+  receipt_for_other_role: 400,
   invalid_lab_completion: 400,
 
   unauthenticated: 401,
@@ -24,6 +26,7 @@ export const ERROR_STATUSES = {
   invitation_limit_reached: 409,
   company_required: 409,
   profile_incomplete: 409,
+  receipt_already_used: 409,
   role_already_chosen: 409,
 
   payload_too_large: 413,

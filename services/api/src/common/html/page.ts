@@ -25,6 +25,7 @@ const STYLES = html`<style>
   label { display: block; margin-bottom: 8px; font-size: 14px; font-weight: 700; }
   input { width: 100%; min-height: 52px; padding: 0 16px; border: 1px solid var(--outline); border-radius: 14px; background: none; color: inherit; font: inherit; }
   .button { display: block; width: 100%; margin: 20px 0; padding: 14px; border: 0; border-radius: 999px; background: var(--text); color: var(--surface); font: inherit; font-weight: 700; text-align: center; text-decoration: none; }
+  .code { margin: 0; padding: 14px; border-radius: 14px; background: var(--background); color: var(--text); font: 700 26px/1.2 Menlo, Consolas, monospace; letter-spacing: 4px; text-align: center; }
   .error { color: var(--danger); }
 </style>`;
 

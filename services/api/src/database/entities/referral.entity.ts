@@ -30,4 +30,7 @@ export class Referral {
 
   @Column('timestamptz')
   createdAt: Date;
+
+  @Column('timestamptz', { nullable: true })
+  qualifiedAt: Date | null;
 }

@@ -1,0 +1,54 @@
+import { Injectable } from '@nestjs/common';
+import { DataSource, In, IsNull } from 'typeorm';
+import { Clock } from '../common/clock.js';
+import { NotFoundError } from '../common/errors/api-error.js';
+import { createPage, decodeCursor, type PageQueryDto, timeAndIdCursorSchema } from '../common/pagination.js';
+import { Notification } from '../database/entities/index.js';
+import { RealtimeService } from '../realtime/realtime.service.js';
+import type { NotificationDto, NotificationPageDto, UnreadCountDto } from './dto/notification.dto.js';
+import { NOTIFICATION_ROWS_SQL, type NotificationRow } from './notification-rows.js';
+import { getNotificationText } from './notification-text.js';
+
+function toNotificationDto(row: NotificationRow): NotificationDto {
+  const { id, type, applicationId, jobId, status, read, createdAt } = row;
+  return { id, type, ...getNotificationText(row), applicationId, jobId, status, read, createdAt };
+}
+
+@Injectable()
+export class InboxService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly realtime: RealtimeService,
+  ) {}
+
+  async listNotifications(userId: string, { cursor, limit }: PageQueryDto): Promise<NotificationPageDto> {
+    const [lastCreatedAt, lastId] = decodeCursor(cursor, timeAndIdCursorSchema) ?? [];
+    const rows = await this.dataSource.query<NotificationRow[]>(
+      `${NOTIFICATION_ROWS_SQL}
+       WHERE notifications.user_id = $1
+         AND ($2::timestamptz IS NULL OR (notifications.created_at, notifications.id) < ($2, $3::uuid))
+       ORDER BY notifications.created_at DESC, notifications.id DESC LIMIT $4`,
+      [userId, lastCreatedAt, lastId, limit + 1],
+    );
+    return createPage(rows.map(toNotificationDto), limit, ({ createdAt, id }) => [createdAt, id]);
+  }
+
+  async getUnreadCount(userId: string): Promise<UnreadCountDto> {
+    return { unreadCount: await this.dataSource.manager.countBy(Notification, { userId, readAt: IsNull() }) };
+  }
+
+  async emitCreatedEvents(notificationIds: string[]): Promise<void> {
+    const notifications = await this.dataSource.manager.findBy(Notification, { id: In(notificationIds) });
+    for (const { id, userId, type } of notifications) this.realtime.emitToUser(userId, 'notification:created', { id, type });
+  }
+
+  async markRead(userId: string, id: string): Promise<void> {
+    const { affected } = await this.dataSource.manager.update(Notification, { id, userId }, { readAt: this.clock.now() });
+    if (affected === 0) throw new NotFoundError('Notification', id);
+  }
+
+  async markAllRead(userId: string): Promise<void> {
+    await this.dataSource.manager.update(Notification, { userId, readAt: IsNull() }, { readAt: this.clock.now() });
+  }
+}
