@@ -4,6 +4,7 @@ import { InitialSchema1799588631965 } from './1799588631965-InitialSchema.js';
 import { AddAccountTables1799588872500 } from './1799588872500-AddAccountTables.js';
 import { EnrollmentScheduleOffset1799589021639 } from './1799589021639-EnrollmentScheduleOffset.js';
 import { AddReportsAndInvitations1799589281581 } from './1799589281581-AddReportsAndInvitations.js';
+import { AddReferralQualifiedAt1799589209400 } from './1799589209400-AddReferralQualifiedAt.js';
 
 export const MIGRATIONS: (new () => MigrationInterface)[] = [
   InitialSchema1799588631965,
@@ -11,4 +12,5 @@ export const MIGRATIONS: (new () => MigrationInterface)[] = [
   IndexRankEntryDate1799588901900,
   EnrollmentScheduleOffset1799589021639,
   AddReportsAndInvitations1799589281581,
+  AddReferralQualifiedAt1799589209400,
 ];
