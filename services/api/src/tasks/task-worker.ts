@@ -1,5 +1,14 @@
 import { type BeforeApplicationShutdown, Injectable, Logger } from '@nestjs/common';
-import { type CronItem, Logger as WorkerLogger, parseCronItems, run, type Runner, type RunnerOptions, runOnce, type TaskList } from 'graphile-worker';
+import {
+  type CronItem,
+  Logger as WorkerLogger,
+  parseCronItems,
+  run,
+  type Runner,
+  type RunnerOptions,
+  runOnce,
+  type TaskList,
+} from 'graphile-worker';
 import type { Pool } from 'pg';
 import { type Config, InjectConfig } from '../config/config.js';
 import { createPool } from '../database/create-pool.js';
@@ -31,12 +40,17 @@ export class TaskWorker implements BeforeApplicationShutdown {
   }
 
   async start(): Promise<void> {
-    this.runner = await run({ ...this.getOptions(), concurrency: CONCURRENCY, parsedCronItems: parseCronItems(this.cronItems) });
+    this.runner = await run({
+      ...this.getOptions(),
+      concurrency: CONCURRENCY,
+      parsedCronItems: parseCronItems(this.cronItems),
+    });
   }
 
   /** Runs the tasks that are due, and returns when none is left. */
   async runDueTasks(): Promise<void> {
-    await runOnce(this.getOptions());
+    // Without batching, runOnce can return before the result of its last task is written.
+    await runOnce({ ...this.getOptions(), preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } } });
   }
 
   async beforeApplicationShutdown(): Promise<void> {
