@@ -1,10 +1,13 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DataSource, type FindOptionsWhere, In, MoreThan } from 'typeorm';
-import { Application, Match } from '../database/entities/index.js';
+import { Application, Match, MatchVersion } from '../database/entities/index.js';
+import { computeVocabularyHash } from '../skills/vocabulary-files.js';
 import { TaskWorker } from '../tasks/task-worker.js';
 import { MatchingService } from './matching.service.js';
+import { FIT_FUNCTION_VERSION } from './scoring/fit-function.js';
 
 const BATCH_SIZE = 100;
+const CURRENT_VERSION = `${FIT_FUNCTION_VERSION}:${computeVocabularyHash()}`;
 
 /** Keeps the stored `Match` rows equal to what the feed would compute. */
 @Injectable()
@@ -20,6 +23,18 @@ export class MatchRecomputationService implements OnModuleInit {
     this.taskWorker.registerHandler('recompute-candidate-matches', ({ candidateId }) =>
       this.recomputeMatches({ candidateId }),
     );
+    this.taskWorker.registerCronHandler('recompute-outdated-matches', '*/10 * * * *', () =>
+      this.recomputeOutdatedMatches(),
+    );
+  }
+
+  private async recomputeOutdatedMatches(): Promise<void> {
+    const { manager } = this.dataSource;
+    const stored = await manager.findOneBy(MatchVersion, { id: 1 });
+    if (stored?.version === CURRENT_VERSION) return;
+    // Without a stored version the database is new, and every match is current.
+    if (stored) await this.recomputeMatches({});
+    await manager.upsert(MatchVersion, { id: 1, version: CURRENT_VERSION }, ['id']);
   }
 
   private async recomputeMatches(where: FindOptionsWhere<Application>): Promise<void> {

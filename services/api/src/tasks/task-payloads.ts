@@ -13,6 +13,7 @@ export interface TaskPayloads {
 
   'recompute-job-matches': { jobId: string };
   'recompute-candidate-matches': { candidateId: string };
+  'recompute-outdated-matches': NoPayload;
 }
 
 export type TaskName = keyof TaskPayloads;

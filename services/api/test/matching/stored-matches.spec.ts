@@ -1,5 +1,6 @@
+import { addHours } from 'date-fns';
 import { describe, expect, it } from 'vitest';
-import { CandidateProfile, Match } from '../../src/database/entities/index.js';
+import { CandidateProfile, Match, MatchVersion } from '../../src/database/entities/index.js';
 import { MatchingService } from '../../src/matching/matching.service.js';
 import { TaskQueue } from '../../src/tasks/task-queue.js';
 import { createJob } from '../factories/jobs.js';
@@ -50,6 +51,28 @@ describe('the stored match of an application', () => {
     await runTask('recompute-candidate-matches', { candidateId: candidate.id });
 
     expect((await getMatch()).reason).toContain('all 3 skills');
+  });
+
+  it('is recomputed after a change of the vocabulary', async () => {
+    const { getMatch } = await createMatchedApplication();
+    const { applicationId, score } = await getMatch();
+    await server.manager.update(Match, applicationId, { score: 1 });
+    await server.manager.save(MatchVersion, { id: 1, version: 'previous' });
+
+    await runTask('recompute-outdated-matches', {});
+
+    expect((await getMatch()).score).toBe(score);
+  });
+
+  it('is left alone while the vocabulary is unchanged', async () => {
+    await runTask('recompute-outdated-matches', {});
+    const { getMatch } = await createMatchedApplication();
+    const { computedAt } = await getMatch();
+    server.clock.setTime(addHours(computedAt, 1));
+
+    await runTask('recompute-outdated-matches', {});
+
+    expect((await getMatch()).computedAt).toEqual(computedAt);
   });
 
   it('needs no work for a candidate without applications', async () => {

@@ -14,6 +14,7 @@ export { JobReport } from './job-report.entity.js';
 export { JobRevisionCounter } from './job-revision-counter.entity.js';
 export { LoginRequest } from './login-request.entity.js';
 export { Match } from './match.entity.js';
+export { MatchVersion } from './match-version.entity.js';
 export { MutedPushCategory } from './muted-push-category.entity.js';
 export { Notification } from './notification.entity.js';
 export { RankEntry } from './rank-entry.entity.js';

@@ -5,6 +5,7 @@ import { AddAccountTables1799588872500 } from './1799588872500-AddAccountTables.
 import { EnrollmentScheduleOffset1799589021639 } from './1799589021639-EnrollmentScheduleOffset.js';
 import { AddReportsAndInvitations1799589281581 } from './1799589281581-AddReportsAndInvitations.js';
 import { AddReferralQualifiedAt1799589209400 } from './1799589209400-AddReferralQualifiedAt.js';
+import { MatchVersion1799589396127 } from './1799589396127-MatchVersion.js';
 
 export const MIGRATIONS: (new () => MigrationInterface)[] = [
   InitialSchema1799588631965,
@@ -13,4 +14,5 @@ export const MIGRATIONS: (new () => MigrationInterface)[] = [
   EnrollmentScheduleOffset1799589021639,
   AddReportsAndInvitations1799589281581,
   AddReferralQualifiedAt1799589209400,
+  MatchVersion1799589396127,
 ];

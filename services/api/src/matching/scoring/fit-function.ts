@@ -1,6 +1,9 @@
 import type { JobTable } from './job-table.js';
 import type { MatchCandidate } from './match-inputs.js';
 
+/** Increase this with any change to the code that alters scores or reasons; stored matches are then recomputed. */
+export const FIT_FUNCTION_VERSION = 1;
+
 /** One statement in two wordings: to the candidate, and to a recruiter about the candidate. */
 export interface Wording {
   candidate: string;
