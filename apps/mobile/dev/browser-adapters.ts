@@ -5,6 +5,7 @@ import { createFilePicker } from '@/adapters/file-picker';
 import type { DownloadedFile } from '@/adapters/file-viewer';
 import { createTokenStore } from '@/adapters/token-store';
 import { showToast } from '@/lib/toast';
+import { BrowserDateTimePicker } from './browser-date-time-picker';
 
 async function saveFile({ name, mimeType, content }: DownloadedFile): Promise<void> {
   const link = document.createElement('a');
@@ -21,6 +22,7 @@ async function previewShareSheet(message: string): Promise<void> {
 /** Replacements for the device adapters that fail in a browser. */
 export const browserAdapters: Partial<Adapters> = {
   tokenStore: createTokenStore(AsyncStorage),
+  DateTimePicker: BrowserDateTimePicker,
   filePicker: createFilePicker(({ file }) => file as File),
   fileViewer: { open: saveFile, clear: () => undefined },
   textSharer: { share: previewShareSheet },

@@ -6,6 +6,7 @@ export function createFakeAdapters(overrides: Partial<Adapters> = {}): Adapters 
   return {
     apiUrl: 'https://api.firstrung.test',
     tokenStore: createTokenStore(AsyncStorage),
+    DateTimePicker: () => null,
     filePicker: { pickPdf: jest.fn(async () => null), pickImage: jest.fn(async () => null) },
     fileViewer: { open: jest.fn(async () => undefined), clear: jest.fn() },
     textSharer: { share: jest.fn(async () => undefined) },

@@ -1,4 +1,5 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, type ComponentType } from 'react';
+import type { DateTimePickerProps } from './date-time-picker';
 import type { FilePicker } from './file-picker';
 import type { FileViewer } from './file-viewer';
 import type { TextSharer } from './text-sharer';
@@ -9,6 +10,7 @@ export interface Adapters {
   /** The API's origin, without a trailing slash. */
   apiUrl: string;
   tokenStore: TokenStore;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   filePicker: FilePicker;
   fileViewer: FileViewer;
   textSharer: TextSharer;

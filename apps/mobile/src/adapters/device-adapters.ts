@@ -1,4 +1,5 @@
 import type { Adapters } from './adapters';
+import { DeviceDateTimePicker } from './date-time-picker';
 import { deviceFilePicker } from './file-picker';
 import { deviceFileViewer } from './file-viewer';
 import { deviceTextSharer } from './text-sharer';
@@ -8,6 +9,7 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
   return {
     apiUrl,
     tokenStore: deviceTokenStore,
+    DateTimePicker: DeviceDateTimePicker,
     filePicker: deviceFilePicker,
     fileViewer: deviceFileViewer,
     textSharer: deviceTextSharer,

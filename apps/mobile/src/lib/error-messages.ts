@@ -4,6 +4,10 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   account_suspended: 'This account is suspended. Contact support for help.',
   invitation_limit_reached: 'You’ve sent all of today’s invitations. You can send more tomorrow.',
   job_taken_down: 'This job was taken down, so it can’t be changed or reopened.',
+  already_applied: 'You’ve already applied for this job.',
+  invalid_status_transition: 'This application has changed since you opened it. Here’s the latest.',
+  job_not_open: 'This job is no longer taking applications.',
+  profile_incomplete: 'Finish your profile before you apply.',
   link_expired: 'Link expired, request a new one',
   plan_limit_reached: 'You’ve reached the limit of your plan.',
 };

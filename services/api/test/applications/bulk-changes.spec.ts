@@ -31,7 +31,7 @@ function getStatuses(ids: string[]) {
 
 async function getNotifiedIds(ids: string[], type: Notification['type']) {
   const notifications = await server.manager.findBy(Notification, { applicationId: In(ids), type });
-  return notifications.map(({ applicationId }) => applicationId).toSorted();
+  return notifications.map(({ applicationId }) => applicationId!).toSorted();
 }
 
 describe('PUT /jobs/{id}/applications/status', () => {
