@@ -2,6 +2,7 @@ import { type DynamicModule, Module } from '@nestjs/common';
 import { ApplicationsModule } from './applications/applications.module.js';
 import { AssessmentsModule } from './assessments/assessments.module.js';
 import { AuthModule } from './auth/auth.module.js';
+import { CompaniesModule } from './companies/companies.module.js';
 import { ContentModule } from './content/content.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { type Dependencies, DependenciesModule } from './dependencies.js';
@@ -12,6 +13,7 @@ import { LegalModule } from './legal/legal.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { MatchingModule } from './matching/matching.module.js';
 import { PlansModule } from './plans/plans.module.js';
+import { ProfilesModule } from './profiles/profiles.module.js';
 import { RankingsModule } from './rankings/rankings.module.js';
 import { RateLimitsModule } from './rate-limits/rate-limits.module.js';
 import { RealtimeModule } from './realtime/realtime.module.js';
@@ -37,9 +39,11 @@ import { TrainingModule } from './training/training.module.js';
     JobDeletionModule,
     JobsModule,
     LegalModule,
+    CompaniesModule,
     NotificationsModule,
     MatchingModule,
     PlansModule,
+    ProfilesModule,
     RankingsModule,
     ReferralsModule,
     TrainingModule,

@@ -21,3 +21,7 @@ export function getCalendarMonth(instant: Date, timeZone: string): Period {
 export function formatCalendarDate(instant: Date, timeZone: string): string {
   return format(new TZDate(instant, timeZone), 'yyyy-MM-dd');
 }
+
+export function getCalendarYear(instant: Date, timeZone: string): number {
+  return new TZDate(instant, timeZone).getFullYear();
+}

@@ -10,6 +10,7 @@ export const RATE_LIMITS = {
   receiptsPerUser: { maxCount: 10, windowSeconds: 15 * MINUTE_SECONDS },
   deletionRequestsPerEmail: { maxCount: 3, windowSeconds: 60 * MINUTE_SECONDS },
   deletionRequestsPerAddress: { maxCount: 100, windowSeconds: 60 * MINUTE_SECONDS },
+  uploadsPerUser: { maxCount: 20, windowSeconds: 60 * MINUTE_SECONDS },
 } as const;
 
 export type RateLimitName = keyof typeof RATE_LIMITS;

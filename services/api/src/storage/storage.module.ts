@@ -3,13 +3,17 @@ import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
 import { CONFIG, type Config } from '../config/config.js';
 import { TaskWorker } from '../tasks/task-worker.js';
+import { StoredFilesService } from './stored-files.service.js';
 
 function createDisk(config: Config): Disk {
   return new Disk(new FSDriver({ location: config.STORAGE_DIRECTORY, visibility: 'private' }));
 }
 
 @Global()
-@Module({ providers: [{ provide: Disk, inject: [CONFIG], useFactory: createDisk }], exports: [Disk] })
+@Module({
+  providers: [{ provide: Disk, inject: [CONFIG], useFactory: createDisk }, StoredFilesService],
+  exports: [Disk, StoredFilesService],
+})
 export class StorageModule implements OnModuleInit {
   constructor(
     private readonly disk: Disk,

@@ -156,16 +156,18 @@ export function DateTimeField(options: FieldOptions = {}): PropertyDecorator {
   );
 }
 
-/** An http(s) address. "example.com/page" becomes "https://example.com/page". */
+/** An http(s) address. "example.com/page" becomes "https://example.com/page", and blank text becomes `null`. */
 export function WebUrlField({ maxLength, ...options }: TextOptions): PropertyDecorator {
   const message = 'Enter a web address like https://example.com.';
   return Field(
     options,
     { type: String, maxLength },
-    TransformText((text) => (URL_SCHEME_PATTERN.test(text.trim()) ? text.trim() : `https://${text.trim()}`)),
+    TransformText((text) => text.trim() || null),
+    TransformText((text) => (URL_SCHEME_PATTERN.test(text) ? text : `https://${text}`)),
     Matches(STORABLE_TEXT_PATTERN, { message }),
     MaxLength(maxLength, { message: `Use at most ${maxLength} characters.` }),
     IsUrl({ protocols: ['http', 'https'], require_protocol: true, disallow_auth: true }, { message }),
+    ValidateBy({ name: 'isParsableUrl', validator: { validate: (url: string) => URL.canParse(url) } }, { message }),
   );
 }
 

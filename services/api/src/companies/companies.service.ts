@@ -1,0 +1,44 @@
+import { Injectable } from '@nestjs/common';
+import { DataSource } from 'typeorm';
+import { Clock } from '../common/clock.js';
+import { NotFoundError } from '../common/errors/api-error.js';
+import { Company } from '../database/entities/index.js';
+import { UsersService } from '../users/users.service.js';
+import { buildCompanyRowSql, type CompanyRow, toCompanyDto } from './company-rows.js';
+import type { CompanyDto, SaveCompanyDto } from './dto/company.dto.js';
+
+@Injectable()
+export class CompaniesService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly usersService: UsersService,
+  ) {}
+
+  getCompany(companyId: string): Promise<CompanyDto> {
+    return this.getCompanyBy('id', companyId);
+  }
+
+  getOwnCompany(ownerId: string): Promise<CompanyDto> {
+    return this.getCompanyBy('owner_id', ownerId);
+  }
+
+  async saveCompany(ownerId: string, { name, website = null, sizeBand }: SaveCompanyDto): Promise<CompanyDto> {
+    await this.dataSource.transaction(async (manager) => {
+      await this.usersService.lockUser(manager, ownerId);
+      const company = await manager.findOneBy(Company, { ownerId });
+      if (company) await manager.update(Company, company.id, { name, website, sizeBand });
+      else await manager.insert(Company, { ownerId, name, website, sizeBand, createdAt: this.clock.now() });
+    });
+    return this.getOwnCompany(ownerId);
+  }
+
+  private async getCompanyBy(column: 'id' | 'owner_id', id: string): Promise<CompanyDto> {
+    const [row] = await this.dataSource.query<{ company: CompanyRow }[]>(
+      `SELECT ${buildCompanyRowSql('$2')} AS company FROM companies WHERE companies.${column} = $1`,
+      [id, this.clock.now()],
+    );
+    if (!row) throw new NotFoundError(`Company with ${column}`, id);
+    return toCompanyDto(row.company);
+  }
+}
