@@ -22,6 +22,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: '.', testMatch: '*.spec.ts' },
+    { name: 'labs', testDir: '.', testMatch: '*.labs.ts' },
     { name: 'screenshots', testDir: 'screenshots', testMatch: '*.ts' },
   ],
 });

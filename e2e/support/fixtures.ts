@@ -1,6 +1,6 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { createApiClient } from './api-client';
-import { startServer, type Server } from './server';
+import { startServer, type Server, type ServerOptions } from './server';
 
 const SERVER_START_TIMEOUT_MS = 300_000;
 
@@ -8,10 +8,10 @@ const SERVER_START_TIMEOUT_MS = 300_000;
 class ServerCache {
   private server?: Server;
 
-  constructor(private readonly includesDemo: boolean) {}
+  constructor(private readonly options: ServerOptions) {}
 
   async getServer(): Promise<Server> {
-    return (this.server ??= await startServer(this.includesDemo));
+    return (this.server ??= await startServer(this.options));
   }
 
   async discardServer(): Promise<void> {
@@ -20,9 +20,7 @@ class ServerCache {
   }
 }
 
-interface WorkerFixtures {
-  /** Seeds the demo data of `npm run dev`. */
-  includesDemo: boolean;
+interface WorkerFixtures extends ServerOptions {
   serverCache: ServerCache;
 }
 
@@ -38,11 +36,12 @@ interface TestFixtures {
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   includesDemo: [false, { scope: 'worker', option: true }],
+  usesLabSandbox: [false, { scope: 'worker', option: true }],
   isolatesDatabase: [false, { option: true }],
 
   serverCache: [
-    async ({ includesDemo }, use) => {
-      const serverCache = new ServerCache(includesDemo);
+    async ({ includesDemo, usesLabSandbox }, use) => {
+      const serverCache = new ServerCache({ includesDemo, usesLabSandbox });
       await use(serverCache);
       await serverCache.discardServer();
     },

@@ -6,6 +6,7 @@ import type { DownloadedFile } from '@/adapters/file-viewer';
 import { createTokenStore } from '@/adapters/token-store';
 import { showToast } from '@/lib/toast';
 import { BrowserDateTimePicker } from './browser-date-time-picker';
+import { IframeLabBrowser } from './iframe-lab-browser';
 
 async function saveFile({ name, mimeType, content }: DownloadedFile): Promise<void> {
   const link = document.createElement('a');
@@ -25,5 +26,6 @@ export const browserAdapters: Partial<Adapters> = {
   DateTimePicker: BrowserDateTimePicker,
   filePicker: createFilePicker(({ file }) => file as File),
   fileViewer: { open: saveFile, clear: () => undefined },
+  LabBrowser: IframeLabBrowser,
   textSharer: { share: previewShareSheet },
 };

@@ -9,6 +9,7 @@ export function createFakeAdapters(overrides: Partial<Adapters> = {}): Adapters 
     DateTimePicker: () => null,
     filePicker: { pickPdf: jest.fn(async () => null), pickImage: jest.fn(async () => null) },
     fileViewer: { open: jest.fn(async () => undefined), clear: jest.fn() },
+    LabBrowser: jest.fn(() => null),
     textSharer: { share: jest.fn(async () => undefined) },
     ...overrides,
   };

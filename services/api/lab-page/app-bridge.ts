@@ -2,7 +2,8 @@ type AppMessage =
   | { type: 'ready'; checkCount: number }
   | { type: 'draft'; code: string }
   | { type: 'passed'; completion: string }
-  | { type: 'reload' };
+  | { type: 'reload' }
+  | { type: 'failed' };
 
 declare global {
   interface Window {

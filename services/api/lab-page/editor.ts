@@ -4,6 +4,7 @@ import { EditorView, keymap, lineNumbers } from '@codemirror/view';
 import type { LabView } from '../src/lab-server/lab-responses.js';
 import { launchOptions, postToApp } from './app-bridge.js';
 import { createElement, getElement } from './dom.js';
+import { hangingIndent } from './hanging-indent.js';
 import { getFileProfile, highlighter } from './languages.js';
 
 const SYMBOL_ROW_HEIGHT = 64;
@@ -11,7 +12,7 @@ const SYMBOL_ROW_HEIGHT = 64;
 const editorTheme = EditorView.theme(
   {
     '&.cm-focused': { outline: 'none' },
-    '.cm-scroller': { font: '400 13px/1.54 var(--code-font)' },
+    '.cm-scroller': { fontFamily: 'var(--code-font)', lineHeight: '20px' },
     '.cm-content': { minHeight: '140px', padding: '0 6px 4px 0', caretColor: 'var(--code-keyword)' },
     '.cm-gutters': { border: 'none', background: 'none', color: 'var(--code-comment)' },
     '.cm-lineNumbers .cm-gutterElement': { minWidth: '28px', padding: '0 4px 0 8px' },
@@ -57,6 +58,7 @@ export function createEditor({ fileName, starter }: LabView): EditorView {
       keymap.of([...defaultKeymap, ...historyKeymap, indentWithTab]),
       editorTheme,
       EditorView.lineWrapping,
+      hangingIndent,
       EditorView.scrollMargins.of(() => ({ bottom: SYMBOL_ROW_HEIGHT })),
       EditorView.contentAttributes.of({ 'aria-label': `Code of ${fileName}` }),
       EditorView.updateListener.of((update) => {

@@ -28,11 +28,7 @@
       <symbol id="icon-failed" viewBox="0 0 24 24"><path d="m7 7 10 10M17 7 7 17" /></symbol>
     </svg>
 
-    <div id="load-failure" class="load-failure" role="alert" hidden>
-      <h1>The lab didn't open</h1>
-      <p id="load-failure-message"></p>
-      <button class="button" data-reload>Try again</button>
-    </div>
+    <p id="load-failure" class="load-failure" hidden>Open this lab from the Firstrung app.</p>
 
     <main id="lab" hidden>
       <p id="notice" class="panel notice" hidden></p>
@@ -80,7 +76,7 @@
       <div id="problem" class="panel problem" role="alert" hidden>
         <strong id="problem-title"></strong>
         <pre id="problem-detail"></pre>
-        <button id="problem-reload" class="button" data-reload>Reload lab</button>
+        <button id="problem-reload" class="button">Reload lab</button>
       </div>
 
       <div id="checks" class="panel checks"></div>

@@ -8,7 +8,6 @@ const CODE_TOO_LONG_MESSAGE = 'Your file is too long. Keep it under 20,000 chara
 
 const ERROR_MESSAGES: Record<string, string> = {
   unauthenticated: 'This lab has been open for a while. Reload it to carry on; your code is saved.',
-  not_found: 'This lab is not available right now. Please try again later.',
   rate_limited: "That's a lot of runs. Take a minute to read your code, then run again.",
   lab_queue_full: 'Many people are running code right now. Try again in a few seconds.',
   validation_failed: CODE_TOO_LONG_MESSAGE,

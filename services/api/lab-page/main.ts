@@ -70,13 +70,11 @@ function showLab(lab: LabView): void {
   postToApp({ type: 'ready', checkCount: lab.checkNames.length });
 }
 
-function showLoadFailure({ message }: LabRequestError): void {
+function showLoadFailure(): void {
   getElement('load-failure').hidden = false;
-  getElement('load-failure-message').textContent = message;
+  postToApp({ type: 'failed' });
 }
 
 document.documentElement.dataset.theme = launchOptions.theme;
-for (const button of document.querySelectorAll('[data-reload]')) {
-  button.addEventListener('click', () => postToApp({ type: 'reload' }));
-}
+getElement('problem-reload').addEventListener('click', () => postToApp({ type: 'reload' }));
 fetchLab().then(showLab, showLoadFailure);

@@ -2,6 +2,7 @@ import { createContext, useContext, type ComponentType } from 'react';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { FilePicker } from './file-picker';
 import type { FileViewer } from './file-viewer';
+import type { LabBrowserProps } from './lab-browser';
 import type { TextSharer } from './text-sharer';
 import type { TokenStore } from './token-store';
 
@@ -13,6 +14,7 @@ export interface Adapters {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   filePicker: FilePicker;
   fileViewer: FileViewer;
+  LabBrowser: ComponentType<LabBrowserProps>;
   textSharer: TextSharer;
 }
 

@@ -2,6 +2,7 @@ import type { Adapters } from './adapters';
 import { DeviceDateTimePicker } from './date-time-picker';
 import { deviceFilePicker } from './file-picker';
 import { deviceFileViewer } from './file-viewer';
+import { DeviceLabBrowser } from './lab-browser';
 import { deviceTextSharer } from './text-sharer';
 import { deviceTokenStore } from './token-store';
 
@@ -12,6 +13,7 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     DateTimePicker: DeviceDateTimePicker,
     filePicker: deviceFilePicker,
     fileViewer: deviceFileViewer,
+    LabBrowser: DeviceLabBrowser,
     textSharer: deviceTextSharer,
   };
 }

@@ -8,6 +8,7 @@ import { Text } from './text';
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 const RING_SIZES = {
+  36: { strokeWidth: 3, variant: 'label' },
   40: { strokeWidth: 4, variant: 'label' },
   56: { strokeWidth: 4, variant: 'heading' },
   68: { strokeWidth: 6, variant: 'heading' },

@@ -9,13 +9,12 @@ const HEIGHTS = { small: 28, large: 36 };
 
 const TAG_TONES = {
   ...TONES,
-  solidPrimary: { foreground: 'onPrimary', background: 'primary' },
   solidAccent: { foreground: 'onAccent', background: 'accent' },
 } satisfies Record<string, { foreground: ColorName; background: ColorName }>;
 
 interface TagProps {
   label: string;
-  tone?: Tone | 'solidPrimary' | 'solidAccent';
+  tone?: Tone | 'solidAccent';
   size?: keyof typeof HEIGHTS;
   icon?: IconName;
   trailingIcon?: IconName;

@@ -8,6 +8,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   invalid_status_transition: 'This application has changed since you opened it. Here’s the latest.',
   job_not_open: 'This job is no longer taking applications.',
   profile_incomplete: 'Finish your profile before you apply.',
+  invalid_lab_completion: 'That result has expired. Run the checks again.',
   link_expired: 'Link expired, request a new one',
   plan_limit_reached: 'You’ve reached the limit of your plan.',
 };

@@ -81,7 +81,7 @@ export const DARK_PALETTE: Palette = {
   scrim: '#000000A6',
 };
 
-/** A foreground colour with the quiet fill that it is readable on. */
+/** A foreground colour with the fill that it is readable on. */
 export const TONES = {
   primary: { foreground: 'primary', background: 'primarySoft' },
   success: { foreground: 'success', background: 'successSoft' },
@@ -89,6 +89,8 @@ export const TONES = {
   violet: { foreground: 'violet', background: 'violetSoft' },
   accent: { foreground: 'accentText', background: 'accentSoft' },
   neutral: { foreground: 'textSecondary', background: 'surfaceMuted' },
+  solidPrimary: { foreground: 'onPrimary', background: 'primary' },
+  solidSuccess: { foreground: 'onPrimary', background: 'success' },
 } as const satisfies Record<string, { foreground: ColorName; background: ColorName }>;
 
 export type Tone = keyof typeof TONES;

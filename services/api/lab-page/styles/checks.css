@@ -40,6 +40,7 @@
 
 .check summary {
   gap: 10px;
+  padding: 8px 0;
 }
 
 .check[data-status='failed'] summary {
@@ -64,7 +65,7 @@
 .check-output {
   display: grid;
   gap: 4px;
-  margin: -8px 0 10px 27px;
+  margin: -6px 0 8px 27px;
 }
 
 .check-output pre,
@@ -93,12 +94,8 @@
   font: inherit;
 }
 
-/* Unwrapped, so that a compiler's caret stays under the character it points to. */
 .problem pre.compiler-output {
-  max-width: 100%;
-  overflow-x: auto;
   font: 400 12px/1.54 var(--code-font);
-  white-space: pre;
 }
 
 #console {

@@ -18,7 +18,12 @@ pre {
   border-radius: 14px;
   background: var(--code-background);
   color: var(--code-text);
+  font-size: 12px;
   white-space: pre;
+}
+
+.prose pre code {
+  font: inherit;
 }
 
 .token-keyword {
@@ -34,9 +39,21 @@ pre {
 }
 
 .editor {
+  margin: 0 -8px;
   border-radius: 22px;
   background: var(--code-background);
   color: var(--code-text);
+}
+
+/* 12px fits 42 characters on a 360-pixel phone. */
+.editor .cm-editor {
+  font-size: 12px;
+}
+
+@media (min-width: 390px) {
+  .editor .cm-editor {
+    font-size: 13px;
+  }
 }
 
 .editor header {

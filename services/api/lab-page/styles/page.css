@@ -182,10 +182,7 @@ summary::-webkit-details-marker {
 }
 
 .load-failure {
-  display: grid;
-  justify-items: center;
-  gap: 12px;
-  padding: 25vh 32px 32px;
+  padding: 32px;
   text-align: center;
 }
 

@@ -1,0 +1,57 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type {
+  LabCompletionDto,
+  LabSessionDto,
+  TrainingPathDto,
+  TrainingPathPageDto,
+} from '@/api/generated/api.schemas';
+import { completeLab, createLabSession, dropPath, enrollInPath, listTrainingPaths } from '@/api/generated/training';
+
+const PATHS_KEY = ['training-paths'];
+
+/** One query serves every training screen, so each path opens at once and offline. */
+export function useTrainingPaths(): UseQueryResult<TrainingPathDto[]> {
+  return useQuery({ queryKey: PATHS_KEY, queryFn: () => listTrainingPaths(), select: (page) => page.items });
+}
+
+function useCachePath(): (path: TrainingPathDto) => void {
+  const queryClient = useQueryClient();
+  return (path) =>
+    queryClient.setQueryData<TrainingPathPageDto>(
+      PATHS_KEY,
+      (page) => page && { ...page, items: page.items.map((item) => (item.id === path.id ? path : item)) },
+    );
+}
+
+export function useEnroll(): UseMutationResult<TrainingPathDto, Error, string> {
+  return useMutation({ mutationFn: (pathId) => enrollInPath(pathId), onSuccess: useCachePath() });
+}
+
+export function useDropPath(): UseMutationResult<TrainingPathDto, Error, string> {
+  return useMutation({ mutationFn: (pathId) => dropPath(pathId), onSuccess: useCachePath() });
+}
+
+/** A new token reloads the lab page, so only a new `loadCount` fetches one. */
+export function useLabSession(pathId: string, week: number, loadCount: number): UseQueryResult<LabSessionDto> {
+  return useQuery({
+    queryKey: ['lab-session', pathId, week, loadCount],
+    queryFn: () => createLabSession(pathId, week),
+    staleTime: 'static',
+    gcTime: 0,
+    meta: { isMemoryOnly: true, isSilent: true },
+  });
+}
+
+export function useCompleteLab(pathId: string, week: number): UseMutationResult<LabCompletionDto, Error, string> {
+  const cachePath = useCachePath();
+  return useMutation({
+    mutationFn: (completion) => completeLab(pathId, week, { completion }),
+    onSuccess: ({ path }) => cachePath(path),
+  });
+}
