@@ -34,3 +34,14 @@ export const TRAIT_LABELS = {
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** The short form for cards: a remote job shows "Remote" instead of its office. */
+export function formatJobLocation({ location, remote }: { location: string; remote: boolean }): string {
+  return remote ? 'Remote' : location;
+}
+
+export function getMatchLabel(score: number): string {
+  if (score >= 75) return 'Strong match';
+  if (score >= 50) return 'Good match';
+  return score >= 25 ? 'Partial match' : 'Low match';
+}
