@@ -603,6 +603,175 @@ export interface SavedJobPageDto {
   nextCursor: string | null;
 }
 
+export type Plan = (typeof Plan)[keyof typeof Plan];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const Plan = {
+  free: 'free',
+  premium: 'premium',
+  pro: 'pro',
+} as const;
+
+export type PlanLimitName = (typeof PlanLimitName)[keyof typeof PlanLimitName];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const PlanLimitName = {
+  applications: 'applications',
+  testAttempts: 'testAttempts',
+  trainingWeeks: 'trainingWeeks',
+  openJobs: 'openJobs',
+  candidateSearch: 'candidateSearch',
+} as const;
+
+export interface PlanLimitDto {
+  name: PlanLimitName;
+  /**
+   * Null when unlimited.
+   * @nullable
+   */
+  value: number | null;
+}
+
+export interface PlanOfferDto {
+  plan: Plan;
+  /** Whole rupees a month. */
+  monthlyPrice: number;
+  /** The limits of the user's role, in the same order for every plan. */
+  limits: PlanLimitDto[];
+  /** Whether the plan highlights a candidate's profile. */
+  highlighted: boolean;
+}
+
+export interface PlanUsageDto {
+  used: number;
+  /**
+   * Null when unlimited.
+   * @nullable
+   */
+  limit: number | null;
+  /**
+   * Null when unlimited.
+   * @nullable
+   */
+  remaining: number | null;
+  /**
+   * Null when the limit is not per period.
+   * @nullable
+   */
+  resetsAt: string | null;
+  name: PlanLimitName;
+}
+
+export interface PlanCatalogDto {
+  /** From the lowest plan to the highest. */
+  offers: PlanOfferDto[];
+  /** For test attempts, the usage of the track with the most attempts today. */
+  usage: PlanUsageDto[];
+}
+
+export interface EntitlementDto {
+  plan: Plan;
+  /**
+   * Null when the plan does not expire.
+   * @nullable
+   */
+  expiresAt: string | null;
+  /** Where the receipt came from, or "none" for the Free plan. */
+  source: string;
+}
+
+export interface VerifyReceiptDto {
+  /**
+   * @minLength 1
+   * @maxLength 50
+   */
+  source: string;
+  /**
+   * @minLength 1
+   * @maxLength 20000
+   */
+  receipt: string;
+}
+
+export type NotificationType = (typeof NotificationType)[keyof typeof NotificationType];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const NotificationType = {
+  application_status: 'application_status',
+  interview_rescheduled: 'interview_rescheduled',
+  job_deleted: 'job_deleted',
+  invitation: 'invitation',
+  new_applicants: 'new_applicants',
+  referral_qualified: 'referral_qualified',
+} as const;
+
+/**
+ * @nullable
+ */
+export type NotificationDtoStatus = ApplicationStatus | null;
+
+export interface NotificationDto {
+  id: string;
+  type: NotificationType;
+  title: string;
+  body: string;
+  /** @nullable */
+  applicationId: string | null;
+  /** @nullable */
+  jobId: string | null;
+  /** @nullable */
+  status: NotificationDtoStatus;
+  read: boolean;
+  createdAt: string;
+}
+
+export interface NotificationPageDto {
+  items: NotificationDto[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface UnreadCountDto {
+  unreadCount: number;
+}
+
+export type DevicePlatform = (typeof DevicePlatform)[keyof typeof DevicePlatform];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const DevicePlatform = {
+  ios: 'ios',
+  android: 'android',
+} as const;
+
+export interface RegisterDeviceDto {
+  /**
+   * @minLength 1
+   * @maxLength 512
+   */
+  token: string;
+  platform: DevicePlatform;
+}
+
+export type PushCategory = (typeof PushCategory)[keyof typeof PushCategory];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const PushCategory = {
+  applicationUpdates: 'applicationUpdates',
+  invitations: 'invitations',
+  referrals: 'referrals',
+  newApplicants: 'newApplicants',
+} as const;
+
+export interface PushSettingDto {
+  category: PushCategory;
+  enabled: boolean;
+}
+
+export interface PushSettingsDto {
+  /** The categories of the user's role. */
+  items: PushSettingDto[];
+}
+
 export interface AssessmentItemDto {
   id: string;
   situation: string;
@@ -831,15 +1000,6 @@ export const Role = {
   recruiter: 'recruiter',
 } as const;
 
-export type Plan = (typeof Plan)[keyof typeof Plan];
-
-// eslint-disable-next-line @typescript-eslint/no-redeclare
-export const Plan = {
-  free: 'free',
-  premium: 'premium',
-  pro: 'pro',
-} as const;
-
 /**
  * @nullable
  */
@@ -876,6 +1036,285 @@ export interface ChooseRoleDto {
    * @maxLength 20
    */
   referralCode?: string;
+}
+
+export type ReferralState = (typeof ReferralState)[keyof typeof ReferralState];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ReferralState = {
+  pending: 'pending',
+  qualified: 'qualified',
+} as const;
+
+export type ReferralStep = (typeof ReferralStep)[keyof typeof ReferralStep];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ReferralStep = {
+  profile: 'profile',
+  test: 'test',
+} as const;
+
+/**
+ * Why a pending referral can never qualify.
+ */
+export type IneligibilityReason = (typeof IneligibilityReason)[keyof typeof IneligibilityReason];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const IneligibilityReason = {
+  recruiter: 'recruiter',
+  alreadyRewarded: 'alreadyRewarded',
+} as const;
+
+/**
+ * Why a pending referral can never qualify.
+ * @nullable
+ */
+export type ReferralDtoIneligibilityReason = IneligibilityReason | null;
+
+export interface ReferralDto {
+  id: string;
+  /**
+   * First name and last initial. Null until the referee saves a name.
+   * @nullable
+   */
+  name: string | null;
+  state: ReferralState;
+  remainingSteps: ReferralStep[];
+  /**
+   * Why a pending referral can never qualify.
+   * @nullable
+   */
+  ineligibilityReason: ReferralDtoIneligibilityReason;
+  rewardPoints: number;
+  createdAt: string;
+  /** @nullable */
+  qualifiedAt: string | null;
+}
+
+export interface ReferralPageDto {
+  items: ReferralDto[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface ReferralSummaryDto {
+  code: string;
+  inviteUrl: string;
+  /** What the next qualified referral earns. */
+  rewardPoints: number;
+  earnedPoints: number;
+}
+
+export interface CloseAndRejectDto {
+  /**
+   * Shown to the candidate.
+   * @minLength 0
+   * @maxLength 1000
+   */
+  message?: string;
+}
+
+export interface JobClosureDto {
+  rejectedCount: number;
+}
+
+/**
+ * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
+ * @nullable
+ */
+export type CreateJobDtoSalaryMin = number | string | null;
+
+/**
+ * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
+ * @nullable
+ */
+export type CreateJobDtoSalaryMax = number | string | null;
+
+export interface CreateJobDto {
+  /**
+   * @minLength 2
+   * @maxLength 120
+   */
+  title: string;
+  /**
+   * @minLength 50
+   * @maxLength 5000
+   */
+  description: string;
+  /**
+   * One or more cities. May be empty for a remote job.
+   * @minLength 0
+   * @maxLength 200
+   */
+  location: string;
+  remote?: boolean;
+  type: JobType;
+  /**
+   * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
+   * @nullable
+   */
+  salaryMin?: CreateJobDtoSalaryMin;
+  /**
+   * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
+   * @nullable
+   */
+  salaryMax?: CreateJobDtoSalaryMax;
+  /**
+   * Pasted lists are split; 1 to 15 skills must remain.
+   * @minItems 1
+   * @maxItems 50
+   */
+  skills: string[];
+}
+
+export interface ApplicantFunnelDto {
+  applied: number;
+  viewed: number;
+  shortlisted: number;
+  interview: number;
+  offered: number;
+}
+
+export interface OwnJobDto {
+  /** @nullable */
+  salaryMin: number | null;
+  /** @nullable */
+  salaryMax: number | null;
+  id: string;
+  title: string;
+  location: string;
+  remote: boolean;
+  type: JobType;
+  skills: string[];
+  state: JobState;
+  nextStates: JobState[];
+  createdAt: string;
+  /** @nullable */
+  publishedAt: string | null;
+  /**
+   * Why an operator took the job down, if one did.
+   * @nullable
+   */
+  takedownReason: string | null;
+  /** Applications in every status. */
+  applicantCount: number;
+  /** Applications from applied through interview. */
+  activeCount: number;
+  /** Applications that have had no reply for 14 days. */
+  waitingCount: number;
+  funnel: ApplicantFunnelDto;
+  description: string;
+}
+
+/**
+ * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
+ * @nullable
+ */
+export type UpdateJobDtoSalaryMin = number | string | null;
+
+/**
+ * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
+ * @nullable
+ */
+export type UpdateJobDtoSalaryMax = number | string | null;
+
+export interface UpdateJobDto {
+  /**
+   * @minLength 2
+   * @maxLength 120
+   */
+  title?: string;
+  /**
+   * @minLength 50
+   * @maxLength 5000
+   */
+  description?: string;
+  /**
+   * One or more cities. May be empty for a remote job.
+   * @minLength 0
+   * @maxLength 200
+   */
+  location?: string;
+  remote?: boolean;
+  type?: JobType;
+  /**
+   * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
+   * @nullable
+   */
+  salaryMin?: UpdateJobDtoSalaryMin;
+  /**
+   * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
+   * @nullable
+   */
+  salaryMax?: UpdateJobDtoSalaryMax;
+  /**
+   * Pasted lists are split; 1 to 15 skills must remain.
+   * @minItems 1
+   * @maxItems 50
+   */
+  skills?: string[];
+}
+
+export interface ChangeJobStateDto {
+  state: JobState;
+}
+
+export interface OwnJobSummaryDto {
+  /** @nullable */
+  salaryMin: number | null;
+  /** @nullable */
+  salaryMax: number | null;
+  id: string;
+  title: string;
+  location: string;
+  remote: boolean;
+  type: JobType;
+  skills: string[];
+  state: JobState;
+  nextStates: JobState[];
+  createdAt: string;
+  /** @nullable */
+  publishedAt: string | null;
+  /**
+   * Why an operator took the job down, if one did.
+   * @nullable
+   */
+  takedownReason: string | null;
+  /** Applications in every status. */
+  applicantCount: number;
+  /** Applications from applied through interview. */
+  activeCount: number;
+  /** Applications that have had no reply for 14 days. */
+  waitingCount: number;
+  funnel: ApplicantFunnelDto;
+}
+
+export interface JobStateCountsDto {
+  draft: number;
+  open: number;
+  closed: number;
+}
+
+export interface OwnJobPageDto {
+  items: OwnJobSummaryDto[];
+  /** @nullable */
+  nextCursor: string | null;
+  stateCounts: JobStateCountsDto;
+  /** Applications to any of the jobs that have had no reply for 14 days. */
+  waitingCount: number;
+  openJobQuota: QuotaDto;
+  plan: Plan;
+}
+
+export interface SalaryRangeDto {
+  /** @nullable */
+  salaryMin: number | null;
+  /** @nullable */
+  salaryMax: number | null;
+}
+
+export interface SupportContactDto {
+  email: string;
 }
 
 export interface TrainingModuleDto {
@@ -996,6 +1435,8 @@ export const ErrorCode = {
   validation_failed: 'validation_failed',
   link_expired: 'link_expired',
   invalid_login_code: 'invalid_login_code',
+  invalid_receipt: 'invalid_receipt',
+  receipt_for_other_role: 'receipt_for_other_role',
   invalid_lab_completion: 'invalid_lab_completion',
   unauthenticated: 'unauthenticated',
   account_suspended: 'account_suspended',
@@ -1007,24 +1448,18 @@ export const ErrorCode = {
   already_applied: 'already_applied',
   invalid_status_transition: 'invalid_status_transition',
   job_not_open: 'job_not_open',
+  job_taken_down: 'job_taken_down',
+  invalid_job_state: 'invalid_job_state',
+  invitation_limit_reached: 'invitation_limit_reached',
+  company_required: 'company_required',
   profile_incomplete: 'profile_incomplete',
+  receipt_already_used: 'receipt_already_used',
   role_already_chosen: 'role_already_chosen',
   payload_too_large: 'payload_too_large',
   rate_limited: 'rate_limited',
   lab_queue_full: 'lab_queue_full',
   internal_error: 'internal_error',
   service_unavailable: 'service_unavailable',
-} as const;
-
-export type PlanLimitName = (typeof PlanLimitName)[keyof typeof PlanLimitName];
-
-// eslint-disable-next-line @typescript-eslint/no-redeclare
-export const PlanLimitName = {
-  applications: 'applications',
-  testAttempts: 'testAttempts',
-  trainingWeeks: 'trainingWeeks',
-  openJobs: 'openJobs',
-  candidateSearch: 'candidateSearch',
 } as const;
 
 export type ErrorDtoFieldErrors = { [key: string]: string };
@@ -1176,12 +1611,66 @@ export type ListSavedJobsParams = {
   limit?: number;
 };
 
+export type ListNotificationsParams = {
+  /**
+   * @minLength 0
+   * @maxLength 500
+   */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+};
+
 export type GetLeaderboardParams = {
   track?: RankTrack;
 };
 
 export type GetRankSummaryParams = {
   track?: RankTrack;
+};
+
+export type ListReferralsParams = {
+  /**
+   * @minLength 0
+   * @maxLength 500
+   */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+};
+
+export type ListOwnJobsParams = {
+  /**
+   * @minLength 0
+   * @maxLength 500
+   */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  state?: JobState;
+};
+
+export type PreviewSalaryParams = {
+  type: JobType;
+  /**
+   * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
+   * @nullable
+   */
+  salaryMin?: number | string | null;
+  /**
+   * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
+   * @nullable
+   */
+  salaryMax?: number | string | null;
 };
 
 export type SuggestSkillsParams = {
