@@ -1,6 +1,6 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, type ColorName } from '@/theme';
+import { radii, spacing, useTheme, type ColorName } from '@/theme';
 import { Card } from './card';
 import { Icon } from './icon';
 import { Column, Divider } from './layout';
@@ -68,7 +68,33 @@ export function ListCard({ children }: PropsWithChildren): ReactElement {
   );
 }
 
+interface ListCardItemProps extends PropsWithChildren {
+  index: number;
+  count: number;
+}
+
+/** One row's part of a `ListCard`, for a `PagedList` with `ItemSeparatorComponent={null}`. */
+export function ListCardItem({ index, count, children }: ListCardItemProps): ReactElement {
+  const backgroundColor = useTheme().colors.surface;
+  return (
+    <View
+      style={[
+        styles.item,
+        index === 0 && styles.firstItem,
+        index === count - 1 && styles.lastItem,
+        { backgroundColor },
+      ]}
+    >
+      {index > 0 && <Divider />}
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 56, paddingVertical: spacing.sm },
   card: { gap: 0, paddingVertical: spacing.xs },
+  item: { paddingHorizontal: spacing.lg },
+  firstItem: { paddingTop: spacing.xs, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  lastItem: { paddingBottom: spacing.xs, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
 });
