@@ -12,13 +12,9 @@ declare global {
 }
 
 // The app passes these in the URL fragment, which is never sent to a server or written to its logs.
-const parameters = new URLSearchParams(location.hash.slice(1));
-
-export const launchOptions = {
-  token: parameters.get('token') ?? '',
-  theme: parameters.get('theme') ?? 'light',
-  draft: parameters.get('draft'),
-};
+export function getLaunchOption(name: 'token' | 'theme' | 'draft'): string | null {
+  return new URLSearchParams(location.hash.slice(1)).get(name);
+}
 
 export function postToApp(message: AppMessage): void {
   window.ReactNativeWebView?.postMessage(JSON.stringify(message));

@@ -2,12 +2,22 @@ import { defaultKeymap, history, historyKeymap, indentMore, indentWithTab, undo 
 import { indentOnInput, indentUnit, syntaxHighlighting } from '@codemirror/language';
 import { EditorView, keymap, lineNumbers } from '@codemirror/view';
 import type { LabView } from '../src/lab-server/lab-responses.js';
-import { launchOptions, postToApp } from './app-bridge.js';
+import { getLaunchOption, postToApp } from './app-bridge.js';
 import { createElement, getElement } from './dom.js';
 import { hangingIndent } from './hanging-indent.js';
 import { getFileProfile, highlighter } from './languages.js';
 
 const SYMBOL_ROW_HEIGHT = 64;
+
+const STRAIGHT_QUOTES: Record<string, string> = { '‘': "'", '’': "'", '“': '"', '”': '"' };
+
+// Some phone keyboards type curly quotes, which no compiler accepts.
+const straightQuoteInput = EditorView.inputHandler.of((view, from, to, text) => {
+  const insert = STRAIGHT_QUOTES[text];
+  if (text.length !== 1 || !insert) return false;
+  view.dispatch({ changes: { from, to, insert }, selection: { anchor: from + 1 }, userEvent: 'input.type' });
+  return true;
+});
 
 const editorTheme = EditorView.theme(
   {
@@ -47,7 +57,7 @@ export function createEditor({ fileName, starter }: LabView): EditorView {
   const profile = getFileProfile(fileName);
   const view = new EditorView({
     parent: getElement('editor'),
-    doc: launchOptions.draft ?? starter,
+    doc: getLaunchOption('draft') ?? starter,
     extensions: [
       profile.language,
       syntaxHighlighting(highlighter),
@@ -59,6 +69,7 @@ export function createEditor({ fileName, starter }: LabView): EditorView {
       editorTheme,
       EditorView.lineWrapping,
       hangingIndent,
+      straightQuoteInput,
       EditorView.scrollMargins.of(() => ({ bottom: SYMBOL_ROW_HEIGHT })),
       EditorView.contentAttributes.of({ 'aria-label': `Code of ${fileName}` }),
       EditorView.updateListener.of((update) => {

@@ -1,5 +1,5 @@
 import type { LabView, RunResponse } from '../src/lab-server/lab-responses.js';
-import { launchOptions } from './app-bridge.js';
+import { getLaunchOption } from './app-bridge.js';
 
 // Long enough for a full queue ahead of the run.
 const REQUEST_TIMEOUT_MS = 60_000;
@@ -27,7 +27,7 @@ async function sendRequest<Body>(path: string, options: RequestInit = {}): Promi
   try {
     const response = await fetch(path, {
       ...options,
-      headers: { Authorization: `Bearer ${launchOptions.token}`, 'Content-Type': 'application/json' },
+      headers: { Authorization: `Bearer ${getLaunchOption('token')}`, 'Content-Type': 'application/json' },
       signal: abortController.signal,
     });
     const body = await response.json();

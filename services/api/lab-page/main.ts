@@ -1,5 +1,5 @@
 import type { LabView } from '../src/lab-server/lab-responses.js';
-import { launchOptions, postToApp } from './app-bridge.js';
+import { getLaunchOption, postToApp } from './app-bridge.js';
 import { createElement, getElement } from './dom.js';
 import { createEditor } from './editor.js';
 import { fetchLab, type LabRequestError, runCode } from './lab-api.js';
@@ -15,7 +15,7 @@ function showInstructions({ notice, lessonHtml, taskTitle, taskHtml }: LabView):
   const wordCount = getElement('lesson-text').textContent.split(/\s+/).length;
   getElement('reading-time').textContent = `${Math.ceil(wordCount / WORDS_PER_MINUTE)} min read, with an example`;
   // A learner who returns to a draft has read the lesson.
-  getElement('lesson').toggleAttribute('open', launchOptions.draft === null);
+  getElement('lesson').toggleAttribute('open', getLaunchOption('draft') === null);
   getElement('task-title').textContent = taskTitle;
   getElement('task-text').innerHTML = taskHtml;
   highlightCodeBlocks(getElement('lab'));
@@ -75,6 +75,11 @@ function showLoadFailure(): void {
   postToApp({ type: 'failed' });
 }
 
-document.documentElement.dataset.theme = launchOptions.theme;
+function applyTheme(): void {
+  document.documentElement.dataset.theme = getLaunchOption('theme') ?? 'light';
+}
+
+applyTheme();
+window.addEventListener('hashchange', applyTheme);
 getElement('problem-reload').addEventListener('click', () => postToApp({ type: 'reload' }));
 fetchLab().then(showLab, showLoadFailure);

@@ -118,6 +118,15 @@ it('renders a React component into a DOM that is cleaned between checks', async 
   expect(result).toMatchObject({ checks: [{ status: 'passed' }, { status: 'passed' }], log: '' });
 });
 
+it("logs an event handler's error without the harness's stack frames", async () => {
+  const code = 'export const Save = () => <button onClick={() => saveJob()} />;';
+  const check = "render(<Save />); fireEvent.click(screen.getByRole('button'));";
+
+  const { log } = await runChecks('react', 'Save.jsx', code, [check]);
+
+  expect(log).toMatch(/^ReferenceError: saveJob is not defined\s+at onClick \(Save\.jsx:1:\d+\)$/);
+});
+
 it('fits a scikit-learn model', async () => {
   const code = 'import pandas as pd\nfrom sklearn.linear_model import LinearRegression';
   const check = 'print(round(LinearRegression().fit(pd.DataFrame([[1], [2]]), [4, 8]).coef_[0]))';

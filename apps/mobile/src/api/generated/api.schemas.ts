@@ -1317,6 +1317,168 @@ export interface SupportContactDto {
   email: string;
 }
 
+export type SizeBand = (typeof SizeBand)[keyof typeof SizeBand];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const SizeBand = {
+  '1-10': '1-10',
+  '11-50': '11-50',
+  '51-200': '51-200',
+  '200+': '200+',
+} as const;
+
+export interface ReplyStatisticsDto {
+  /** How many applications the figures are based on. */
+  applicationCount: number;
+  replyPercent: number;
+  /**
+   * Rounded up. Null if the company has never replied.
+   * @nullable
+   */
+  medianReplyDays: number | null;
+}
+
+/**
+ * Null until there are enough applications.
+ * @nullable
+ */
+export type CompanyDtoReplyStatistics = ReplyStatisticsDto | null;
+
+export interface CompanyDto {
+  id: string;
+  name: string;
+  /**
+   * Relative to the API's origin.
+   * @nullable
+   */
+  logoUrl: string | null;
+  /** @nullable */
+  website: string | null;
+  sizeBand: SizeBand;
+  /**
+   * The website’s domain, if the owner’s email is at it.
+   * @nullable
+   */
+  verifiedDomain: string | null;
+  /**
+   * Null until there are enough applications.
+   * @nullable
+   */
+  replyStatistics: CompanyDtoReplyStatistics;
+}
+
+export interface SaveCompanyDto {
+  /**
+   * @minLength 1
+   * @maxLength 100
+   */
+  name: string;
+  /**
+   * @maxLength 200
+   * @nullable
+   */
+  website?: string | null;
+  sizeBand: SizeBand;
+}
+
+export interface ResumeDto {
+  fileName: string;
+  sizeBytes: number;
+}
+
+export type RequiredProfileField = (typeof RequiredProfileField)[keyof typeof RequiredProfileField];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const RequiredProfileField = {
+  name: 'name',
+  gradYear: 'gradYear',
+  degree: 'degree',
+  college: 'college',
+  city: 'city',
+  skills: 'skills',
+  resume: 'resume',
+} as const;
+
+/**
+ * @nullable
+ */
+export type ProfileDtoResume = ResumeDto | null;
+
+export interface ProfileDto {
+  name: string;
+  /** @nullable */
+  gradYear: number | null;
+  gradYearOptions: number[];
+  degree: string;
+  college: string;
+  city: string;
+  skills: string[];
+  bio: string;
+  searchable: boolean;
+  /** @nullable */
+  resume: ProfileDtoResume;
+  complete: boolean;
+  completionPercent: number;
+  missingFields: RequiredProfileField[];
+}
+
+export interface SaveProfileDto {
+  /**
+   * @minLength 1
+   * @maxLength 100
+   */
+  name?: string;
+  /**
+   * One of gradYearOptions.
+   * @minimum 1900
+   * @maximum 2200
+   * @nullable
+   */
+  gradYear?: number | null;
+  /**
+   * @minLength 0
+   * @maxLength 120
+   */
+  degree?: string;
+  /**
+   * @minLength 0
+   * @maxLength 150
+   */
+  college?: string;
+  /**
+   * @minLength 0
+   * @maxLength 80
+   */
+  city?: string;
+  /**
+   * @minItems 0
+   * @maxItems 20
+   */
+  skills?: string[];
+  /**
+   * @minLength 0
+   * @maxLength 500
+   */
+  bio?: string;
+  /** Whether the candidate appears in Candidate Search. */
+  searchable?: boolean;
+}
+
+export interface ResumeSuggestionsDto {
+  name?: string;
+  degree?: string;
+  college?: string;
+  /** As the résumé states it; it may be outside gradYearOptions. */
+  gradYear?: number;
+  skills: string[];
+}
+
+export interface UploadedResumeDto {
+  fileName: string;
+  sizeBytes: number;
+  suggestions: ResumeSuggestionsDto;
+}
+
 export interface TrainingModuleDto {
   week: number;
   title: string;
@@ -1671,6 +1833,14 @@ export type PreviewSalaryParams = {
    * @nullable
    */
   salaryMax?: number | string | null;
+};
+
+export type UploadLogoBody = {
+  file: Blob;
+};
+
+export type UploadResumeBody = {
+  file: Blob;
 };
 
 export type SuggestSkillsParams = {

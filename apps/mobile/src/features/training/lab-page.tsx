@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { useAdapters } from '@/adapters/adapters';
@@ -42,12 +42,12 @@ interface LabPageProps {
   onReload: () => void;
 }
 
-/** Reads the theme and the draft once, when it mounts. */
 export function LabPage({ session, onReady, onPassed, onReload }: LabPageProps): ReactElement {
   const styles = useStyles();
   const { LabBrowser } = useAdapters();
   const { scheme } = useTheme();
-  const [url] = useState(() => buildPageUrl(session, scheme));
+  // Not rebuilt as the draft changes: each new URL is a navigation.
+  const url = useMemo(() => buildPageUrl(session, scheme), [session, scheme]);
   const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
 
   useEffect(() => {

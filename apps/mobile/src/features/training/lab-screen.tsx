@@ -10,7 +10,7 @@ import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { openPlans } from '@/navigation/navigation-ref';
 import type { ScreenProps } from '@/navigation/route-params';
-import { createStyles, radii, useTheme } from '@/theme';
+import { createStyles, radii } from '@/theme';
 import { LabDoneSheet } from './lab-done-sheet';
 import { LabPage, LabSkeleton } from './lab-page';
 import { useCompleteLab, useLabSession, useTrainingPaths } from './queries';
@@ -24,7 +24,6 @@ function getFooterText(isDone: boolean, hasPassed: boolean, checkCount: number |
 
 function OpenLab({ path, module }: { path: TrainingPathDto; module: TrainingModuleDto }): ReactElement {
   const styles = useStyles();
-  const { scheme } = useTheme();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const [loadCount, setLoadCount] = useState(0);
   const [checkCount, setCheckCount] = useState<number>();
@@ -67,7 +66,7 @@ function OpenLab({ path, module }: { path: TrainingPathDto; module: TrainingModu
         <QueryView compact query={sessionQuery} skeleton={<LabSkeleton />}>
           {(session) => (
             <LabPage
-              key={`${loadCount}-${scheme}`}
+              key={loadCount}
               session={session}
               onReady={setCheckCount}
               onPassed={setCompletion}

@@ -7,6 +7,8 @@ const CHECK_START = '\u001c';
 const CHECK_END = '\u001d';
 const ERROR_START = '\u001e';
 
+const HARNESS_STACK_FRAME_PATTERN = /^ +at .*harness\.cjs.*\n/gm;
+
 function gradeCheck({ name, expected }: Lab['checks'][number], section: string | undefined): CheckResult {
   const expectedOutput = expected.trim();
   if (section === undefined) {
@@ -30,6 +32,6 @@ export function gradeOutput(checks: Lab['checks'], { stdout, stderr, exceededLim
     checks: checks.map((check, index) => gradeCheck(check, checkSections[index])),
     loadError: loadError?.trim() ?? null,
     exceededLimit,
-    log: (loadOutput + stderr).trim(),
+    log: (loadOutput + stderr.replaceAll(HARNESS_STACK_FRAME_PATTERN, '')).trim(),
   };
 }

@@ -17,7 +17,7 @@ checks:
   - name: "Connects the app to the cache"
     code: |
       query_compose() { yaml-to-json compose.yaml | jq -r "$1"; }
-      query_compose '.services.web | (.environment // {} | if type == "array" then .[] else to_entries[] | "\(.key)=\(.value)" end | select(startswith("REDIS_URL"))), "Depends on: \(.depends_on // [] | if type == "object" then keys else . end | join(", "))"'
+      query_compose '.services.web | (.environment // {} | if type == "array" then .[] else to_entries[] | "\(.key)=\(.value)" end | select(startswith("REDIS_URL")) | sub("/0?$"; "")), "Depends on: \(.depends_on // [] | if type == "object" then keys else . end | join(", "))"'
     expected: |
       REDIS_URL=redis://cache:6379
       Depends on: cache

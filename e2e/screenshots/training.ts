@@ -1,0 +1,57 @@
+import { openApp } from '../support/app';
+import { createCandidate } from '../support/factories';
+import { expect, test } from '../support/fixtures';
+import { capture, captureStates } from '../support/screenshots';
+import { completeLabs, getLabEditor, readLabFile, replaceCode, runChecks } from '../support/training';
+
+const PATHS_URL = '**/api/v1/training-paths';
+
+test('catalog and path', async ({ page, server }) => {
+  const user = await createCandidate(server, { plan: 'premium' });
+  await completeLabs(user, 'java', 6);
+  await captureStates(page, 'training/catalog', {
+    user,
+    path: '/training',
+    requestUrl: PATHS_URL,
+    loaded: page.getByText('Java Backend'),
+  });
+  await captureStates(page, 'training/path', {
+    user,
+    path: '/training/java',
+    requestUrl: PATHS_URL,
+    loaded: page.getByText('6 of 24 weeks done'),
+  });
+
+  await openApp(page, user, '/training/devops?week=18');
+  await expect(page.getByRole('button', { name: 'Open lab' })).toBeVisible();
+  await capture(page, 'training/path-linked-week');
+
+  await openApp(page, user, '/learn');
+  await page.getByRole('button', { name: /^Open week 7/ }).scrollIntoViewIfNeeded();
+  await capture(page, 'training/learn-section', { height: 1000 });
+});
+
+test('Free plan', async ({ page, server }) => {
+  const user = await createCandidate(server);
+  await openApp(page, user, '/training/react');
+  await expect(page.getByRole('button', { name: 'Start this path' })).toBeVisible();
+  await capture(page, 'training/path-free');
+
+  await openApp(page, user, '/training/react/weeks/2');
+  await expect(page.getByText('Unlock this lab')).toBeVisible();
+  await capture(page, 'training/lab-locked');
+});
+
+test('lab', async ({ page, server }) => {
+  await openApp(page, await createCandidate(server, { plan: 'premium' }), '/training/java/weeks/14');
+  await expect(getLabEditor(page)).toBeVisible();
+  await capture(page, 'training/lab-lesson');
+
+  await replaceCode(page, readLabFile('java', 14, 'solution.txt'));
+  await runChecks(page);
+  await capture(page, 'training/lab-passed');
+
+  await page.getByRole('button', { name: 'Mark as done' }).click();
+  await expect(page.getByText('+10 points')).toBeVisible();
+  await capture(page, 'training/lab-done');
+});
