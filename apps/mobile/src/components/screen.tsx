@@ -14,6 +14,9 @@ import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { Text } from './text';
 import { useRefreshControl } from './use-refresh-control';
 
+// Leaves room below the caret for a field's error or its row of suggestions.
+const FOCUSED_FIELD_CLEARANCE = 72;
+
 /** The padding that keeps the end of a screen's scrolling content clear of the home indicator. */
 export const ContentBottomPaddingContext = createContext<number>(spacing.lg);
 
@@ -67,7 +70,7 @@ export function Screen({
       {scroll ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
-          bottomOffset={(footer ? footerHeight : 0) + spacing.xxxl}
+          bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           style={styles.body}
