@@ -3,6 +3,7 @@ import { ApplicationsModule } from './applications/applications.module.js';
 import { AssessmentsModule } from './assessments/assessments.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { CompaniesModule } from './companies/companies.module.js';
+import { CandidateSearchModule } from './candidate-search/candidate-search.module.js';
 import { ContentModule } from './content/content.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { type Dependencies, DependenciesModule } from './dependencies.js';
@@ -10,6 +11,7 @@ import { HealthController } from './health/health.controller.js';
 import { JobDeletionModule } from './job-deletion/job-deletion.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { LegalModule } from './legal/legal.module.js';
+import { ModerationModule } from './moderation/moderation.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { MatchingModule } from './matching/matching.module.js';
 import { PlansModule } from './plans/plans.module.js';
@@ -36,10 +38,12 @@ import { TrainingModule } from './training/training.module.js';
     ApplicationsModule,
     AssessmentsModule,
     AuthModule,
+    CandidateSearchModule,
     JobDeletionModule,
     JobsModule,
     LegalModule,
     CompaniesModule,
+    ModerationModule,
     NotificationsModule,
     MatchingModule,
     PlansModule,

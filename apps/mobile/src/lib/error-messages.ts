@@ -3,6 +3,7 @@ import { ApiError, NetworkError } from './errors';
 const MESSAGES_BY_CODE: Record<string, string> = {
   account_suspended: 'This account is suspended. Contact support for help.',
   invitation_limit_reached: 'You’ve sent all of today’s invitations. You can send more tomorrow.',
+  invitee_already_applied: 'This candidate has already applied for that job.',
   job_taken_down: 'This job was taken down, so it can’t be changed or reopened.',
   already_applied: 'You’ve already applied for this job.',
   invalid_status_transition: 'This application has changed since you opened it. Here’s the latest.',

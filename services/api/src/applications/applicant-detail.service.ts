@@ -5,7 +5,7 @@ import { NotFoundError } from '../common/errors/api-error.js';
 import { getSkillKey } from '../skills/skill-vocabulary.js';
 import { buildCandidateProfileSql } from './applicant-candidate-sql.js';
 import type { ApplicantDetailDto, ApplicantMatchDto, ApplicantNoteDto } from './dto/applicant.dto.js';
-import { buildOwnedJobSql } from './job-ownership-sql.js';
+import { buildOwnedJobSql } from '../jobs/job-ownership-sql.js';
 import { StatusChangesService } from './status-changes.service.js';
 import { createStatusEvent } from './status-event.js';
 import { STATUS_TRANSITIONS } from './status-transitions.js';

@@ -1,7 +1,7 @@
 import { getCityKeys } from '../skills/city-vocabulary.js';
 import { getSkillKey } from '../skills/skill-vocabulary.js';
 import type { ApplicantSort, BulkFilterDto } from './dto/applicant-filter.dto.js';
-import type { SqlParameters } from './sql-parameters.js';
+import type { SqlParameters } from '../common/sql-parameters.js';
 
 /** Two numbers and an id, compared in ascending order. It is also the page cursor. */
 export type ApplicantSortKey = [number, number, string];

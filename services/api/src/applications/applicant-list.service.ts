@@ -21,8 +21,8 @@ import type {
 } from './dto/applicant-filter.dto.js';
 import type { ApplicantDto, ApplicantPageDto } from './dto/applicant.dto.js';
 import type { StatusCountDto } from './dto/status-change.dto.js';
-import { buildOwnedJobSql } from './job-ownership-sql.js';
-import { SqlParameters } from './sql-parameters.js';
+import { buildOwnedJobSql } from '../jobs/job-ownership-sql.js';
+import { SqlParameters } from '../common/sql-parameters.js';
 import { StatusChangesService } from './status-changes.service.js';
 import { createStatusEvent } from './status-event.js';
 import { STATUS_TRANSITIONS } from './status-transitions.js';

@@ -8,7 +8,7 @@ import type { ApplicationEvent } from '../database/entities/application.entity.j
 import { type NewNotification, NotificationsService } from '../notifications/notifications.service.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
 import type { ApplicationStatusDto, ChangeStatusDto } from './dto/status-change.dto.js';
-import { buildOwnedJobSql } from './job-ownership-sql.js';
+import { buildOwnedJobSql } from '../jobs/job-ownership-sql.js';
 import { createStatusEvent } from './status-event.js';
 import { getPreviousStatuses, STATUS_TRANSITIONS } from './status-transitions.js';
 

@@ -53,6 +53,7 @@ export const NOTIFICATION_TYPES = [
   'application_status',
   'interview_rescheduled',
   'job_deleted',
+  'job_taken_down',
   'invitation',
   'new_applicants',
   'referral_qualified',

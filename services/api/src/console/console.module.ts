@@ -1,17 +1,32 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { AppModule } from '../app.module.js';
 import type { Dependencies } from '../dependencies.js';
+import { ModerationModule } from '../moderation/moderation.module.js';
 import { PlansModule } from '../plans/plans.module.js';
 import { ReferralsModule } from '../referrals/referrals.module.js';
 import { TrainingModule } from '../training/training.module.js';
+import { AccountsCommand } from './accounts.command.js';
 import { CodesCommand } from './codes.command.js';
 import { ContentCommand, ImportContentCommand } from './content.command.js';
+import { JobsCommand } from './jobs.command.js';
 import { PathsCommand } from './paths.command.js';
+import { ReportsCommand } from './reports.command.js';
 import { RewardsCommand } from './rewards.command.js';
+import { StatsCommand } from './stats.command.js';
 
 @Module({
-  imports: [PlansModule, ReferralsModule, TrainingModule],
-  providers: [ContentCommand, ImportContentCommand, ...CodesCommand.registerWithSubCommands(), ...PathsCommand.registerWithSubCommands(), ...RewardsCommand.registerWithSubCommands()],
+  imports: [ModerationModule, PlansModule, ReferralsModule, TrainingModule],
+  providers: [
+    ContentCommand,
+    ImportContentCommand,
+    StatsCommand,
+    ...AccountsCommand.registerWithSubCommands(),
+    ...JobsCommand.registerWithSubCommands(),
+    ...ReportsCommand.registerWithSubCommands(),
+    ...CodesCommand.registerWithSubCommands(),
+    ...PathsCommand.registerWithSubCommands(),
+    ...RewardsCommand.registerWithSubCommands(),
+  ],
 })
 export class ConsoleModule {
   static register(dependencies: Dependencies): DynamicModule {

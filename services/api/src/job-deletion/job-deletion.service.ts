@@ -4,7 +4,7 @@ import { type StatusChange, StatusChangesService } from '../applications/status-
 import { Clock } from '../common/clock.js';
 import { ApiError } from '../common/errors/api-error.js';
 import type { Job } from '../database/entities/index.js';
-import { lockOwnJob, lockOwnJobs } from '../jobs/job-locks.js';
+import { lockOwnJob, lockOwnJobs } from '../jobs/own-job-queries.js';
 import { JobWriterService } from '../jobs/job-writer.service.js';
 import type { JobClosureDto } from './dto/job-closure.dto.js';
 

@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 import type { SessionUser } from '../common/access.js';
 import { Clock } from '../common/clock.js';
 import type { JobState } from '../common/enums.js';
 import { ApiError } from '../common/errors/api-error.js';
-import { Company, type Job } from '../database/entities/index.js';
+import { Company, type Job, User } from '../database/entities/index.js';
 import { assertWithinPlanLimit } from '../plans/plan-limits.js';
 import { QuotasService } from '../plans/quotas.service.js';
 import { RateLimitsService } from '../rate-limits/rate-limits.service.js';
@@ -13,7 +13,7 @@ import { UsersService } from '../users/users.service.js';
 import type { CreateJobDto, UpdateJobDto } from './dto/job-input.dto.js';
 import type { OwnJobDto } from './dto/own-job.dto.js';
 import { mergeJobFields, normalizeJobFields } from './job-fields.js';
-import { lockOwnJob } from './job-locks.js';
+import { lockOwnJob } from './own-job-queries.js';
 import { getNextStates } from './job-states.js';
 import { JobWriterService } from './job-writer.service.js';
 import { OwnJobsService } from './own-jobs.service.js';
@@ -78,12 +78,19 @@ export class JobsService {
       if (!getNextStates(job).includes(state)) {
         throw new ApiError('invalid_job_state', `Cannot change state from "${job.state}" to "${state}"`);
       }
-      if (state === 'open') {
-        const { used } = await this.quotasService.getOpenJobQuota(manager, recruiter);
-        assertWithinPlanLimit('openJobs', recruiter.plan, used);
-      }
+      if (state === 'open') await this.assertCanOpenJob(manager, recruiter);
       await this.jobWriter.updateJobs(manager, [jobId], { state, publishedAt: job.publishedAt ?? this.clock.now() });
     });
     return this.ownJobsService.getJob(recruiter.id, jobId);
+  }
+
+  /** The caller holds the recruiter's row lock. */
+  private async assertCanOpenJob(manager: EntityManager, recruiter: SessionUser): Promise<void> {
+    // A suspension can commit after the session check, and has then already closed the other jobs.
+    const { suspendedAt } = await manager.findOneByOrFail(User, { id: recruiter.id });
+    if (suspendedAt) throw new ApiError('account_suspended', `User "${recruiter.id}" is suspended`);
+
+    const { used } = await this.quotasService.getOpenJobQuota(manager, recruiter);
+    assertWithinPlanLimit('openJobs', recruiter.plan, used);
   }
 }

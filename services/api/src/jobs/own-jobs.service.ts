@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { z } from 'zod';
 import type { SessionUser } from '../common/access.js';
 import { Clock } from '../common/clock.js';
+import type { JobState } from '../common/enums.js';
 import { NotFoundError } from '../common/errors/api-error.js';
-import { createPage, decodeCursor } from '../common/pagination.js';
+import { createPage, decodeCursor, timeAndIdCursorSchema } from '../common/pagination.js';
 import { getReplyCutoff, UNANSWERED_STATUSES } from '../common/reply-period.js';
 import { PLAN_LIMITS } from '../plans/plan-limits.js';
 import { createQuota } from '../plans/quotas.service.js';
@@ -15,7 +15,11 @@ import { getNextStates } from './job-states.js';
 
 type JobRow<Dto> = Omit<Dto, 'nextStates'>;
 
-const CURSOR_SCHEMA = z.tuple([z.iso.datetime().regex(/^2/), z.uuid()]);
+interface StateTotals {
+  state: JobState;
+  jobCount: number;
+  waitingCount: number;
+}
 
 // In every statement, $1 is the recruiter's id and $2 is the reply cutoff.
 const IS_WAITING_SQL = `applications.status = ANY ('{${UNANSWERED_STATUSES.join()}}') AND applications.created_at <= $2`;
@@ -40,6 +44,12 @@ const COUNTS_JOIN_SQL = `
     FROM applications WHERE applications.job_id = jobs.id
   ) AS counts`;
 
+function getCountsByState(totals: StateTotals[], field: 'jobCount' | 'waitingCount'): JobStateCountsDto {
+  const counts = { draft: 0, open: 0, closed: 0 };
+  for (const row of totals) counts[row.state] = row[field];
+  return counts;
+}
+
 /** Reads a recruiter's own jobs with their applicant counts. */
 @Injectable()
 export class OwnJobsService {
@@ -60,7 +70,7 @@ export class OwnJobsService {
 
   /** Lists the newest job first: by publication, or for a draft by creation. */
   async listJobs(recruiter: SessionUser, { state, cursor, limit }: OwnJobsQueryDto): Promise<OwnJobPageDto> {
-    const [cursorTime, cursorId] = decodeCursor(cursor, CURSOR_SCHEMA) ?? [];
+    const [cursorTime, cursorId] = decodeCursor(cursor, timeAndIdCursorSchema) ?? [];
     const replyCutoff = getReplyCutoff(this.clock.now());
     const rows = await this.dataSource.query<JobRow<OwnJobSummaryDto>[]>(
       `SELECT ${SUMMARY_COLUMNS_SQL} FROM (
@@ -72,22 +82,19 @@ export class OwnJobsService {
        ORDER BY jobs.listed_at DESC, jobs.id DESC`,
       [recruiter.id, replyCutoff, state, cursorTime, cursorId, limit + 1],
     );
-    const [{ waitingCount, ...stateCounts }] = await this.dataSource.query<
-      (JobStateCountsDto & { waitingCount: number })[]
-    >(
-      `SELECT count(*) FILTER (WHERE state = 'draft')::int AS draft,
-         count(*) FILTER (WHERE state = 'open')::int AS open,
-         count(*) FILTER (WHERE state = 'closed')::int AS closed,
-         COALESCE(sum((SELECT count(*) FROM applications WHERE job_id = jobs.id AND ${IS_WAITING_SQL})), 0)::int AS "waitingCount"
-       FROM jobs WHERE ${buildOwnedJobSql('$1')}`,
+    const totals = await this.dataSource.query<StateTotals[]>(
+      `SELECT state, count(*)::int AS "jobCount",
+         sum((SELECT count(*) FROM applications WHERE job_id = jobs.id AND ${IS_WAITING_SQL}))::int AS "waitingCount"
+       FROM jobs WHERE ${buildOwnedJobSql('$1')} GROUP BY state`,
       [recruiter.id, replyCutoff],
     );
 
+    const stateCounts = getCountsByState(totals, 'jobCount');
     const jobs = rows.map((row) => ({ ...row, nextStates: getNextStates(row) }));
     return {
       ...createPage(jobs, limit, (job) => [job.publishedAt ?? job.createdAt, job.id]),
       stateCounts,
-      waitingCount,
+      waitingCounts: getCountsByState(totals, 'waitingCount'),
       openJobQuota: createQuota(PLAN_LIMITS.openJobs[recruiter.plan], stateCounts.open, null),
       plan: recruiter.plan,
     };

@@ -16,7 +16,10 @@ function getStatusText({ status, jobTitle, companyName }: NotificationRow): Noti
     case 'offered':
       return { title: 'You got an offer', body: `${companyName} offered you the ${jobTitle} role.` };
     case 'rejected':
-      return { title: 'Not selected this time', body: `${companyName} isn't moving ahead with your application for ${jobTitle}.` };
+      return {
+        title: 'Not selected this time',
+        body: `${companyName} isn't moving ahead with your application for ${jobTitle}.`,
+      };
     default:
       return { title: 'Application updated', body: `Your application for ${jobTitle} at ${companyName} changed.` };
   }
@@ -29,11 +32,22 @@ export function getNotificationText(notification: NotificationRow): Notification
     case 'application_status':
       return getStatusText(notification);
     case 'interview_rescheduled':
-      return { title: 'Interview changed', body: `${companyName} changed the details of your interview for ${jobTitle}.` };
+      return {
+        title: 'Interview changed',
+        body: `${companyName} changed the details of your interview for ${jobTitle}.`,
+      };
     case 'job_deleted':
       return { title: 'Job removed', body: `${jobTitle} at ${companyName} is no longer on Firstrung.` };
+    case 'job_taken_down':
+      return {
+        title: 'Your job was taken down',
+        body: `We removed ${jobTitle} after a review. See why under Closed jobs.`,
+      };
     case 'invitation':
-      return { title: "You're invited to apply", body: `${companyName} saw your profile and invited you to apply for ${jobTitle}.` };
+      return {
+        title: "You're invited to apply",
+        body: `${companyName} saw your profile and invited you to apply for ${jobTitle}.`,
+      };
     case 'new_applicants':
       return { title: eventCount === 1 ? '1 new applicant' : `${eventCount} new applicants`, body: jobTitle };
     case 'referral_qualified':

@@ -9,7 +9,7 @@ import { TaskQueue } from '../tasks/task-queue.js';
 export type NewNotification = { userId: string } & (
   | { type: 'application_status'; applicationId: string; status: ApplicationStatus }
   | { type: 'interview_rescheduled' | 'job_deleted'; applicationId: string }
-  | { type: 'invitation' | 'new_applicants'; jobId: string }
+  | { type: 'invitation' | 'job_taken_down' | 'new_applicants'; jobId: string }
   | { type: 'referral_qualified'; points: number }
 );
 

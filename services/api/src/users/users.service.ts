@@ -25,12 +25,20 @@ export class UsersService {
 
   /** Serialises the user's writes until the transaction ends, so that quotas hold and nothing races with deletion. */
   async lockUser(manager: EntityManager, userId: string): Promise<void> {
-    const rows = await manager.query<unknown[]>('SELECT 1 FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE', [userId]);
+    const rows = await manager.query<unknown[]>(
+      'SELECT 1 FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE',
+      [userId],
+    );
     if (rows.length === 0) throw new ApiError('unauthenticated', `User "${userId}" was deleted`);
   }
 
   async addPoints(manager: EntityManager, userId: string, points: number): Promise<void> {
     await manager.increment(User, { id: userId }, 'points', points);
+  }
+
+  /** The update takes the user's row lock. */
+  async setSuspendedAt(manager: EntityManager, userId: string, suspendedAt: Date | null): Promise<void> {
+    await manager.update(User, userId, { suspendedAt });
   }
 
   async setRole(manager: EntityManager, userId: string, role: Role): Promise<void> {

@@ -24,6 +24,7 @@ export const ERROR_STATUSES = {
   job_taken_down: 409,
   invalid_job_state: 409,
   invitation_limit_reached: 409,
+  invitee_already_applied: 409,
   company_required: 409,
   profile_incomplete: 409,
   receipt_already_used: 409,

@@ -1,8 +1,9 @@
-import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
+import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { Company } from './company.entity.js';
 import { User } from './user.entity.js';
 
 @Entity('hidden_companies')
+@Index(['companyId'])
 export class HiddenCompany {
   @PrimaryColumn('uuid')
   @ForeignKey(() => User, { onDelete: 'CASCADE' })

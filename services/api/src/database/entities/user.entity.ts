@@ -1,8 +1,9 @@
-import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
+import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { type Role, ROLES } from '../../common/enums.js';
 import { EnumCheck } from '../enum-check.js';
 
 @Entity('users')
+@Index(['id'], { where: '"deleted_at" IS NOT NULL OR "suspended_at" IS NOT NULL' })
 @EnumCheck('role', ROLES)
 export class User {
   @PrimaryGeneratedColumn('uuid')

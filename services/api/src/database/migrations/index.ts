@@ -6,6 +6,7 @@ import { EnrollmentScheduleOffset1799589021639 } from './1799589021639-Enrollmen
 import { AddReportsAndInvitations1799589281581 } from './1799589281581-AddReportsAndInvitations.js';
 import { AddReferralQualifiedAt1799589209400 } from './1799589209400-AddReferralQualifiedAt.js';
 import { MatchVersion1799589396127 } from './1799589396127-MatchVersion.js';
+import { AddTakedownNotifications1799589716868 } from './1799589716868-AddTakedownNotifications.js';
 
 export const MIGRATIONS: (new () => MigrationInterface)[] = [
   InitialSchema1799588631965,
@@ -15,4 +16,5 @@ export const MIGRATIONS: (new () => MigrationInterface)[] = [
   AddReportsAndInvitations1799589281581,
   AddReferralQualifiedAt1799589209400,
   MatchVersion1799589396127,
+  AddTakedownNotifications1799589716868,
 ];

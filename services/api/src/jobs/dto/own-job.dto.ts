@@ -95,8 +95,8 @@ export class OwnJobPageDto extends createPageDto(OwnJobSummaryDto) {
   @ApiProperty()
   stateCounts: JobStateCountsDto;
 
-  @ApiProperty({ description: 'Applications to any of the jobs that have had no reply for 14 days.' })
-  waitingCount: number;
+  @ApiProperty({ description: 'Applications that have had no reply for 14 days, by the state of their job.' })
+  waitingCounts: JobStateCountsDto;
 
   @ApiProperty()
   openJobQuota: QuotaDto;

@@ -99,6 +99,11 @@ export class MatchScorer {
   }
 }
 
+/** Returns the highest score that a candidate with `sharedCount` of a job's `skillCount` skills can have. */
+export function getMaxScore(sharedCount: number, skillCount: number): number {
+  return Math.round(OVERLAP_WEIGHT * ((100 * sharedCount) / skillCount) + FIT_WEIGHT * 100);
+}
+
 export function createJobTable(jobs: MatchJob[]): JobTable {
   const table = new JobTable();
   for (const [row, job] of jobs.entries()) table.setRow(row, job);

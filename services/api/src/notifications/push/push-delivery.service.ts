@@ -39,7 +39,9 @@ export class PushDeliveryService {
       retryableFailures.push(...(await this.sendBatch(messages.slice(start, start + MAX_MESSAGES_PER_REQUEST))));
     }
     if (retryableFailures.length > 0) {
-      throw new Error(`${retryableFailures.length} of ${messages.length} pushes failed, the first with "${retryableFailures[0].error}"`);
+      throw new Error(
+        `${retryableFailures.length} of ${messages.length} pushes failed, the first with "${retryableFailures[0].error}"`,
+      );
     }
   }
 
@@ -57,7 +59,9 @@ export class PushDeliveryService {
        JOIN devices ON devices.session_id = sessions.id`,
       [notificationIds, subHours(this.clock.now(), PUSH_LIFETIME_HOURS)],
     );
-    return rows.filter((row) => !row.mutedCategories.includes(PUSH_CATEGORY_BY_TYPE[row.type])).map(toPushMessage);
+    return rows
+      .filter((row) => row.mutedCategories.every((category) => category !== PUSH_CATEGORY_BY_TYPE[row.type]))
+      .map(toPushMessage);
   }
 
   /** Returns the failures to retry. */

@@ -6,10 +6,12 @@ export const PUSH_CATEGORIES_BY_ROLE: Record<Role, PushCategory[]> = {
   recruiter: ['newApplicants'],
 };
 
-export const PUSH_CATEGORY_BY_TYPE: Record<NotificationType, PushCategory> = {
+/** A type without a category cannot be muted. */
+export const PUSH_CATEGORY_BY_TYPE: Record<NotificationType, PushCategory | null> = {
   application_status: 'applicationUpdates',
   interview_rescheduled: 'applicationUpdates',
   job_deleted: 'applicationUpdates',
+  job_taken_down: null,
   invitation: 'invitations',
   new_applicants: 'newApplicants',
   referral_qualified: 'referrals',

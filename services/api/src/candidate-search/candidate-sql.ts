@@ -1,0 +1,55 @@
+// SQL for the row `profile` of candidate_profiles. `companyId` and `now` are SQL expressions.
+import type { SqlParameters } from '../common/sql-parameters.js';
+import { buildRankSql, STANDING_ORDER_SQL } from '../rankings/rank-sql.js';
+import { getCityKeys } from '../skills/city-vocabulary.js';
+import { canonicalizeSkills, getSkillKey } from '../skills/skill-vocabulary.js';
+import { buildPlanSql, HIGHLIGHTED_PLAN } from '../users/user-plan.js';
+import type { CandidateResultDto, CandidateSearchQueryDto } from './dto/candidate-search.dto.js';
+
+export type CandidateRow = Omit<CandidateResultDto, 'match'>;
+
+/** Returns the condition under which a company may find and invite the candidate. */
+export function buildVisibilitySql(companyId: string): string {
+  return `profile.searchable AND profile.name <> ''
+    AND profile.user_id NOT IN (SELECT id FROM users WHERE deleted_at IS NOT NULL OR suspended_at IS NOT NULL)
+    AND profile.user_id NOT IN (SELECT candidate_id FROM hidden_companies WHERE company_id = ${companyId})`;
+}
+
+export function buildFilterSql(
+  companyId: string,
+  { skill, city, maxRank }: CandidateSearchQueryDto,
+  parameters: SqlParameters,
+): string {
+  return [
+    buildVisibilitySql(companyId),
+    skill && `profile.skill_keys @> ${parameters.add(canonicalizeSkills([skill]).map(getSkillKey))}`,
+    city && `profile.city_keys && ${parameters.add(getCityKeys(city))}`,
+    maxRank &&
+      `profile.user_id IN (
+         SELECT candidate_id FROM rank_standings WHERE track = 'overall'
+         ORDER BY ${STANDING_ORDER_SQL} LIMIT ${parameters.add(maxRank)}
+       )`,
+  ]
+    .filter(Boolean)
+    .join(' AND ');
+}
+
+function buildCompanyJobIdsSql(table: 'invitations' | 'applications', companyId: string): string {
+  return `ARRAY(
+    SELECT job_id FROM ${table}
+    WHERE candidate_id = profile.user_id AND (SELECT company_id FROM jobs WHERE id = job_id) = ${companyId}
+  )`;
+}
+
+/** Selects a `CandidateRow`. It has no email, résumé or bio: a bio is free text that often holds contact details. */
+export function buildCandidateColumnsSql(companyId: string, now: string): string {
+  return `profile.user_id AS id, profile.name, profile.degree, profile.college, profile.grad_year AS "gradYear",
+    profile.city, profile.skills, ${buildRankSql('profile.user_id')} AS rank,
+    ${buildPlanSql('profile.user_id', now)} = '${HIGHLIGHTED_PLAN}' AS highlighted,
+    to_json(ARRAY(
+      SELECT json_build_object('track', track, 'bestScore', best_score) FROM track_scores
+      WHERE candidate_id = profile.user_id ORDER BY best_score DESC, track
+    )) AS "testScores",
+    ${buildCompanyJobIdsSql('invitations', companyId)} AS "invitedJobIds",
+    ${buildCompanyJobIdsSql('applications', companyId)} AS "appliedJobIds"`;
+}

@@ -1,0 +1,142 @@
+import { describe, expect, it } from 'vitest';
+import { Job } from '../../src/database/entities/index.js';
+import { createJobWithApplicant, createPostedJob } from '../factories/applications.js';
+import { setBestScore } from '../factories/rankings.js';
+import { createCandidate } from '../factories/users.js';
+import { runConsole } from '../support/console.js';
+import { connectSocket, waitForEvent } from '../support/socket.js';
+import { useTestServer } from '../support/test-server.js';
+
+const server = useTestServer();
+const REASON = 'The job asks candidates for a fee.';
+
+function takeDownJob(job) {
+  return runConsole(server, 'jobs', 'take-down', job.id, '--reason', REASON);
+}
+
+async function listFeedJobIds(candidate) {
+  return (await candidate.client.get('/matches?limit=100')).body.items.map(({ job }) => job.id);
+}
+
+describe('jobs take-down', () => {
+  it('removes the job from the feed and its page', async () => {
+    const { job } = await createPostedJob(server);
+    const candidate = await createCandidate(server);
+    expect(await listFeedJobIds(candidate)).toContain(job.id);
+
+    await takeDownJob(job);
+
+    expect(await listFeedJobIds(candidate)).not.toContain(job.id);
+    await candidate.client.get(`/jobs/${job.id}`).expect(404);
+  });
+
+  it('tells the recruiter why', async () => {
+    const { recruiter, job } = await createPostedJob(server);
+
+    await takeDownJob(job);
+
+    expect((await recruiter.client.get('/notifications')).body.items).toMatchObject([
+      { type: 'job_taken_down', jobId: job.id },
+    ]);
+    expect((await recruiter.client.get('/me/jobs')).body.items).toMatchObject([
+      { takedownReason: REASON, nextStates: [] },
+    ]);
+  });
+
+  it('stops the recruiter from reopening or editing the job', async () => {
+    const { recruiter, job } = await createPostedJob(server);
+
+    await takeDownJob(job);
+
+    const { body } = await recruiter.client.put(`/jobs/${job.id}/state`).send({ state: 'open' }).expect(409);
+    expect(body.code).toBe('job_taken_down');
+    await recruiter.client.patch(`/jobs/${job.id}`).send({ title: 'Java Trainee' }).expect(409);
+  });
+
+  it('rejects and notifies the applicants', async () => {
+    const { job, candidate } = await createJobWithApplicant(server);
+
+    await takeDownJob(job);
+
+    expect((await candidate.client.get('/applications')).body.items).toMatchObject([{ status: 'rejected' }]);
+    expect((await candidate.client.get('/notifications')).body.items).toMatchObject([{ type: 'job_deleted' }]);
+  });
+
+  it("resolves the job's reports", async () => {
+    const { job, candidate } = await createJobWithApplicant(server);
+    await candidate.client.post(`/jobs/${job.id}/reports`).send({ reason: 'asks_for_money' }).expect(204);
+
+    await takeDownJob(job);
+
+    expect(await runConsole(server, 'reports', 'list')).not.toContain(job.id);
+  });
+});
+
+describe('accounts suspend', () => {
+  it('ends the sessions and sockets', async () => {
+    const candidate = await createCandidate(server);
+    const disconnection = waitForEvent(await connectSocket(server.origin, candidate.sessionToken), 'disconnect');
+
+    await runConsole(server, 'accounts', 'suspend', candidate.email.toUpperCase());
+
+    await candidate.client.get('/me').expect(401);
+    expect(await disconnection).toBe('io server disconnect');
+  });
+
+  it('blocks sign-in', async () => {
+    const { email } = await createCandidate(server);
+
+    await runConsole(server, 'accounts', 'suspend', email);
+
+    await expect(createCandidate(server, { email })).rejects.toMatchObject({ code: 'account_suspended' });
+  });
+
+  it("closes a recruiter's jobs, which stay closed after a restore", async () => {
+    const { recruiter, job } = await createPostedJob(server);
+    const candidate = await createCandidate(server);
+    expect(await listFeedJobIds(candidate)).toContain(job.id);
+
+    await runConsole(server, 'accounts', 'suspend', recruiter.email);
+    await runConsole(server, 'accounts', 'restore', recruiter.email);
+
+    expect(await listFeedJobIds(candidate)).not.toContain(job.id);
+    expect((await server.manager.findOneByOrFail(Job, { id: job.id })).state).toBe('closed');
+  });
+
+  it('keeps a candidate off the leaderboard until a restore', async () => {
+    const [leader, runnerUp] = [await createCandidate(server), await createCandidate(server)];
+    await setBestScore(server, leader, 'java', 90);
+    await setBestScore(server, runnerUp, 'java', 80);
+    const getRunnerUpRank = async () => (await runnerUp.client.get('/leaderboard')).body.ownEntry.rank;
+
+    await runConsole(server, 'accounts', 'suspend', leader.email);
+    expect(await getRunnerUpRank()).toBe(1);
+
+    await runConsole(server, 'accounts', 'restore', leader.email);
+    expect(await getRunnerUpRank()).toBe(2);
+  });
+
+  it('names an unknown email', async () => {
+    await expect(runConsole(server, 'accounts', 'suspend', 'nobody@example.com')).rejects.toThrow(
+      '"nobody@example.com" was not found',
+    );
+  });
+});
+
+describe('stats', () => {
+  it('counts sign-ups, jobs and applications by Indian calendar day', async () => {
+    server.clock.setTime(new Date('2020-03-01T23:50:00+05:30'));
+    await createJobWithApplicant(server);
+    server.clock.setTime(new Date('2020-03-02T00:10:00+05:30'));
+    await createCandidate(server);
+
+    const output = await runConsole(server, 'stats', '--days', '3');
+
+    expect(output.split('\n').map((line) => line.trim().split(/ +/))).toEqual([
+      ['Date', 'Sign-ups', 'Jobs', 'Applications'],
+      ['2020-03-02', '1', '0', '0'],
+      ['2020-03-01', '2', '1', '1'],
+      ['2020-02-29', '0', '0', '0'],
+    ]);
+  });
+});
