@@ -700,6 +700,7 @@ export const NotificationType = {
   application_status: 'application_status',
   interview_rescheduled: 'interview_rescheduled',
   job_deleted: 'job_deleted',
+  job_taken_down: 'job_taken_down',
   invitation: 'invitation',
   new_applicants: 'new_applicants',
   referral_qualified: 'referral_qualified',
@@ -1105,6 +1106,57 @@ export interface ReferralSummaryDto {
   earnedPoints: number;
 }
 
+export interface CandidateTestScoreDto {
+  track: Track;
+  bestScore: number;
+}
+
+export interface CandidateMatchDto {
+  score: number;
+  reason: string;
+}
+
+/**
+ * Null without `jobId`.
+ * @nullable
+ */
+export type CandidateResultDtoMatch = CandidateMatchDto | null;
+
+export interface CandidateResultDto {
+  id: string;
+  name: string;
+  degree: string;
+  college: string;
+  /** @nullable */
+  gradYear: number | null;
+  city: string;
+  skills: string[];
+  /** @nullable */
+  rank: number | null;
+  highlighted: boolean;
+  /** Highest score first. */
+  testScores: CandidateTestScoreDto[];
+  /**
+   * Null without `jobId`.
+   * @nullable
+   */
+  match: CandidateResultDtoMatch;
+  /** The recruiter's jobs to which the candidate was invited. */
+  invitedJobIds: string[];
+  /** The recruiter's jobs to which the candidate has applied. */
+  appliedJobIds: string[];
+}
+
+export interface CandidateResultPageDto {
+  items: CandidateResultDto[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface InviteCandidateDto {
+  candidateId: string;
+}
+
 export interface CloseAndRejectDto {
   /**
    * Shown to the candidate.
@@ -1300,8 +1352,8 @@ export interface OwnJobPageDto {
   /** @nullable */
   nextCursor: string | null;
   stateCounts: JobStateCountsDto;
-  /** Applications to any of the jobs that have had no reply for 14 days. */
-  waitingCount: number;
+  /** Applications that have had no reply for 14 days, by the state of their job. */
+  waitingCounts: JobStateCountsDto;
   openJobQuota: QuotaDto;
   plan: Plan;
 }
@@ -1379,6 +1431,33 @@ export interface SaveCompanyDto {
    */
   website?: string | null;
   sizeBand: SizeBand;
+}
+
+export type ReportReason = (typeof ReportReason)[keyof typeof ReportReason];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ReportReason = {
+  asks_for_money: 'asks_for_money',
+  fake_company: 'fake_company',
+  misleading: 'misleading',
+  offensive: 'offensive',
+  other: 'other',
+} as const;
+
+export interface ReportJobDto {
+  reason: ReportReason;
+  /**
+   * Required when the reason is "other".
+   * @minLength 0
+   * @maxLength 500
+   */
+  details?: string;
+}
+
+export interface HiddenCompanyPageDto {
+  items: CompanySummaryDto[];
+  /** @nullable */
+  nextCursor: string | null;
 }
 
 export interface ResumeDto {
@@ -1613,6 +1692,7 @@ export const ErrorCode = {
   job_taken_down: 'job_taken_down',
   invalid_job_state: 'invalid_job_state',
   invitation_limit_reached: 'invitation_limit_reached',
+  invitee_already_applied: 'invitee_already_applied',
   company_required: 'company_required',
   profile_incomplete: 'profile_incomplete',
   receipt_already_used: 'receipt_already_used',
@@ -1807,6 +1887,40 @@ export type ListReferralsParams = {
   limit?: number;
 };
 
+export type SearchCandidatesParams = {
+  /**
+   * @minLength 0
+   * @maxLength 500
+   */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  /**
+   * One skill, or a comma-separated list of which a candidate must have all.
+   * @minLength 0
+   * @maxLength 300
+   */
+  skill?: string;
+  /**
+   * @minLength 0
+   * @maxLength 100
+   */
+  city?: string;
+  /**
+   * Keeps the candidates with this overall rank or a better one.
+   * @minimum 1
+   * @maximum 10000
+   */
+  maxRank?: number;
+  /**
+   * Sorts by match to this job of the recruiter's, instead of by rank.
+   */
+  jobId?: string;
+};
+
 export type ListOwnJobsParams = {
   /**
    * @minLength 0
@@ -1837,6 +1951,19 @@ export type PreviewSalaryParams = {
 
 export type UploadLogoBody = {
   file: Blob;
+};
+
+export type ListHiddenCompaniesParams = {
+  /**
+   * @minLength 0
+   * @maxLength 500
+   */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
 };
 
 export type UploadResumeBody = {

@@ -1,0 +1,5 @@
+import zod from 'zod';
+
+export const inviteCandidateBody = zod.object({
+  candidateId: zod.uuid(),
+});
