@@ -14,6 +14,8 @@ function createProject(platform) {
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(@shopify/flash-list|react-error-boundary|'),
     ),
+    // StatusBar keeps an immediate between tests, and Node's clearImmediate hangs the event loop on a fake one.
+    fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
     setupFiles: ['<rootDir>/test/mock-native-modules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/reset-app-state.ts'],
   };
