@@ -27,5 +27,5 @@ export const browserAdapters: Partial<Adapters> = {
   filePicker: createFilePicker(({ file }) => file as File),
   fileViewer: { open: saveFile, clear: () => undefined },
   LabBrowser: IframeLabBrowser,
-  textSharer: { share: previewShareSheet },
+  textSharer: { share: previewShareSheet, shareOnWhatsApp: previewShareSheet },
 };

@@ -1,4 +1,5 @@
 import { type DynamicModule, Module } from '@nestjs/common';
+import { AccountDeletionModule } from './account-deletion/account-deletion.module.js';
 import { ApplicationsModule } from './applications/applications.module.js';
 import { AssessmentsModule } from './assessments/assessments.module.js';
 import { AuthModule } from './auth/auth.module.js';
@@ -35,6 +36,7 @@ import { TrainingModule } from './training/training.module.js';
     StorageModule,
     TasksModule,
     // Features, in alphabetical order.
+    AccountDeletionModule,
     ApplicationsModule,
     AssessmentsModule,
     AuthModule,

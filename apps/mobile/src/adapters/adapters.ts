@@ -1,8 +1,10 @@
 import { createContext, useContext, type ComponentType } from 'react';
+import type { Billing } from './billing';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { FilePicker } from './file-picker';
 import type { FileViewer } from './file-viewer';
 import type { LabBrowserProps } from './lab-browser';
+import type { Push } from './push';
 import type { TextSharer } from './text-sharer';
 import type { TokenStore } from './token-store';
 
@@ -11,6 +13,8 @@ export interface Adapters {
   /** The API's origin, without a trailing slash. */
   apiUrl: string;
   tokenStore: TokenStore;
+  billing: Billing;
+  push: Push;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   filePicker: FilePicker;
   fileViewer: FileViewer;

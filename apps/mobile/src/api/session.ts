@@ -27,10 +27,12 @@ export async function startSession({ tokenStore }: Adapters, session: Session): 
 }
 
 /** Removes the session and all of its data from this device. It sends no request. */
-export async function endSession({ tokenStore, fileViewer }: Adapters): Promise<void> {
+export async function endSession({ tokenStore, fileViewer, push }: Adapters): Promise<void> {
   stopPersistingQueries?.();
   useSessionStore.setState({ session: null });
   queryClient.clear();
   await Promise.all([tokenStore.clear(), clearUserStorage()]);
   fileViewer.clear();
+  // After an offline sign-out the server still holds the push token.
+  void push.clear();
 }

@@ -7,6 +7,7 @@ import { createStyles, radii, spacing } from '@/theme';
 import { Button } from './button';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
+import { Column } from './layout';
 import { Text } from './text';
 
 interface ToastCardProps extends ToastConfigParams<{ action?: ToastAction }> {
@@ -14,15 +15,30 @@ interface ToastCardProps extends ToastConfigParams<{ action?: ToastAction }> {
   tone: 'success' | 'danger' | 'primary';
 }
 
-function ToastCard({ icon, tone, text1, isVisible, hide, props: { action } }: ToastCardProps): ReactElement | null {
+function ToastCard({
+  icon,
+  tone,
+  text1,
+  text2,
+  isVisible,
+  hide,
+  props: { action },
+}: ToastCardProps): ReactElement | null {
   const styles = useStyles();
   if (!isVisible) return null;
   return (
     <View style={styles.toast}>
       <IconTile icon={icon} tone={tone} size={36} round />
-      <Text variant="label" role="alert" aria-live="polite" flex>
-        {text1}
-      </Text>
+      <Column flex>
+        <Text variant="label" role="alert" aria-live="polite">
+          {text1}
+        </Text>
+        {text2 ? (
+          <Text variant="caption" color="textSecondary" numberOfLines={3}>
+            {text2}
+          </Text>
+        ) : null}
+      </Column>
       {action && (
         <Button
           variant="secondary"

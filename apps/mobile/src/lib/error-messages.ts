@@ -10,6 +10,9 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   job_not_open: 'This job is no longer taking applications.',
   profile_incomplete: 'Finish your profile before you apply.',
   invalid_lab_completion: 'That result has expired. Run the checks again.',
+  invalid_receipt: 'That code or purchase isn’t valid. Check it and try again.',
+  receipt_already_used: 'This was already used by another account.',
+  receipt_for_other_role: 'This code is for a different kind of account.',
   link_expired: 'Link expired, request a new one',
   plan_limit_reached: 'You’ve reached the limit of your plan.',
 };

@@ -7,9 +7,11 @@ export interface ToastAction {
 
 interface ToastOptions {
   type?: 'success' | 'error' | 'info';
+  /** A second, quieter line. */
+  detail?: string;
   action?: ToastAction;
 }
 
-export function showToast(message: string, { type = 'success', action }: ToastOptions = {}): void {
-  Toast.show({ type, text1: message, props: { action }, visibilityTime: action ? 8000 : 4000 });
+export function showToast(message: string, { type = 'success', detail, action }: ToastOptions = {}): void {
+  Toast.show({ type, text1: message, text2: detail, props: { action }, visibilityTime: action ? 8000 : 4000 });
 }

@@ -48,6 +48,8 @@ export type StackParams = {
   Referrals: undefined;
   Inbox: undefined;
   Settings: undefined;
+  HiddenCompanies: undefined;
+  DeleteAccount: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -45,9 +45,11 @@ export const STACK_ROUTES: Record<keyof StackParams, StackRoute> = {
   CompanyEdit: { stages: ['recruiter'], path: 'company/edit' },
 
   Plans: { stages: ['candidate', 'recruiter'], path: 'plans', isTask: true },
-  Referrals: { stages: ['candidate', 'recruiter'], path: 'referrals' },
+  Referrals: { stages: ['candidate'], path: 'referrals' },
   Inbox: { stages: ['candidate', 'recruiter'], path: 'inbox' },
   Settings: { stages: ['candidate', 'recruiter'], path: 'settings' },
+  HiddenCompanies: { stages: ['candidate'], path: 'settings/hidden-companies' },
+  DeleteAccount: { stages: ['candidate', 'recruiter'], path: 'settings/delete-account' },
 };
 
 interface TabRoute {

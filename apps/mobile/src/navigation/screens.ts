@@ -1,4 +1,11 @@
 import type { ComponentType } from 'react';
+import { InboxScreen } from '@/features/notifications/inbox-screen';
+import { NotificationListener } from '@/features/notifications/notification-listener';
+import { PlansScreen } from '@/features/plans/plans-screen';
+import { ReferralsScreen } from '@/features/referrals/referrals-screen';
+import { DeleteAccountScreen } from '@/features/settings/delete-account-screen';
+import { HiddenCompaniesScreen } from '@/features/settings/hidden-companies-screen';
+import { SettingsScreen } from '@/features/settings/settings-screen';
 import { LabScreen } from '@/features/training/lab-screen';
 import { PathDetailScreen } from '@/features/training/path-detail-screen';
 import { TrainingCatalogScreen } from '@/features/training/training-catalog-screen';
@@ -14,9 +21,16 @@ export const SCREENS: Partial<Screens> = {
   TrainingCatalog: TrainingCatalogScreen,
   PathDetail: PathDetailScreen,
   Lab: LabScreen,
+  Plans: PlansScreen,
+  Referrals: ReferralsScreen,
+  Inbox: InboxScreen,
+  Settings: SettingsScreen,
+  HiddenCompanies: HiddenCompaniesScreen,
+  DeleteAccount: DeleteAccountScreen,
 };
 
 /** Mounted once while an onboarded user is signed in: socket listeners, queue synchronisation, push registration. */
 // prettier-ignore
 export const SESSION_COMPONENTS: ComponentType[] = [
+  NotificationListener,
 ];

@@ -34,6 +34,11 @@ function toStatusNotification({ candidateId, applicationId, status }: StatusChan
   return { type: 'application_status', userId: candidateId, applicationId, status };
 }
 
+const HISTORY_WITHOUT_TEXT_SQL = `(
+  SELECT jsonb_agg(event - 'message' - 'interview' ORDER BY index)
+  FROM jsonb_array_elements(history) WITH ORDINALITY AS events (event, index)
+)`;
+
 /** Writes every status change. A method that takes a `manager` leaves `emitStatusChanges` to its caller. */
 @Injectable()
 export class StatusChangesService {
@@ -116,16 +121,21 @@ export class StatusChangesService {
     const changes = await this.appendEvent(manager, { column: 'candidate_id', ids: [candidateId], statuses }, event);
     await manager.query(
       `WITH anonymized AS (
-         UPDATE applications SET candidate_id = NULL, cover_note = NULL, recruiter_note = NULL, history = (
-           SELECT jsonb_agg(event - 'message' - 'interview' ORDER BY index)
-           FROM jsonb_array_elements(history) WITH ORDINALITY AS events (event, index)
-         )
+         UPDATE applications SET candidate_id = NULL, cover_note = NULL, recruiter_note = NULL, history = ${HISTORY_WITHOUT_TEXT_SQL}
          WHERE candidate_id = $1 RETURNING id
        )
        DELETE FROM matches WHERE application_id IN (SELECT id FROM anonymized)`,
       [candidateId],
     );
     return changes;
+  }
+
+  /** Erases the recruiter's notes, messages and interview details from the applications to `jobIds`. */
+  async eraseRecruiterText(manager: EntityManager, jobIds: string[]): Promise<void> {
+    await manager.query(
+      `UPDATE applications SET recruiter_note = NULL, history = ${HISTORY_WITHOUT_TEXT_SQL} WHERE job_id = ANY($1)`,
+      [jobIds],
+    );
   }
 
   /** Call it after the transaction that made `changes` has committed. */

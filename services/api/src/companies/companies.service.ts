@@ -1,17 +1,21 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { NotFoundError } from '../common/errors/api-error.js';
 import { Company } from '../database/entities/index.js';
+import { TaskQueue } from '../tasks/task-queue.js';
 import { UsersService } from '../users/users.service.js';
 import { buildCompanyRowSql, type CompanyRow, toCompanyDto } from './company-rows.js';
 import type { CompanyDto, SaveCompanyDto } from './dto/company.dto.js';
+
+const DELETED_COMPANY_NAME = 'Deleted company';
 
 @Injectable()
 export class CompaniesService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
+    private readonly taskQueue: TaskQueue,
     private readonly usersService: UsersService,
   ) {}
 
@@ -31,6 +35,14 @@ export class CompaniesService {
       else await manager.insert(Company, { ownerId, name, website, sizeBand, createdAt: this.clock.now() });
     });
     return this.getOwnCompany(ownerId);
+  }
+
+  /** Keeps the row, because applicants' timelines refer to it. */
+  async anonymizeCompany(manager: EntityManager, ownerId: string): Promise<void> {
+    const company = await manager.findOneBy(Company, { ownerId });
+    if (!company) return;
+    await manager.update(Company, company.id, { name: DELETED_COMPANY_NAME, website: null, logoKey: null });
+    if (company.logoKey) await this.taskQueue.enqueue(manager, 'delete-files', { keys: [company.logoKey] });
   }
 
   private async getCompanyBy(column: 'id' | 'owner_id', id: string): Promise<CompanyDto> {

@@ -3,7 +3,7 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { type StatusChange, StatusChangesService } from '../applications/status-changes.service.js';
 import { Clock } from '../common/clock.js';
 import { ApiError } from '../common/errors/api-error.js';
-import type { Job } from '../database/entities/index.js';
+import { Job } from '../database/entities/index.js';
 import { lockOwnJob, lockOwnJobs } from '../jobs/own-job-queries.js';
 import { JobWriterService } from '../jobs/job-writer.service.js';
 import type { JobClosureDto } from './dto/job-closure.dto.js';
@@ -29,6 +29,14 @@ export class JobDeletionService {
   /** The caller holds the user's row lock, and emits the returned changes after the commit. */
   async deleteRecruiterJobs(manager: EntityManager, recruiterId: string): Promise<StatusChange[]> {
     return this.deleteLockedJobs(manager, await lockOwnJobs(manager, recruiterId));
+  }
+
+  /** Erases the free text of a deleted recruiter, which can hold names and contact details. */
+  async eraseCompanyText(manager: EntityManager, companyId: string): Promise<void> {
+    const jobs = await manager.find(Job, { select: { id: true }, where: { companyId } });
+    const jobIds = jobs.map((job) => job.id);
+    await this.statusChangesService.eraseRecruiterText(manager, jobIds);
+    await this.jobWriter.updateJobs(manager, jobIds, { description: '' });
   }
 
   async closeAndReject(recruiterId: string, jobId: string, message?: string): Promise<JobClosureDto> {

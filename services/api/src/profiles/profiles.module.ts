@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { ReferralsModule } from '../referrals/referrals.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { PdfReader } from './pdf/pdf-reader.js';
 import { ProfilesController } from './profiles.controller.js';
@@ -6,7 +7,7 @@ import { ProfilesService } from './profiles.service.js';
 import { ResumesService } from './resumes.service.js';
 
 @Module({
-  imports: [UsersModule],
+  imports: [ReferralsModule, UsersModule],
   controllers: [ProfilesController],
   providers: [PdfReader, ProfilesService, ResumesService],
   exports: [ResumesService],

@@ -5,6 +5,7 @@ import { Clock } from '../common/clock.js';
 import { ValidationError } from '../common/errors/api-error.js';
 import { type Config, InjectConfig } from '../config/config.js';
 import { CandidateProfile } from '../database/entities/index.js';
+import { ReferralsService } from '../referrals/referrals.service.js';
 import { canonicalizeCity, getCityKeys } from '../skills/city-vocabulary.js';
 import { getSkillKey } from '../skills/skill-vocabulary.js';
 import { TaskQueue } from '../tasks/task-queue.js';
@@ -34,6 +35,7 @@ export class ProfilesService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
+    private readonly referralsService: ReferralsService,
     private readonly taskQueue: TaskQueue,
     private readonly usersService: UsersService,
     @InjectConfig() private readonly config: Config,
@@ -76,6 +78,7 @@ export class ProfilesService {
   async writeProfile(manager: EntityManager, values: CandidateProfile): Promise<CandidateProfile> {
     const profile = { ...values, complete: getMissingFields(values).length === 0 };
     await manager.upsert(CandidateProfile, profile, ['userId']);
+    if (profile.complete) await this.referralsService.qualifyReferral(manager, profile.userId);
     return profile;
   }
 

@@ -9,6 +9,9 @@ export interface TaskPayloads {
   'delete-files': { keys: string[] };
   'recompute-ranks': NoPayload;
 
+  'send-deletion-email': { userId: string };
+  'purge-account': { userId: string };
+
   'deliver-notifications': { notificationIds: string[] };
 
   'recompute-job-matches': { jobId: string };

@@ -32,6 +32,15 @@ export class UsersService {
     if (rows.length === 0) throw new ApiError('unauthenticated', `User "${userId}" was deleted`);
   }
 
+  /** Erases the email, which frees it for a new account. */
+  async markDeleted(manager: EntityManager, userId: string): Promise<void> {
+    await manager.update(User, userId, { email: null, deletedAt: this.clock.now() });
+  }
+
+  async deleteUser(manager: EntityManager, userId: string): Promise<void> {
+    await manager.delete(User, userId);
+  }
+
   async addPoints(manager: EntityManager, userId: string, points: number): Promise<void> {
     await manager.increment(User, { id: userId }, 'points', points);
   }

@@ -3,7 +3,6 @@ export { Application } from './application.entity.js';
 export { AssessmentAttempt } from './assessment-attempt.entity.js';
 export { CandidateProfile } from './candidate-profile.entity.js';
 export { Company } from './company.entity.js';
-export { DeletionRequest } from './deletion-request.entity.js';
 export { Device } from './device.entity.js';
 export { Enrollment } from './enrollment.entity.js';
 export { Entitlement } from './entitlement.entity.js';

@@ -8,10 +8,6 @@ export class AddAccountTables1799588872500 implements MigrationInterface {
       `CREATE TABLE "activation_codes" ("code_hash" text NOT NULL, "plan" text NOT NULL, "role" text, "duration_days" integer NOT NULL, "label" text NOT NULL, "created_at" TIMESTAMP WITH TIME ZONE NOT NULL, CONSTRAINT "CHK_3364f74b8f222fd8fc477f06eb" CHECK ("role" IN ('candidate', 'recruiter')), CONSTRAINT "CHK_9936432177e1f5895aa1b433b2" CHECK ("plan" IN ('free', 'premium', 'pro')), CONSTRAINT "PK_e89a4feda833804437f812cb563" PRIMARY KEY ("code_hash"))`,
     );
     await queryRunner.query(
-      `CREATE TABLE "deletion_requests" ("id" uuid NOT NULL DEFAULT gen_random_uuid(), "user_id" uuid NOT NULL, "token_hash" text, "sent" boolean NOT NULL DEFAULT false, "expires_at" TIMESTAMP WITH TIME ZONE NOT NULL, CONSTRAINT "UQ_d7f975d17360d5062d6b84186ed" UNIQUE ("token_hash"), CONSTRAINT "PK_f8ee986c713abeb93129e4bab0b" PRIMARY KEY ("id"))`,
-    );
-    await queryRunner.query(`CREATE INDEX "IDX_b0424e6ba3a534e36f16ce65c6" ON "deletion_requests"  ("user_id") `);
-    await queryRunner.query(
       `CREATE TABLE "devices" ("token" text NOT NULL, "session_id" uuid NOT NULL, "platform" text NOT NULL, CONSTRAINT "CHK_1b4db1bdbcaa6bdd109cd44228" CHECK ("platform" IN ('ios', 'android')), CONSTRAINT "PK_653b03d2083d8c66240b8df066e" PRIMARY KEY ("token"))`,
     );
     await queryRunner.query(`CREATE INDEX "IDX_01296a0d363815d2044c6bdff0" ON "devices"  ("session_id") `);
@@ -45,9 +41,6 @@ export class AddAccountTables1799588872500 implements MigrationInterface {
     );
     await queryRunner.query(
       `CREATE TABLE "rewarded_mailboxes" ("mailbox_hash" text NOT NULL, CONSTRAINT "PK_b99f038f4f2ce7d7342aaf05554" PRIMARY KEY ("mailbox_hash"))`,
-    );
-    await queryRunner.query(
-      `ALTER TABLE "deletion_requests" ADD CONSTRAINT "FK_b0424e6ba3a534e36f16ce65c65" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
     );
     await queryRunner.query(
       `ALTER TABLE "devices" ADD CONSTRAINT "FK_01296a0d363815d2044c6bdff09" FOREIGN KEY ("session_id") REFERENCES "sessions"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
@@ -84,7 +77,6 @@ export class AddAccountTables1799588872500 implements MigrationInterface {
     await queryRunner.query(`ALTER TABLE "notifications" DROP CONSTRAINT "FK_9a8a82462cab47c73d25f49261f"`);
     await queryRunner.query(`ALTER TABLE "muted_push_categories" DROP CONSTRAINT "FK_a2e5ab2d91efbc6435bf2c8c568"`);
     await queryRunner.query(`ALTER TABLE "devices" DROP CONSTRAINT "FK_01296a0d363815d2044c6bdff09"`);
-    await queryRunner.query(`ALTER TABLE "deletion_requests" DROP CONSTRAINT "FK_b0424e6ba3a534e36f16ce65c65"`);
     await queryRunner.query(`DROP TABLE "rewarded_mailboxes"`);
     await queryRunner.query(`DROP TABLE "reward_settings"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_8b676cd7ceedb77ee0d9cf2f86"`);
@@ -98,8 +90,6 @@ export class AddAccountTables1799588872500 implements MigrationInterface {
     await queryRunner.query(`DROP TABLE "muted_push_categories"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_01296a0d363815d2044c6bdff0"`);
     await queryRunner.query(`DROP TABLE "devices"`);
-    await queryRunner.query(`DROP INDEX "public"."IDX_b0424e6ba3a534e36f16ce65c6"`);
-    await queryRunner.query(`DROP TABLE "deletion_requests"`);
     await queryRunner.query(`DROP TABLE "activation_codes"`);
   }
 }

@@ -1,0 +1,55 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import type { NotificationPageDto } from '@/api/generated/api.schemas';
+import {
+  getUnreadNotificationCount,
+  listNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+} from '@/api/generated/notifications';
+import { usePollingInterval } from '@/api/socket';
+import { CURSOR_PAGING } from '@/lib/page';
+
+export const NOTIFICATIONS_KEY = ['notifications'];
+
+export const UNREAD_COUNT_QUERY = {
+  queryKey: [...NOTIFICATIONS_KEY, 'unread-count'],
+  queryFn: () => getUnreadNotificationCount(),
+  meta: { isSilent: true },
+};
+
+/** Reads the count that `NotificationListener` keeps current, so that opening a screen sends no request for it. */
+export function useUnreadCount(): number {
+  return useQuery({ ...UNREAD_COUNT_QUERY, refetchOnMount: false }).data?.unreadCount ?? 0;
+}
+
+export function useNotifications(): UseInfiniteQueryResult<InfiniteData<NotificationPageDto>> {
+  return useInfiniteQuery({
+    ...CURSOR_PAGING,
+    queryKey: [...NOTIFICATIONS_KEY, 'list'],
+    queryFn: ({ pageParam }) => listNotifications({ cursor: pageParam }),
+    refetchInterval: usePollingInterval(),
+  });
+}
+
+export function useMarkRead(): UseMutationResult<void, Error, string> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (id: string) => markNotificationRead(id),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY }),
+    // An item opened offline is marked once the API is reachable again.
+    networkMode: 'online',
+    meta: { isSilent: true, skipsInvalidation: true },
+  });
+}
+
+export function useMarkAllRead(): UseMutationResult<void, Error, void> {
+  return useMutation({ mutationFn: () => markAllNotificationsRead() });
+}

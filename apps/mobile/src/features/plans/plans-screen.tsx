@@ -1,0 +1,118 @@
+import { useState, type ReactElement } from 'react';
+import { useAdapters } from '@/adapters/adapters';
+import { useCurrentUser } from '@/api/current-user';
+import type { EntitlementDto, Plan, Role } from '@/api/generated/api.schemas';
+import { Button } from '@/components/button';
+import { Column, Row } from '@/components/layout';
+import { QueryView } from '@/components/query-view';
+import { Screen } from '@/components/screen';
+import { PageIntro } from '@/components/section-header';
+import { Skeleton, SkeletonRows } from '@/components/skeleton';
+import { playHaptic } from '@/lib/haptics';
+import { PLAN_LABELS } from '@/lib/labels';
+import { showToast } from '@/lib/toast';
+import type { ScreenProps } from '@/navigation/route-params';
+import { radii } from '@/theme';
+import { ActivationCodeSheet } from './activation-code-sheet';
+import { PlanComparison } from './plan-comparison';
+import { PlanNotice } from './plan-notice';
+import { getUpgrades } from './plan-offers';
+import { PlanPicker } from './plan-picker';
+import { PlanUsage } from './plan-usage';
+import { usePlanOverview, usePurchase, useRestore } from './queries';
+
+const INTRODUCTIONS: Record<Role, { title: string; message: string }> = {
+  candidate: { title: 'Climb faster', message: 'Apply without limits and open every training week.' },
+  recruiter: { title: 'Hire faster', message: 'Keep more jobs open and find graduates yourself.' },
+};
+
+function PlansSkeleton(): ReactElement {
+  return (
+    <Column gap="md">
+      <Skeleton width="55%" height={32} />
+      <Skeleton width="85%" />
+      <Row>
+        {Object.keys(PLAN_LABELS).map((plan) => (
+          <Column key={plan} flex>
+            <Skeleton height={106} radius={radii.card} />
+          </Column>
+        ))}
+      </Row>
+      <SkeletonRows count={5} />
+    </Column>
+  );
+}
+
+export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactElement {
+  const user = useCurrentUser();
+  const { purchaseTerms } = useAdapters().billing;
+  const query = usePlanOverview();
+  const [chosenPlan, setChosenPlan] = useState<Plan>();
+
+  const role = user.role ?? 'candidate';
+  const offers = query.data?.offers ?? [];
+  const currentPlan = query.data?.entitlement.plan ?? user.plan;
+  // A link can name any limit, so only the limits of the user's role count.
+  const limitName = offers.at(0)?.limits.find(({ name }) => name === route.params?.limit)?.name;
+  const upgrades = getUpgrades(offers, currentPlan, limitName);
+  const selectedPlan = chosenPlan ?? upgrades.at(0)?.plan ?? currentPlan;
+
+  function handleEntitlement({ plan }: EntitlementDto): void {
+    if (plan === 'free') return showToast('We found no purchase to restore.', { type: 'info' });
+    playHaptic('success');
+    showToast(`${PLAN_LABELS[plan]} is active`);
+    setChosenPlan(plan);
+    const unblocksAction = limitName && upgrades.some((upgrade) => upgrade.plan === plan);
+    if (unblocksAction && navigation.isFocused()) navigation.goBack();
+  }
+  const purchase = usePurchase(handleEntitlement);
+  const restore = useRestore(handleEntitlement);
+
+  return (
+    <Screen
+      title="Plans"
+      leading="close"
+      hidesBell
+      query={query}
+      footerNote={purchaseTerms}
+      footer={
+        query.data && (
+          <>
+            <Button
+              label={`${selectedPlan === currentPlan ? 'Extend' : 'Get'} ${PLAN_LABELS[selectedPlan]}`}
+              loading={purchase.isPending}
+              requiresNetwork
+              onPress={() => purchase.mutate(selectedPlan)}
+            />
+            <Button
+              variant="link"
+              size="small"
+              label="Restore purchases"
+              loading={restore.isPending}
+              requiresNetwork
+              onPress={() => restore.mutate()}
+            />
+          </>
+        )
+      }
+    >
+      <QueryView query={query} skeleton={<PlansSkeleton />}>
+        {(overview) => (
+          <>
+            {!limitName && <PageIntro {...INTRODUCTIONS[role]} />}
+            <PlanNotice overview={overview} limitName={limitName} />
+            <PlanPicker
+              offers={offers}
+              currentPlan={currentPlan}
+              selectedPlan={selectedPlan}
+              onSelect={setChosenPlan}
+            />
+            <PlanComparison offers={offers} role={role} selectedPlan={selectedPlan} />
+            <PlanUsage usage={overview.usage} />
+          </>
+        )}
+      </QueryView>
+      <ActivationCodeSheet />
+    </Screen>
+  );
+}

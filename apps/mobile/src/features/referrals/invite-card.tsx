@@ -1,0 +1,88 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAdapters } from '@/adapters/adapters';
+import type { ReferralSummaryDto } from '@/api/generated/api.schemas';
+import { Button } from '@/components/button';
+import { HeroCard } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { Column, Row } from '@/components/layout';
+import { Text } from '@/components/text';
+import { formatCount } from '@/lib/format-number';
+import { showToast } from '@/lib/toast';
+import { createStyles, radii, spacing } from '@/theme';
+
+function getInviteMessage({ code, inviteUrl }: ReferralSummaryDto): string {
+  return `I’m using Firstrung to practise for tests and find fresher jobs. Join with my code ${code}: ${inviteUrl}`;
+}
+
+async function copyCode(code: string): Promise<void> {
+  await setStringAsync(code);
+  showToast('Code copied');
+}
+
+export function InviteCard({ summary }: { summary: ReferralSummaryDto }): ReactElement {
+  const styles = useStyles();
+  const { textSharer } = useAdapters();
+  return (
+    <>
+      <HeroCard>
+        <Row align="flex-start" gap="md">
+          <Column flex gap="xs">
+            <Text variant="title" color="onHero" role="heading">
+              <Text variant="title" color="accent">
+                {formatCount(summary.rewardPoints, 'point')}
+              </Text>{' '}
+              for every friend who qualifies
+            </Text>
+            <Text color="onHeroSecondary">They join with your code, complete a profile and take one test.</Text>
+          </Column>
+          <View style={styles.gift}>
+            <Icon name="gift-outline" size={28} color="onAccent" />
+          </View>
+        </Row>
+        <Row wrap justify="space-between" style={styles.codePanel}>
+          <Column>
+            <Text variant="caption" color="textSecondary">
+              Your code
+            </Text>
+            <Text variant="title" selectable>
+              {summary.code}
+            </Text>
+          </Column>
+          <Button
+            variant="secondary"
+            size="medium"
+            icon="copy-outline"
+            label="Copy"
+            accessibilityLabel="Copy your code"
+            onPress={() => void copyCode(summary.code)}
+          />
+        </Row>
+      </HeroCard>
+      <Button
+        variant="success"
+        icon="logo-whatsapp"
+        label="Share on WhatsApp"
+        onPress={() => void textSharer.shareOnWhatsApp(getInviteMessage(summary))}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  gift: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+  codePanel: {
+    padding: spacing.md,
+    paddingLeft: spacing.lg,
+    borderRadius: radii.medium,
+    backgroundColor: colors.surface,
+  },
+}));

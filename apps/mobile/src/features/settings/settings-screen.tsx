@@ -1,0 +1,116 @@
+import { useQueryClient } from '@tanstack/react-query';
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+import { useCurrentUser } from '@/api/current-user';
+import { Avatar } from '@/components/avatar';
+import { useConfirm } from '@/components/confirm-dialog';
+import { Icon } from '@/components/icon';
+import { IconTile } from '@/components/icon-tile';
+import { ListCard, ListRow } from '@/components/list-row';
+import { Screen } from '@/components/screen';
+import { SectionHeader } from '@/components/section-header';
+import { SegmentedControl } from '@/components/segmented-control';
+import { Text } from '@/components/text';
+import { useSignOut } from '@/features/auth/use-sign-out';
+import { PLAN_LABELS } from '@/lib/labels';
+import { openPlans } from '@/navigation/navigation-ref';
+import type { ScreenProps } from '@/navigation/route-params';
+import { setAppearance, useAppearanceStore } from '@/theme';
+import { NotificationSettings } from './notification-settings';
+import { PrivacySettings } from './privacy-settings';
+import { useContactSupport } from './use-contact-support';
+import { useOpenLegalPage } from './use-open-legal-page';
+
+const APPEARANCE_OPTIONS = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+function HelpLinks(): ReactElement {
+  const contactSupport = useContactSupport();
+  const openLegalPage = useOpenLegalPage();
+  const linkProps = { role: 'link', trailing: <Icon name="open-outline" size={18} color="textSecondary" /> } as const;
+  return (
+    <ListCard>
+      <ListRow
+        {...linkProps}
+        title="Contact support"
+        leading={<IconTile icon="chatbubble-ellipses-outline" />}
+        onPress={() => contactSupport('Help with Firstrung')}
+      />
+      <ListRow
+        {...linkProps}
+        title="Terms of use"
+        leading={<IconTile icon="document-text-outline" />}
+        onPress={() => openLegalPage('terms')}
+      />
+      <ListRow
+        {...linkProps}
+        title="Privacy policy"
+        leading={<IconTile icon="shield-checkmark-outline" />}
+        onPress={() => openLegalPage('privacy')}
+      />
+    </ListCard>
+  );
+}
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const { displayName, email, plan, role } = useCurrentUser();
+  const appearance = useAppearanceStore((state) => state.appearance);
+  const queryClient = useQueryClient();
+  const confirm = useConfirm();
+  const signOut = useSignOut();
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Sign out?',
+      message: 'Drafts and offline lists are removed from this phone. Your account stays as it is.',
+      confirmLabel: 'Sign out',
+    });
+    if (isConfirmed) signOut.mutate();
+  }
+
+  return (
+    <Screen title="Settings" onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <ListCard>
+        <ListRow title={displayName ?? email} subtitle={email} leading={<Avatar name={displayName ?? email} />} />
+        <ListRow
+          title={`${PLAN_LABELS[plan]} plan`}
+          subtitle="Usage and upgrades"
+          leading={<IconTile icon="rocket-outline" />}
+          onPress={() => openPlans()}
+        />
+      </ListCard>
+
+      <NotificationSettings />
+      {role === 'candidate' && <PrivacySettings />}
+
+      <SectionHeader title="Appearance" />
+      <SegmentedControl options={APPEARANCE_OPTIONS} value={appearance} onChange={setAppearance} />
+
+      <SectionHeader title="Help" />
+      <HelpLinks />
+
+      <SectionHeader title="Account" />
+      <ListCard>
+        <ListRow
+          title="Sign out"
+          leading={<IconTile icon="log-out-outline" tone="neutral" />}
+          trailing={null}
+          disabled={signOut.isPending}
+          onPress={() => void confirmSignOut()}
+        />
+        <ListRow
+          title="Delete account"
+          titleColor="danger"
+          leading={<IconTile icon="trash-outline" tone="danger" />}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </ListCard>
+      <Text variant="caption" color="textSecondary" align="center">
+        Firstrung {Constants.expoConfig?.version}
+      </Text>
+    </Screen>
+  );
+}
