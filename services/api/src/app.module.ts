@@ -12,6 +12,7 @@ import { HealthController } from './health/health.controller.js';
 import { JobDeletionModule } from './job-deletion/job-deletion.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { LegalModule } from './legal/legal.module.js';
+import { MockTestsModule } from './mock-tests/mock-tests.module.js';
 import { ModerationModule } from './moderation/moderation.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { MatchingModule } from './matching/matching.module.js';
@@ -45,6 +46,7 @@ import { TrainingModule } from './training/training.module.js';
     JobsModule,
     LegalModule,
     CompaniesModule,
+    MockTestsModule,
     ModerationModule,
     NotificationsModule,
     MatchingModule,

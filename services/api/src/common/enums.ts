@@ -31,6 +31,9 @@ export type ApplicationStatus = (typeof APPLICATION_STATUSES)[number];
 export const TRACKS = ['java', 'react', 'devops', 'python', 'datascience'] as const;
 export type Track = (typeof TRACKS)[number];
 
+export const DIFFICULTIES = ['easy', 'medium', 'hard'] as const;
+export type Difficulty = (typeof DIFFICULTIES)[number];
+
 export const RANK_TRACKS = ['overall', ...TRACKS] as const;
 export type RankTrack = (typeof RANK_TRACKS)[number];
 

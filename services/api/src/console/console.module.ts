@@ -4,18 +4,20 @@ import type { Dependencies } from '../dependencies.js';
 import { ModerationModule } from '../moderation/moderation.module.js';
 import { PlansModule } from '../plans/plans.module.js';
 import { ReferralsModule } from '../referrals/referrals.module.js';
+import { MockTestsModule } from '../mock-tests/mock-tests.module.js';
 import { TrainingModule } from '../training/training.module.js';
 import { AccountsCommand } from './accounts.command.js';
 import { CodesCommand } from './codes.command.js';
 import { ContentCommand, ImportContentCommand } from './content.command.js';
 import { JobsCommand } from './jobs.command.js';
 import { PathsCommand } from './paths.command.js';
+import { QuestionsCommand } from './questions.command.js';
 import { ReportsCommand } from './reports.command.js';
 import { RewardsCommand } from './rewards.command.js';
 import { StatsCommand } from './stats.command.js';
 
 @Module({
-  imports: [ModerationModule, PlansModule, ReferralsModule, TrainingModule],
+  imports: [MockTestsModule, ModerationModule, PlansModule, ReferralsModule, TrainingModule],
   providers: [
     ContentCommand,
     ImportContentCommand,
@@ -25,6 +27,7 @@ import { StatsCommand } from './stats.command.js';
     ...ReportsCommand.registerWithSubCommands(),
     ...CodesCommand.registerWithSubCommands(),
     ...PathsCommand.registerWithSubCommands(),
+    ...QuestionsCommand.registerWithSubCommands(),
     ...RewardsCommand.registerWithSubCommands(),
   ],
 })

@@ -8,6 +8,7 @@ export interface TaskPayloads {
 
   'delete-files': { keys: string[] };
   'recompute-ranks': NoPayload;
+  'submit-overdue-tests': NoPayload;
 
   'send-deletion-email': { userId: string };
   'purge-account': { userId: string };

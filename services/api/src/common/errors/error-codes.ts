@@ -29,6 +29,9 @@ export const ERROR_STATUSES = {
   profile_incomplete: 409,
   receipt_already_used: 409,
   role_already_chosen: 409,
+  test_closed: 409,
+  test_not_submitted: 409,
+  test_unavailable: 409,
 
   payload_too_large: 413,
   rate_limited: 429,

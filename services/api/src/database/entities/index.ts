@@ -16,6 +16,8 @@ export { Match } from './match.entity.js';
 export { MatchVersion } from './match-version.entity.js';
 export { MutedPushCategory } from './muted-push-category.entity.js';
 export { Notification } from './notification.entity.js';
+export { Question } from './question.entity.js';
+export { QuestionVersion } from './question-version.entity.js';
 export { RankEntry } from './rank-entry.entity.js';
 export { RankPointCount } from './rank-point-count.entity.js';
 export { RankStanding } from './rank-standing.entity.js';

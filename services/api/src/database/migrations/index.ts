@@ -1,4 +1,5 @@
 import type { MigrationInterface } from 'typeorm';
+import { AddMockTests1799589488369 } from './1799589488369-AddMockTests.js';
 import { IndexRankEntryDate1799588901900 } from './1799588901900-IndexRankEntryDate.js';
 import { InitialSchema1799588631965 } from './1799588631965-InitialSchema.js';
 import { AddAccountTables1799588872500 } from './1799588872500-AddAccountTables.js';
@@ -16,5 +17,6 @@ export const MIGRATIONS: (new () => MigrationInterface)[] = [
   AddReportsAndInvitations1799589281581,
   AddReferralQualifiedAt1799589209400,
   MatchVersion1799589396127,
+  AddMockTests1799589488369,
   AddTakedownNotifications1799589716868,
 ];
