@@ -6,6 +6,12 @@ import { ReferralsScreen } from '@/features/referrals/referrals-screen';
 import { DeleteAccountScreen } from '@/features/settings/delete-account-screen';
 import { HiddenCompaniesScreen } from '@/features/settings/hidden-companies-screen';
 import { SettingsScreen } from '@/features/settings/settings-screen';
+import { ApplicantDetailScreen } from '@/features/applicants/applicant-detail-screen';
+import { ApplicantEvents } from '@/features/applicants/applicant-events';
+import { ApplicantsScreen } from '@/features/applicants/applicants-screen';
+import { ApplicationDetailScreen } from '@/features/applications/application-detail-screen';
+import { ApplicationEvents } from '@/features/applications/application-events';
+import { ApplicationsScreen } from '@/features/applications/applications-screen';
 import { LabScreen } from '@/features/training/lab-screen';
 import { PathDetailScreen } from '@/features/training/path-detail-screen';
 import { TrainingCatalogScreen } from '@/features/training/training-catalog-screen';
@@ -18,6 +24,10 @@ type Screens = { [Name in Exclude<keyof StackParams, 'Tabs'>]: ComponentType<Scr
 
 // prettier-ignore
 export const SCREENS: Partial<Screens> = {
+  Applications: ApplicationsScreen,
+  ApplicationDetail: ApplicationDetailScreen,
+  Applicants: ApplicantsScreen,
+  ApplicantDetail: ApplicantDetailScreen,
   TrainingCatalog: TrainingCatalogScreen,
   PathDetail: PathDetailScreen,
   Lab: LabScreen,
@@ -33,4 +43,6 @@ export const SCREENS: Partial<Screens> = {
 // prettier-ignore
 export const SESSION_COMPONENTS: ComponentType[] = [
   NotificationListener,
+  ApplicantEvents,
+  ApplicationEvents,
 ];

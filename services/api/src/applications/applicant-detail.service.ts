@@ -1,9 +1,10 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type StreamableFile } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { NotFoundError } from '../common/errors/api-error.js';
+import { ResumesService } from '../profiles/resumes.service.js';
 import { getSkillKey } from '../skills/skill-vocabulary.js';
-import { buildCandidateProfileSql } from './applicant-candidate-sql.js';
+import { buildCandidateProfileSql, CONTACT_SHARED_SQL } from './applicant-candidate-sql.js';
 import type { ApplicantDetailDto, ApplicantMatchDto, ApplicantNoteDto } from './dto/applicant.dto.js';
 import { buildOwnedJobSql } from '../jobs/job-ownership-sql.js';
 import { StatusChangesService } from './status-changes.service.js';
@@ -37,6 +38,7 @@ export class ApplicantDetailService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
+    private readonly resumesService: ResumesService,
     private readonly statusChangesService: StatusChangesService,
   ) {}
 
@@ -60,6 +62,16 @@ export class ApplicantDetailService {
     );
     if (updatedCount === 0) throw new NotFoundError('Application', applicationId);
     return { note };
+  }
+
+  async downloadResume(recruiterId: string, applicationId: string): Promise<StreamableFile> {
+    const [application] = await this.dataSource.query<{ candidateId: string }[]>(
+      `SELECT applications.candidate_id AS "candidateId" FROM applications, jobs
+       WHERE ${OWNED_APPLICATION_SQL} AND ${CONTACT_SHARED_SQL} AND applications.candidate_id IS NOT NULL`,
+      [applicationId, recruiterId],
+    );
+    if (!application) throw new NotFoundError('Résumé of application', applicationId);
+    return this.resumesService.downloadResume(application.candidateId);
   }
 
   private async getApplicant(recruiterId: string, applicationId: string): Promise<ApplicantDetailDto> {

@@ -1,4 +1,4 @@
-import { Body, Controller, Get, Put, Query, StreamableFile } from '@nestjs/common';
+import { Body, Controller, Get, Header, Put, Query, StreamableFile } from '@nestjs/common';
 import { ApiOkResponse, ApiTags } from '@nestjs/swagger';
 import { CurrentUser, RequireRole, type SessionUser } from '../common/access.js';
 import { UuidParam } from '../common/validation/params.js';
@@ -34,6 +34,7 @@ export class ApplicantsController {
   }
 
   @Get('jobs/:id/applications/export')
+  @Header('Cache-Control', 'no-store')
   @ApiOkResponse({ content: { 'text/csv': BINARY_CONTENT } })
   async exportApplicants(
     @CurrentUser() user: SessionUser,
@@ -71,5 +72,12 @@ export class ApplicantsController {
     @Body() body: ApplicantNoteDto,
   ): Promise<ApplicantNoteDto> {
     return this.detailService.saveNote(user.id, id, body);
+  }
+
+  @Get('applications/:id/resume')
+  @Header('Cache-Control', 'no-store')
+  @ApiOkResponse({ content: { 'application/pdf': BINARY_CONTENT } })
+  downloadApplicantResume(@CurrentUser() user: SessionUser, @UuidParam('id') id: string): Promise<StreamableFile> {
+    return this.detailService.downloadResume(user.id, id);
   }
 }

@@ -109,3 +109,31 @@ describe('PUT /applications/{id}/note', () => {
     await otherRecruiter.client.put(`/applications/${application.id}/note`).send({ note: 'Mine' }).expect(404);
   });
 });
+
+describe('GET /applications/{id}/resume', () => {
+  it('sends the PDF under its own name', async () => {
+    const resumeFileName = 'प्रिया résumé.pdf';
+    const { recruiter, application } = await createJobWithApplicant(server, {}, { resumeFileName });
+
+    const response = await recruiter.client
+      .get(`/applications/${application.id}/resume`)
+      .expect(200)
+      .expect('Content-Type', 'application/pdf');
+
+    expect(response.body.toString()).toBe('%PDF-1.4\n');
+    expect(response.headers['content-disposition']).toContain(encodeURIComponent(resumeFileName));
+  });
+
+  it('is a 404 after a withdrawal', async () => {
+    const { recruiter, application } = await createJobWithApplicant(server, { status: 'withdrawn' });
+
+    await recruiter.client.get(`/applications/${application.id}/resume`).expect(404);
+  });
+
+  it('is a 404 for another recruiter', async () => {
+    const { application } = await createJobWithApplicant(server);
+    const otherRecruiter = await createRecruiter(server);
+
+    await otherRecruiter.client.get(`/applications/${application.id}/resume`).expect(404);
+  });
+});

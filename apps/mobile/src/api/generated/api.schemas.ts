@@ -186,7 +186,7 @@ export interface ApplicantTraitsDto {
   problemSolving: number;
 }
 
-export interface ApplicantResumeDto {
+export interface ResumeDto {
   fileName: string;
   sizeBytes: number;
 }
@@ -206,7 +206,7 @@ export type ApplicantProfileDtoTraits = ApplicantTraitsDto | null;
  * Null after a withdrawal.
  * @nullable
  */
-export type ApplicantProfileDtoResume = ApplicantResumeDto | null;
+export type ApplicantProfileDtoResume = ResumeDto | null;
 
 export interface ApplicantProfileDto {
   name: string;
@@ -771,6 +771,99 @@ export interface PushSettingDto {
 export interface PushSettingsDto {
   /** The categories of the user's role. */
   items: PushSettingDto[];
+}
+
+export type RequiredProfileField = (typeof RequiredProfileField)[keyof typeof RequiredProfileField];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const RequiredProfileField = {
+  name: 'name',
+  gradYear: 'gradYear',
+  degree: 'degree',
+  college: 'college',
+  city: 'city',
+  skills: 'skills',
+  resume: 'resume',
+} as const;
+
+/**
+ * @nullable
+ */
+export type ProfileDtoResume = ResumeDto | null;
+
+export interface ProfileDto {
+  name: string;
+  /** @nullable */
+  gradYear: number | null;
+  gradYearOptions: number[];
+  degree: string;
+  college: string;
+  city: string;
+  skills: string[];
+  bio: string;
+  searchable: boolean;
+  /** @nullable */
+  resume: ProfileDtoResume;
+  complete: boolean;
+  completionPercent: number;
+  missingFields: RequiredProfileField[];
+}
+
+export interface SaveProfileDto {
+  /**
+   * @minLength 1
+   * @maxLength 100
+   */
+  name?: string;
+  /**
+   * One of gradYearOptions.
+   * @minimum 1900
+   * @maximum 2200
+   * @nullable
+   */
+  gradYear?: number | null;
+  /**
+   * @minLength 0
+   * @maxLength 120
+   */
+  degree?: string;
+  /**
+   * @minLength 0
+   * @maxLength 150
+   */
+  college?: string;
+  /**
+   * @minLength 0
+   * @maxLength 80
+   */
+  city?: string;
+  /**
+   * @minItems 0
+   * @maxItems 20
+   */
+  skills?: string[];
+  /**
+   * @minLength 0
+   * @maxLength 500
+   */
+  bio?: string;
+  /** Whether the candidate appears in Candidate Search. */
+  searchable?: boolean;
+}
+
+export interface ResumeSuggestionsDto {
+  name?: string;
+  degree?: string;
+  college?: string;
+  /** As the résumé states it; it may be outside gradYearOptions. */
+  gradYear?: number;
+  skills: string[];
+}
+
+export interface UploadedResumeDto {
+  fileName: string;
+  sizeBytes: number;
+  suggestions: ResumeSuggestionsDto;
 }
 
 export interface AssessmentItemDto {
@@ -1460,104 +1553,6 @@ export interface HiddenCompanyPageDto {
   nextCursor: string | null;
 }
 
-export interface ResumeDto {
-  fileName: string;
-  sizeBytes: number;
-}
-
-export type RequiredProfileField = (typeof RequiredProfileField)[keyof typeof RequiredProfileField];
-
-// eslint-disable-next-line @typescript-eslint/no-redeclare
-export const RequiredProfileField = {
-  name: 'name',
-  gradYear: 'gradYear',
-  degree: 'degree',
-  college: 'college',
-  city: 'city',
-  skills: 'skills',
-  resume: 'resume',
-} as const;
-
-/**
- * @nullable
- */
-export type ProfileDtoResume = ResumeDto | null;
-
-export interface ProfileDto {
-  name: string;
-  /** @nullable */
-  gradYear: number | null;
-  gradYearOptions: number[];
-  degree: string;
-  college: string;
-  city: string;
-  skills: string[];
-  bio: string;
-  searchable: boolean;
-  /** @nullable */
-  resume: ProfileDtoResume;
-  complete: boolean;
-  completionPercent: number;
-  missingFields: RequiredProfileField[];
-}
-
-export interface SaveProfileDto {
-  /**
-   * @minLength 1
-   * @maxLength 100
-   */
-  name?: string;
-  /**
-   * One of gradYearOptions.
-   * @minimum 1900
-   * @maximum 2200
-   * @nullable
-   */
-  gradYear?: number | null;
-  /**
-   * @minLength 0
-   * @maxLength 120
-   */
-  degree?: string;
-  /**
-   * @minLength 0
-   * @maxLength 150
-   */
-  college?: string;
-  /**
-   * @minLength 0
-   * @maxLength 80
-   */
-  city?: string;
-  /**
-   * @minItems 0
-   * @maxItems 20
-   */
-  skills?: string[];
-  /**
-   * @minLength 0
-   * @maxLength 500
-   */
-  bio?: string;
-  /** Whether the candidate appears in Candidate Search. */
-  searchable?: boolean;
-}
-
-export interface ResumeSuggestionsDto {
-  name?: string;
-  degree?: string;
-  college?: string;
-  /** As the résumé states it; it may be outside gradYearOptions. */
-  gradYear?: number;
-  skills: string[];
-}
-
-export interface UploadedResumeDto {
-  fileName: string;
-  sizeBytes: number;
-  suggestions: ResumeSuggestionsDto;
-}
-
 export interface TrainingModuleDto {
   week: number;
   title: string;
@@ -1866,6 +1861,10 @@ export type ListNotificationsParams = {
   limit?: number;
 };
 
+export type UploadResumeBody = {
+  file: Blob;
+};
+
 export type GetLeaderboardParams = {
   track?: RankTrack;
 };
@@ -1964,10 +1963,6 @@ export type ListHiddenCompaniesParams = {
    * @maximum 100
    */
   limit?: number;
-};
-
-export type UploadResumeBody = {
-  file: Blob;
 };
 
 export type SuggestSkillsParams = {

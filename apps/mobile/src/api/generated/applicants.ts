@@ -62,6 +62,9 @@ export const saveApplicantNote = (
     options,
   );
 };
+export const downloadApplicantResume = (id: string, options?: SecondParameter<typeof sendRequest<Blob>>) => {
+  return sendRequest<Blob>({ url: `/applications/${id}/resume`, method: 'GET', responseType: 'blob' }, options);
+};
 
 type AwaitedInput<T> = PromiseLike<T> | T;
 
@@ -72,3 +75,4 @@ export type ExportApplicantsResult = NonNullable<Awaited<ReturnType<typeof expor
 export type ChangeApplicantStatusesResult = NonNullable<Awaited<ReturnType<typeof changeApplicantStatuses>>>;
 export type OpenApplicantResult = NonNullable<Awaited<ReturnType<typeof openApplicant>>>;
 export type SaveApplicantNoteResult = NonNullable<Awaited<ReturnType<typeof saveApplicantNote>>>;
+export type DownloadApplicantResumeResult = NonNullable<Awaited<ReturnType<typeof downloadApplicantResume>>>;

@@ -2,6 +2,7 @@ import { ApiProperty } from '@nestjs/swagger';
 import { type ApplicationStatus, type Track, TRACKS } from '../../common/enums.js';
 import { createPageDto } from '../../common/pagination.js';
 import { TextField } from '../../common/validation/fields.js';
+import { ResumeDto } from '../../profiles/dto/resume.dto.js';
 import { ApplicationEventDto, ApplicationStatusDto, StatusCountDto, StatusProperty } from './status-change.dto.js';
 
 export class BestTestDto {
@@ -99,14 +100,6 @@ export class ApplicantPageDto extends createPageDto(ApplicantDto) {
   listedAt: Date;
 }
 
-export class ApplicantResumeDto {
-  @ApiProperty()
-  fileName: string;
-
-  @ApiProperty()
-  sizeBytes: number;
-}
-
 export class ApplicantProfileDto extends ApplicantCandidateDto {
   @ApiProperty()
   college: string;
@@ -126,8 +119,8 @@ export class ApplicantProfileDto extends ApplicantCandidateDto {
   @ApiProperty({ type: String, nullable: true, description: 'Null after a withdrawal.' })
   email: string | null;
 
-  @ApiProperty({ type: ApplicantResumeDto, nullable: true, description: 'Null after a withdrawal.' })
-  resume: ApplicantResumeDto | null;
+  @ApiProperty({ type: ResumeDto, nullable: true, description: 'Null after a withdrawal.' })
+  resume: ResumeDto | null;
 }
 
 export class ApplicantMatchDto {

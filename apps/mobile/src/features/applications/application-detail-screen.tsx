@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ApplicationDto, ApplicationEventDto } from '@/api/generated/api.schemas';
+import { Avatar } from '@/components/avatar';
+import { Button } from '@/components/button';
+import { Callout } from '@/components/callout';
+import { Card } from '@/components/card';
+import { useConfirm } from '@/components/confirm-dialog';
+import { Column, Row } from '@/components/layout';
+import { QueryView } from '@/components/query-view';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { formatDateTime } from '@/lib/format-date';
+import { joinDetails } from '@/lib/labels';
+import { showToast } from '@/lib/toast';
+import type { ScreenProps } from '@/navigation/route-params';
+import { spacing } from '@/theme';
+import { getApplicationNotice } from './application-notice';
+import { getCurrentInterview } from './interview';
+import { InterviewCard } from './interview-card';
+import { JobHeading } from './job-heading';
+import { useApplicationQuery, useWithdrawal } from './queries';
+import { TextCard } from './text-card';
+import { Timeline } from './timeline';
+
+function MessageCard({ companyName, event }: { companyName: string; event: ApplicationEventDto }): ReactElement {
+  return (
+    <Card gap="sm">
+      <Row gap="md">
+        <Avatar name={companyName} />
+        <Column flex gap="xxs">
+          <Text variant="subheading">{companyName}</Text>
+          <Text variant="caption" color="textSecondary">
+            {joinDetails('Hiring team', formatDateTime(event.at))}
+          </Text>
+        </Column>
+      </Row>
+      <Text selectable>{event.message}</Text>
+    </Card>
+  );
+}
+
+function WithdrawButton({ application }: { application: ApplicationDto }): ReactElement {
+  const confirm = useConfirm();
+  const withdrawal = useWithdrawal(application.id);
+
+  async function confirmWithdrawal(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Withdraw this application?',
+      message: `You can’t undo this or apply for this job again. ${application.job.company.name} will no longer see your email or résumé.`,
+      confirmLabel: 'Withdraw',
+      cancelLabel: 'Keep it',
+      destructive: true,
+    });
+    if (isConfirmed) withdrawal.mutate(undefined, { onSuccess: () => showToast('Application withdrawn') });
+  }
+
+  return (
+    <Button
+      label="Withdraw application"
+      variant="danger"
+      requiresNetwork
+      loading={withdrawal.isPending}
+      onPress={confirmWithdrawal}
+    />
+  );
+}
+
+function ApplicationDetail({ application }: { application: ApplicationDto }): ReactElement {
+  const navigation = useNavigation();
+  const { job, history, coverNote, nextStatuses } = application;
+  const interview = getCurrentInterview(history);
+  const notice = getApplicationNotice(application);
+  const messageEvent = history.slice(-1).find(({ message }) => message);
+
+  return (
+    <>
+      <View style={{ paddingHorizontal: spacing.xs }}>
+        <JobHeading
+          job={job}
+          variant="heading"
+          trailing={
+            job.availability !== 'deleted' && (
+              <Button
+                variant="link"
+                label="View job"
+                onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
+              />
+            )
+          }
+        />
+      </View>
+      {notice && <Callout {...notice} />}
+      {interview && <InterviewCard interview={interview} />}
+      {messageEvent && <MessageCard companyName={job.company.name} event={messageEvent} />}
+      <Timeline history={history} featuredEvent={messageEvent} />
+      {coverNote ? <TextCard title="Your cover note" text={coverNote} /> : null}
+      {nextStatuses.includes('withdrawn') && <WithdrawButton application={application} />}
+    </>
+  );
+}
+
+export function ApplicationDetailScreen({ route }: ScreenProps<'ApplicationDetail'>): ReactElement {
+  const query = useApplicationQuery(route.params.applicationId);
+  return (
+    <Screen title="Application" query={query}>
+      <QueryView query={query}>{(application) => <ApplicationDetail application={application} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+import { setStringAsync } from 'expo-clipboard';
+import { showToast } from './toast';
+
+export function copyText(text: string, confirmation: string): void {
+  void setStringAsync(text).then(() => showToast(confirmation));
+}
