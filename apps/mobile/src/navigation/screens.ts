@@ -1,4 +1,8 @@
 import type { ComponentType } from 'react';
+import { CompanyPageScreen } from '@/features/discovery/company-page-screen';
+import { HomeScreen } from '@/features/discovery/home/home-screen';
+import { JobDetailScreen } from '@/features/discovery/job-detail/job-detail-screen';
+import { SavedJobsScreen } from '@/features/discovery/saved-jobs-screen';
 import { InboxScreen } from '@/features/notifications/inbox-screen';
 import { NotificationListener } from '@/features/notifications/notification-listener';
 import { PlansScreen } from '@/features/plans/plans-screen';
@@ -28,6 +32,10 @@ export const SCREENS: Partial<Screens> = {
   ApplicationDetail: ApplicationDetailScreen,
   Applicants: ApplicantsScreen,
   ApplicantDetail: ApplicantDetailScreen,
+  Home: HomeScreen,
+  JobDetail: JobDetailScreen,
+  SavedJobs: SavedJobsScreen,
+  CompanyPage: CompanyPageScreen,
   TrainingCatalog: TrainingCatalogScreen,
   PathDetail: PathDetailScreen,
   Lab: LabScreen,

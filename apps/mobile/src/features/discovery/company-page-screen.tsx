@@ -1,0 +1,101 @@
+import { openURL } from 'expo-linking';
+import type { ReactElement } from 'react';
+import type { CompanyDto } from '@/api/generated/api.schemas';
+import { CompanyAvatar } from '@/components/avatar';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { EmptyState } from '@/components/empty-state';
+import { Column, Row } from '@/components/layout';
+import { QueryView } from '@/components/query-view';
+import { Screen } from '@/components/screen';
+import { SectionHeader } from '@/components/section-header';
+import { SkeletonCards } from '@/components/skeleton';
+import { Text } from '@/components/text';
+import { formatCount } from '@/lib/format-number';
+import type { ScreenProps } from '@/navigation/route-params';
+import { spacing } from '@/theme';
+import { CompanySignals } from './company-signals';
+import { JobList } from './job-list';
+import { useCompanyJobsQuery, useCompanyQuery, useHideCompany } from './queries';
+
+function CompanyCard({ company }: { company: CompanyDto }): ReactElement {
+  const hideMutation = useHideCompany(company);
+  const { name, logoUrl, sizeBand, website } = company;
+  return (
+    <Card>
+      <Row gap="md">
+        <CompanyAvatar name={name} logoUrl={logoUrl} size={64} />
+        <Column flex gap="xxs">
+          <Text variant="title" role="heading">
+            {name}
+          </Text>
+          <Text color="textSecondary">{sizeBand.replace('-', '–')} people</Text>
+        </Column>
+      </Row>
+      <CompanySignals {...company} />
+      <Row>
+        {website && (
+          <Button
+            flex
+            variant="secondary"
+            size="medium"
+            icon="open-outline"
+            label="Website"
+            onPress={() => void openURL(website)}
+          />
+        )}
+        <Button
+          flex
+          variant="secondary"
+          size="medium"
+          icon="eye-off-outline"
+          label="Hide its jobs"
+          requiresNetwork
+          loading={hideMutation.isPending}
+          onPress={() => hideMutation.mutate()}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export function CompanyPageScreen({ route }: ScreenProps<'CompanyPage'>): ReactElement {
+  const companyQuery = useCompanyQuery(route.params.companyId);
+  const jobsQuery = useCompanyJobsQuery(route.params.companyId);
+  const totalCount = jobsQuery.data?.pages[0].totalCount;
+
+  return (
+    <Screen title="Company" query={companyQuery} scroll={false}>
+      <QueryView
+        query={companyQuery}
+        skeleton={
+          <Column style={{ paddingHorizontal: spacing.lg }}>
+            <SkeletonCards />
+          </Column>
+        }
+      >
+        {(company) => (
+          <JobList
+            compact
+            query={jobsQuery}
+            onRefresh={() => Promise.all([companyQuery.refetch(), jobsQuery.refetch()])}
+            header={
+              <>
+                <CompanyCard company={company} />
+                <SectionHeader title="Open jobs" trailing={totalCount ? formatCount(totalCount, 'job') : undefined} />
+              </>
+            }
+            empty={
+              <EmptyState
+                compact
+                icon="briefcase-outline"
+                title="No open jobs"
+                message="New jobs from this company will appear here."
+              />
+            }
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/button';
+import { Sheet } from '@/components/sheet';
+import { CityField } from '@/features/skills/city-field';
+import { ChoiceChips } from './choice-chips';
+
+const MAJOR_CITIES = [
+  'Bengaluru',
+  'Hyderabad',
+  'Pune',
+  'Chennai',
+  'Mumbai',
+  'Delhi',
+  'Gurugram',
+  'Noida',
+  'Kolkata',
+  'Ahmedabad',
+];
+const CITY_OPTIONS = [{ value: '', label: 'Anywhere' }, ...MAJOR_CITIES.map((city) => ({ value: city, label: city }))];
+
+interface CitySheetProps {
+  city?: string;
+  onChange: (city: string | undefined) => void;
+  onClose: () => void;
+}
+
+export function CitySheet({ city = '', onChange, onClose }: CitySheetProps): ReactElement {
+  const [typedCity, setTypedCity] = useState(city);
+
+  function chooseCity(value: string): void {
+    onClose();
+    onChange(value.trim() || undefined);
+  }
+
+  return (
+    <Sheet
+      visible
+      title="Where do you want to work?"
+      onClose={onClose}
+      footer={<Button label="Show jobs" onPress={() => chooseCity(typedCity)} />}
+    >
+      <CityField label="City" value={typedCity} onChange={setTypedCity} />
+      <ChoiceChips label="Popular" options={CITY_OPTIONS} value={typedCity} onChange={chooseCity} />
+    </Sheet>
+  );
+}

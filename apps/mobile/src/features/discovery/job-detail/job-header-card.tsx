@@ -1,0 +1,33 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import type { JobSummaryDto } from '@/api/generated/api.schemas';
+import { CompanyAvatar } from '@/components/avatar';
+import { Card } from '@/components/card';
+import { Column, Row } from '@/components/layout';
+import { Text } from '@/components/text';
+import { formatSalary } from '@/lib/format-salary';
+import { joinDetails } from '@/lib/labels';
+import { formatJobTerms } from '../job-labels';
+
+export function JobHeaderCard({ job, children }: PropsWithChildren<{ job: JobSummaryDto }>): ReactElement {
+  const isRemoteUnstated = job.remote && !/remote/i.test(job.location);
+  return (
+    <Card background="jobCard">
+      <Row gap="md">
+        <CompanyAvatar name={job.company.name} logoUrl={job.company.logoUrl} />
+        <Column flex gap="xxs">
+          <Text variant="heading" role="heading">
+            {job.title}
+          </Text>
+          <Text color="textSecondary">{joinDetails(job.company.name, job.location, isRemoteUnstated && 'Remote')}</Text>
+        </Column>
+      </Row>
+      <Row wrap justify="space-between">
+        <Text variant="title">{formatSalary(job)}</Text>
+        <Text variant="caption" color="textSecondary">
+          {formatJobTerms(job)}
+        </Text>
+      </Row>
+      {children}
+    </Card>
+  );
+}
