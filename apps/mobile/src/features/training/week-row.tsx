@@ -90,7 +90,13 @@ export function WeekRow({ path, module }: WeekRowProps): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: MIN_TOUCH_SIZE },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.xs,
+  },
   icon: { width: WEEK_ICON_SIZE, alignItems: 'center' },
   highlightedRow: {
     marginHorizontal: -spacing.sm,
