@@ -1,6 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { SaveProfileDto } from '../../apps/mobile/src/api/generated/api.schemas';
+import type {
+  CreateJobDto,
+  OwnJobDto,
+  SaveCompanyDto,
+  SaveProfileDto,
+} from '../../apps/mobile/src/api/generated/api.schemas';
 import { ROOT_DIRECTORY } from './paths';
 import type { Server } from './server';
 import { createUser, type TestUser, type UserOptions } from './users';
@@ -24,4 +29,29 @@ export async function createCandidate(
     ...profile,
   });
   return candidate;
+}
+
+/** Creates a recruiter with a company. */
+export async function createRecruiter(
+  server: Server,
+  { email, plan, referralCode, ...company }: Omit<UserOptions, 'role'> & Partial<SaveCompanyDto> = {},
+): Promise<TestUser> {
+  const recruiter = await createUser(server, { email, plan, referralCode, role: 'recruiter' });
+  await recruiter.api.put('/me/company', { name: 'Paylekha', sizeBand: '11-50', ...company });
+  return recruiter;
+}
+
+/** Creates a job and publishes it. */
+export async function createJob(recruiter: TestUser, fields: Partial<CreateJobDto> = {}): Promise<OwnJobDto> {
+  const { id } = await recruiter.api.post<OwnJobDto>('/jobs', {
+    title: 'Junior Backend Engineer',
+    description: 'Build and test payment APIs with a senior engineer during your first six months.',
+    location: 'Bengaluru',
+    type: 'full-time',
+    salaryMin: 450_000,
+    salaryMax: 600_000,
+    skills: ['Java', 'SQL', 'Docker'],
+    ...fields,
+  });
+  return recruiter.api.put(`/jobs/${id}/state`, { state: 'open' });
 }

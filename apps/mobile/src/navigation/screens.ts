@@ -16,6 +16,7 @@ import { ApplicantsScreen } from '@/features/applicants/applicants-screen';
 import { ApplicationDetailScreen } from '@/features/applications/application-detail-screen';
 import { ApplicationEvents } from '@/features/applications/application-events';
 import { ApplicationsScreen } from '@/features/applications/applications-screen';
+import { ApplyScreen } from '@/features/applications/apply-screen';
 import { LabScreen } from '@/features/training/lab-screen';
 import { PathDetailScreen } from '@/features/training/path-detail-screen';
 import { TrainingCatalogScreen } from '@/features/training/training-catalog-screen';
@@ -28,6 +29,7 @@ type Screens = { [Name in Exclude<keyof StackParams, 'Tabs'>]: ComponentType<Scr
 
 // prettier-ignore
 export const SCREENS: Partial<Screens> = {
+  Apply: ApplyScreen,
   Applications: ApplicationsScreen,
   ApplicationDetail: ApplicationDetailScreen,
   Applicants: ApplicantsScreen,
