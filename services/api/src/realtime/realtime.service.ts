@@ -1,5 +1,5 @@
 import type { Server as HttpServer } from 'node:http';
-import { type BeforeApplicationShutdown, Injectable, Logger } from '@nestjs/common';
+import { type BeforeApplicationShutdown, Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Pool } from 'pg';
 import { Server, type Socket } from 'socket.io';
@@ -14,7 +14,7 @@ type FindSessionUser = (sessionToken: string) => Promise<SessionUser | undefined
 const MAX_CLIENT_MESSAGE_BYTES = 1024;
 
 @Injectable()
-export class RealtimeService implements BeforeApplicationShutdown {
+export class RealtimeService implements BeforeApplicationShutdown, OnApplicationShutdown {
   private readonly logger = new Logger(RealtimeService.name);
   private readonly server = new Server({ serveClient: false, maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES });
   private readonly pool: Pool;
@@ -42,9 +42,13 @@ export class RealtimeService implements BeforeApplicationShutdown {
     this.server.in(`user:${userId}`).disconnectSockets(true);
   }
 
-  async beforeApplicationShutdown(): Promise<void> {
+  beforeApplicationShutdown(): void {
     // Closing the transports, unlike disconnecting the sockets, makes clients reconnect to another replica.
     this.server.engine?.close();
+  }
+
+  /** Runs after the last request and task, whose events must still reach the other replicas. */
+  async onApplicationShutdown(): Promise<void> {
     await this.server.of('/').adapter.close();
     await this.pool.end();
   }
