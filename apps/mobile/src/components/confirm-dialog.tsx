@@ -38,6 +38,11 @@ export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
   return requestConfirmation;
 }
 
+/** Closes the open dialog, if any, as if the user had cancelled. */
+export function dismissConfirmation(): void {
+  settleRequest(false);
+}
+
 export function ConfirmDialogHost(): ReactElement | null {
   const styles = useStyles();
   const hostId = useId();

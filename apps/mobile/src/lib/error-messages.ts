@@ -1,6 +1,10 @@
 import { ApiError, NetworkError } from './errors';
 
 const MESSAGES_BY_CODE: Record<string, string> = {
+  assessment_already_finished: 'You’ve already finished the assessment.',
+  assessment_incomplete: 'Answer every situation to see your result.',
+  test_not_submitted: 'This test is still in progress. Continue it from Learn.',
+  test_unavailable: 'This test isn’t ready yet. Try another one.',
   account_suspended: 'This account is suspended. Contact support for help.',
   invitation_limit_reached: 'You’ve sent all of today’s invitations. You can send more tomorrow.',
   invitee_already_applied: 'This candidate has already applied for that job.',

@@ -33,7 +33,7 @@ export type StackParams = {
   TestAttempt: { attemptId: string };
   TestReview: { attemptId: string };
   Assessment: undefined;
-  AssessmentResult: undefined;
+  AssessmentResult: { pointsGained?: number } | undefined;
 
   TrainingCatalog: undefined;
   PathDetail: { track: Track; week?: number };

@@ -33,7 +33,7 @@ export const STACK_ROUTES: Record<keyof StackParams, StackRoute> = {
   TestAttempt: { stages: ['candidate'], path: 'test-attempts/:attemptId', isTask: true },
   TestReview: { stages: ['candidate'], path: 'test-attempts/:attemptId/review' },
   Assessment: { stages: ['candidate'], path: 'assessment', isTask: true },
-  AssessmentResult: { stages: ['candidate'], path: 'assessment/result' },
+  AssessmentResult: { stages: ['candidate'], path: 'assessment/result', parse: { pointsGained: Number } },
 
   TrainingCatalog: { stages: ['candidate'], path: 'training' },
   PathDetail: { stages: ['candidate'], path: 'training/:track', parse: { week: Number } },

@@ -17,6 +17,15 @@ import { ApplicationDetailScreen } from '@/features/applications/application-det
 import { ApplicationEvents } from '@/features/applications/application-events';
 import { ApplicationsScreen } from '@/features/applications/applications-screen';
 import { ApplyScreen } from '@/features/applications/apply-screen';
+import { AssessmentResultScreen } from '@/features/assessment/assessment-result-screen';
+import { AssessmentScreen } from '@/features/assessment/assessment-screen';
+import { AssessmentSync } from '@/features/assessment/assessment-sync';
+import { LeaderboardScreen } from '@/features/leaderboard/leaderboard-screen';
+import { LearnScreen } from '@/features/learn/learn-screen';
+import { TestAttemptScreen } from '@/features/mock-tests/test-attempt-screen';
+import { TestIntroScreen } from '@/features/mock-tests/test-intro-screen';
+import { TestReviewScreen } from '@/features/mock-tests/test-review-screen';
+import { TestSync } from '@/features/mock-tests/test-sync';
 import { LabScreen } from '@/features/training/lab-screen';
 import { PathDetailScreen } from '@/features/training/path-detail-screen';
 import { TrainingCatalogScreen } from '@/features/training/training-catalog-screen';
@@ -38,6 +47,13 @@ export const SCREENS: Partial<Screens> = {
   JobDetail: JobDetailScreen,
   SavedJobs: SavedJobsScreen,
   CompanyPage: CompanyPageScreen,
+  Learn: LearnScreen,
+  Rank: LeaderboardScreen,
+  TestIntro: TestIntroScreen,
+  TestAttempt: TestAttemptScreen,
+  TestReview: TestReviewScreen,
+  Assessment: AssessmentScreen,
+  AssessmentResult: AssessmentResultScreen,
   TrainingCatalog: TrainingCatalogScreen,
   PathDetail: PathDetailScreen,
   Lab: LabScreen,
@@ -52,6 +68,8 @@ export const SCREENS: Partial<Screens> = {
 /** Mounted once while an onboarded user is signed in: socket listeners, queue synchronisation, push registration. */
 // prettier-ignore
 export const SESSION_COMPONENTS: ComponentType[] = [
+  AssessmentSync,
+  TestSync,
   NotificationListener,
   ApplicantEvents,
   ApplicationEvents,

@@ -1,0 +1,32 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { QueryView } from '@/components/query-view';
+import { Screen } from '@/components/screen';
+import { AssessmentCard } from '@/features/assessment/assessment-card';
+import { useTestOverview } from '@/features/mock-tests/queries';
+import { TestsSection } from '@/features/mock-tests/tests-section';
+import { TrainingSection } from '@/features/training/training-section';
+import { LearnSkeleton } from './learn-skeleton';
+
+export function LearnScreen(): ReactElement {
+  const queryClient = useQueryClient();
+  const overviewQuery = useTestOverview();
+  return (
+    <Screen
+      title="Learn"
+      leading="none"
+      query={overviewQuery}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      <QueryView query={overviewQuery} skeleton={<LearnSkeleton />}>
+        {(overview) => (
+          <>
+            <AssessmentCard />
+            <TestsSection overview={overview} />
+            <TrainingSection />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

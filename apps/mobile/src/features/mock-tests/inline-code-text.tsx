@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from '@/components/text';
+import { typography } from '@/theme';
+
+const CODE_FONT_SCALE = typography.code.fontSize / typography.body.fontSize;
+
+export function removeCodeMarks(text: string): string {
+  return text.replace(/`([^`]+)`/g, '$1');
+}
+
+/** Shows the parts of `children` that are between backticks in the code font. */
+export function InlineCodeText({
+  children,
+  variant = 'body',
+  codeColor,
+  ...props
+}: TextProps & { children: string; codeColor?: TextProps['color'] }): ReactElement {
+  const { fontSize, lineHeight } = typography[variant];
+  const codeStyle = { fontSize: Math.round(fontSize * CODE_FONT_SCALE), lineHeight };
+  return (
+    <Text variant={variant} {...props}>
+      {children.split(/`([^`]+)`/).map((part, index) =>
+        index % 2 === 0 ? (
+          part
+        ) : (
+          <Text key={index} variant="code" color={codeColor ?? props.color} style={codeStyle}>
+            {part}
+          </Text>
+        ),
+      )}
+    </Text>
+  );
+}

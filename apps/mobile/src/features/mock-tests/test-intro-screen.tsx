@@ -1,0 +1,142 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import type { QuotaDto, TestOverviewDto, TrackTestDto } from '@/api/generated/api.schemas';
+import { Button } from '@/components/button';
+import { Callout } from '@/components/callout';
+import { Card } from '@/components/card';
+import { EmptyState } from '@/components/empty-state';
+import { IconText } from '@/components/icon-text';
+import { getVisibleData, QueryView } from '@/components/query-view';
+import { Screen } from '@/components/screen';
+import { PointsBadge } from '@/components/tag';
+import { Row } from '@/components/layout';
+import { Text } from '@/components/text';
+import { formatDateTime } from '@/lib/format-date';
+import { TRACK_LABELS } from '@/lib/labels';
+import { openPlans } from '@/navigation/navigation-ref';
+import type { ScreenProps } from '@/navigation/route-params';
+import { PastAttempts } from './past-attempts';
+import { useStartTest, useTestOverview } from './queries';
+import { ScoreCard, ScoreCardSkeleton } from './score-card';
+
+interface TestProps {
+  test: TrackTestDto;
+  overview: TestOverviewDto;
+}
+
+function isLimitReached({ quota, openAttemptId }: TrackTestDto): boolean {
+  return quota.remaining === 0 && !openAttemptId;
+}
+
+function describeQuota({ remaining, limit, resetsAt }: QuotaDto): string {
+  const reset = resetsAt ? ` · Resets ${formatDateTime(resetsAt)}` : '';
+  return `${remaining} of ${limit} left today${reset}`;
+}
+
+function TestRules({ overview }: { overview: TestOverviewDto }): ReactElement {
+  const rowProps = { variant: 'body', color: 'text', iconColor: 'primary' } as const;
+  return (
+    <Card>
+      <Text variant="subheading" role="heading">
+        How it works
+      </Text>
+      <IconText icon="list-outline" {...rowProps}>
+        {overview.questionCount} questions, {overview.pointsPerQuestion} points each. Wrong answers cost nothing.
+      </IconText>
+      <IconText icon="time-outline" {...rowProps}>
+        {overview.durationMinutes} minutes. The timer keeps running if you lock your phone or switch apps.
+      </IconText>
+      <IconText icon="power-outline" {...rowProps}>
+        If you close the app, your saved answers are submitted when you next open it.
+      </IconText>
+      <IconText icon="eye-outline" {...rowProps}>
+        Recruiters see your first score, your best score and your number of attempts.
+      </IconText>
+    </Card>
+  );
+}
+
+function TestSummary({ test, overview }: TestProps): ReactElement {
+  const { track, bestScore, attemptCount } = test;
+  const availablePoints = overview.questionCount * overview.pointsPerQuestion - (bestScore ?? 0);
+  return (
+    <>
+      <ScoreCard
+        score={bestScore}
+        title={bestScore === null ? 'Prove your skill' : 'Your best'}
+        message="Your best score counts toward your rank."
+      >
+        {availablePoints > 0 && (
+          <Row>
+            <PointsBadge label={`Up to +${availablePoints} points`} />
+          </Row>
+        )}
+      </ScoreCard>
+      {isLimitReached(test) && (
+        <Callout
+          icon="lock-closed-outline"
+          title={`No more ${TRACK_LABELS[track]} attempts today`}
+          message={
+            overview.upgradeLimit
+              ? `Upgrade to Premium for ${overview.upgradeLimit} attempts a day on every test.`
+              : 'Review your mistakes, or try another test.'
+          }
+        />
+      )}
+      <TestRules overview={overview} />
+      {attemptCount > 0 && <PastAttempts track={track} attemptCount={attemptCount} />}
+    </>
+  );
+}
+
+function StartButton({ test, overview }: TestProps): ReactElement {
+  const navigation = useNavigation();
+  const openAttempt = (attemptId: string): void => navigation.navigate('TestAttempt', { attemptId });
+  const startMutation = useStartTest(openAttempt);
+  const { track, openAttemptId } = test;
+
+  if (openAttemptId) return <Button label="Continue test" onPress={() => openAttempt(openAttemptId)} />;
+  if (isLimitReached(test) && overview.upgradeLimit)
+    return <Button label="Upgrade for more attempts" onPress={() => openPlans('testAttempts')} />;
+  return (
+    <Button
+      label="Start test"
+      requiresNetwork
+      disabled={isLimitReached(test)}
+      loading={startMutation.isPending}
+      onPress={() => startMutation.mutate(track)}
+    />
+  );
+}
+
+export function TestIntroScreen({ route }: ScreenProps<'TestIntro'>): ReactElement {
+  const queryClient = useQueryClient();
+  const query = useTestOverview();
+  const overview = getVisibleData(query);
+  const test = overview?.items.find(({ track }) => track === route.params.track);
+  return (
+    <Screen
+      title={`${TRACK_LABELS[route.params.track] ?? 'Mock'} test`}
+      query={query}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      footerNote={test && describeQuota(test.quota)}
+      footer={overview && test && <StartButton test={test} overview={overview} />}
+    >
+      <QueryView query={query} skeleton={<ScoreCardSkeleton />}>
+        {(data) =>
+          test ? (
+            <TestSummary test={test} overview={data} />
+          ) : (
+            <EmptyState
+              muted
+              icon="help-outline"
+              title="No such test"
+              message="Go back and choose a test from Learn."
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
