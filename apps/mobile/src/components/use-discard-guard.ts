@@ -14,13 +14,19 @@ export const DISCARD_CONFIRMATION: ConfirmOptions = {
  * Asks before the screen closes while `hasChanges` is true.
  * Call the returned function after a successful save, so that the next navigation passes without the question.
  */
-export function useDiscardGuard(hasChanges: boolean, options: ConfirmOptions = DISCARD_CONFIRMATION): () => void {
+export function useDiscardGuard(
+  hasChanges: boolean,
+  options: ConfirmOptions = DISCARD_CONFIRMATION,
+  onDiscard?: () => void,
+): () => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (isLeavingAllowed.current || (await confirm(options))) navigation.dispatch(data.action);
+    const isDiscarded = !isLeavingAllowed.current && (await confirm(options));
+    if (isDiscarded) onDiscard?.();
+    if (isDiscarded || isLeavingAllowed.current) navigation.dispatch(data.action);
     isLeavingAllowed.current = false;
   });
 

@@ -1,6 +1,6 @@
 import { formatNumber } from './format-number';
 
-const RUPEES_PER_LAKH = 100_000;
+export const RUPEES_PER_LAKH = 100_000;
 
 interface Salary {
   type: string;

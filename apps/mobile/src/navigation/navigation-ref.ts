@@ -5,8 +5,9 @@ import type { StackParams, TabParams } from './route-params';
 export const navigationRef = createNavigationContainerRef<StackParams>();
 
 /** Closes the screens above the tabs and selects one tab. */
-export function openTab(screen: keyof TabParams): void {
-  navigationRef.navigate('Tabs', { screen }, { pop: true });
+export function openTab<Name extends keyof TabParams>(screen: Name, params?: TabParams[Name]): void {
+  // TypeScript cannot relate the generic `Name` to one member of the union of tabs.
+  navigationRef.navigate('Tabs', { screen, params } as StackParams['Tabs'], { pop: true });
 }
 
 export function openPlans(limit?: PlanLimit): void {

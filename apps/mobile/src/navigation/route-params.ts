@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { JobState } from '@/api/generated/api.schemas';
 import type { PlanLimit } from '@/lib/errors';
 import type { Track } from '@/lib/labels';
 
@@ -9,8 +10,8 @@ export type TabParams = {
   Learn: undefined;
   Rank: undefined;
   Profile: undefined;
-  Jobs: undefined;
-  Search: undefined;
+  Jobs: { state?: JobState } | undefined;
+  Search: { jobId?: string } | undefined;
   Company: undefined;
 };
 

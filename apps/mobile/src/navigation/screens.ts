@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { CandidateSearchScreen } from '@/features/candidate-search/candidate-search-screen';
 import { CompanyPageScreen } from '@/features/discovery/company-page-screen';
 import { HomeScreen } from '@/features/discovery/home/home-screen';
 import { JobDetailScreen } from '@/features/discovery/job-detail/job-detail-screen';
@@ -6,6 +7,8 @@ import { SavedJobsScreen } from '@/features/discovery/saved-jobs-screen';
 import { InboxScreen } from '@/features/notifications/inbox-screen';
 import { NotificationListener } from '@/features/notifications/notification-listener';
 import { PlansScreen } from '@/features/plans/plans-screen';
+import { JobEditorScreen } from '@/features/recruiter-jobs/job-editor-screen';
+import { RecruiterHomeScreen } from '@/features/recruiter-jobs/recruiter-home-screen';
 import { ReferralsScreen } from '@/features/referrals/referrals-screen';
 import { DeleteAccountScreen } from '@/features/settings/delete-account-screen';
 import { HiddenCompaniesScreen } from '@/features/settings/hidden-companies-screen';
@@ -41,6 +44,9 @@ export const SCREENS: Partial<Screens> = {
   Apply: ApplyScreen,
   Applications: ApplicationsScreen,
   ApplicationDetail: ApplicationDetailScreen,
+  Jobs: RecruiterHomeScreen,
+  JobEditor: JobEditorScreen,
+  Search: CandidateSearchScreen,
   Applicants: ApplicantsScreen,
   ApplicantDetail: ApplicantDetailScreen,
   Home: HomeScreen,

@@ -1,25 +1,12 @@
 import { ValidationError } from '../common/errors/api-error.js';
 import type { Job } from '../database/entities/index.js';
 import { canonicalizeCity } from '../skills/city-vocabulary.js';
-import { canonicalizeSkills } from '../skills/skill-vocabulary.js';
 import type { CreateJobDto, UpdateJobDto } from './dto/job-input.dto.js';
 import { getSalaryPeriod, parseSalaryRange } from './salary.js';
 
 export type JobFields = Pick<Job, keyof CreateJobDto>;
 
-const MAX_SKILL_COUNT = 15;
-const MAX_SKILL_LENGTH = 60;
 const REMOTE_LOCATION = 'Remote';
-
-function normalizeSkills(inputs: string[]): string[] {
-  const skills = canonicalizeSkills(inputs);
-  if (skills.length === 0) throw new ValidationError({ skills: 'Add at least one skill.' });
-  if (skills.length > MAX_SKILL_COUNT) throw new ValidationError({ skills: `Keep at most ${MAX_SKILL_COUNT} skills.` });
-  if (skills.some((skill) => skill.length > MAX_SKILL_LENGTH)) {
-    throw new ValidationError({ skills: `Keep each skill within ${MAX_SKILL_LENGTH} characters.` });
-  }
-  return skills;
-}
 
 function normalizeLocation(location: string, remote: boolean): string {
   if (location !== '') return canonicalizeCity(location);
@@ -37,7 +24,7 @@ export function normalizeJobFields(input: CreateJobDto): JobFields {
     remote,
     type,
     ...parseSalaryRange(type, salaryMin, salaryMax),
-    skills: normalizeSkills(input.skills),
+    skills: input.skills,
   };
 }
 

@@ -866,99 +866,407 @@ export interface UploadedResumeDto {
   suggestions: ResumeSuggestionsDto;
 }
 
-export interface AssessmentItemDto {
-  id: string;
-  situation: string;
-  response: string;
-  /**
-   * The saved answer in the unfinished attempt.
-   * @nullable
-   */
-  answer: number | null;
-}
-
-export type Trait = (typeof Trait)[keyof typeof Trait];
+export type ReferralState = (typeof ReferralState)[keyof typeof ReferralState];
 
 // eslint-disable-next-line @typescript-eslint/no-redeclare
-export const Trait = {
-  teamwork: 'teamwork',
-  communication: 'communication',
-  adaptability: 'adaptability',
-  ownership: 'ownership',
-  problemSolving: 'problemSolving',
+export const ReferralState = {
+  pending: 'pending',
+  qualified: 'qualified',
 } as const;
 
-export interface TraitResultDto {
-  trait: Trait;
-  score: number;
-  advice: string;
+export type ReferralStep = (typeof ReferralStep)[keyof typeof ReferralStep];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ReferralStep = {
+  profile: 'profile',
+  test: 'test',
+} as const;
+
+/**
+ * Why a pending referral can never qualify.
+ */
+export type IneligibilityReason = (typeof IneligibilityReason)[keyof typeof IneligibilityReason];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const IneligibilityReason = {
+  recruiter: 'recruiter',
+  alreadyRewarded: 'alreadyRewarded',
+} as const;
+
+/**
+ * Why a pending referral can never qualify.
+ * @nullable
+ */
+export type ReferralDtoIneligibilityReason = IneligibilityReason | null;
+
+export interface ReferralDto {
+  id: string;
+  /**
+   * First name and last initial. Null until the referee saves a name.
+   * @nullable
+   */
+  name: string | null;
+  state: ReferralState;
+  remainingSteps: ReferralStep[];
+  /**
+   * Why a pending referral can never qualify.
+   * @nullable
+   */
+  ineligibilityReason: ReferralDtoIneligibilityReason;
+  rewardPoints: number;
+  createdAt: string;
+  /** @nullable */
+  qualifiedAt: string | null;
 }
 
-export interface AssessmentResultDto {
-  headline: string;
-  summary: string;
-  /** Highest score first. */
-  traits: TraitResultDto[];
-  finishedAt: string;
+export interface ReferralPageDto {
+  items: ReferralDto[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface ReferralSummaryDto {
+  code: string;
+  inviteUrl: string;
+  /** What the next qualified referral earns. */
+  rewardPoints: number;
+  earnedPoints: number;
+}
+
+export interface RequestLoginLinkDto {
+  /** @maxLength 254 */
+  email: string;
+}
+
+export interface VerifyLoginDto {
+  /**
+   * @minLength 0
+   * @maxLength 200
+   */
+  token?: string;
+  /** @maxLength 254 */
+  email?: string;
+  /**
+   * @minLength 0
+   * @maxLength 20
+   */
+  code?: string;
+}
+
+export type Role = (typeof Role)[keyof typeof Role];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const Role = {
+  candidate: 'candidate',
+  recruiter: 'recruiter',
+} as const;
+
+/**
+ * @nullable
+ */
+export type UserDtoRole = Role | null;
+
+export interface UserDto {
+  id: string;
+  email: string;
+  /** @nullable */
+  role: UserDtoRole;
+  plan: Plan;
+  referralCode: string;
+  /** Referral points. They do not affect rank. */
+  points: number;
+  /**
+   * The candidate's name, or the recruiter's company name.
+   * @nullable
+   */
+  displayName: string | null;
+  /** True once a candidate has saved a profile with a name, or a recruiter a company. */
+  onboarded: boolean;
+  createdAt: string;
+}
+
+export interface SessionDto {
+  sessionToken: string;
+  user: UserDto;
+}
+
+export interface ChooseRoleDto {
+  role: Role;
+  /**
+   * @minLength 0
+   * @maxLength 20
+   */
+  referralCode?: string;
+}
+
+export type SizeBand = (typeof SizeBand)[keyof typeof SizeBand];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const SizeBand = {
+  '1-10': '1-10',
+  '11-50': '11-50',
+  '51-200': '51-200',
+  '200+': '200+',
+} as const;
+
+export interface ReplyStatisticsDto {
+  /** How many applications the figures are based on. */
+  applicationCount: number;
+  replyPercent: number;
+  /**
+   * Rounded up. Null if the company has never replied.
+   * @nullable
+   */
+  medianReplyDays: number | null;
 }
 
 /**
- * The latest finished attempt.
+ * Null until there are enough applications.
  * @nullable
  */
-export type AssessmentDtoResult = AssessmentResultDto | null;
+export type CompanyDtoReplyStatistics = ReplyStatisticsDto | null;
 
-export interface AssessmentDto {
-  items: AssessmentItemDto[];
+export interface CompanyDto {
+  id: string;
+  name: string;
   /**
-   * The latest finished attempt.
+   * Relative to the API's origin.
    * @nullable
    */
-  result: AssessmentDtoResult;
+  logoUrl: string | null;
+  /** @nullable */
+  website: string | null;
+  sizeBand: SizeBand;
   /**
-   * When answers are accepted again. Null if they are now.
+   * The website’s domain, if the owner’s email is at it.
    * @nullable
    */
-  retakeAt: string | null;
-  /** The rank points that finishing would add. */
-  availablePoints: number;
-}
-
-export interface AssessmentAnswerDto {
-  itemId: string;
+  verifiedDomain: string | null;
   /**
-   * @minimum 1
-   * @maximum 5
+   * Null until there are enough applications.
+   * @nullable
    */
-  value: number;
+  replyStatistics: CompanyDtoReplyStatistics;
 }
 
-export interface SaveAssessmentAnswersDto {
-  /** @maxItems 30 */
-  answers: AssessmentAnswerDto[];
+export interface SaveCompanyDto {
+  /**
+   * @minLength 1
+   * @maxLength 100
+   */
+  name: string;
+  /**
+   * @maxLength 200
+   * @nullable
+   */
+  website?: string | null;
+  sizeBand: SizeBand;
+}
+
+export interface CloseAndRejectDto {
+  /**
+   * Shown to the candidate.
+   * @minLength 0
+   * @maxLength 1000
+   */
+  message?: string;
+}
+
+export interface JobClosureDto {
+  rejectedCount: number;
 }
 
 /**
- * The latest finished attempt.
+ * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
  * @nullable
  */
-export type AssessmentSubmissionDtoResult = AssessmentResultDto | null;
+export type CreateJobDtoSalaryMin = number | string | null;
 
-export interface AssessmentSubmissionDto {
-  items: AssessmentItemDto[];
+/**
+ * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
+ * @nullable
+ */
+export type CreateJobDtoSalaryMax = number | string | null;
+
+export interface CreateJobDto {
   /**
-   * The latest finished attempt.
+   * @minLength 2
+   * @maxLength 120
+   */
+  title: string;
+  /**
+   * @minLength 50
+   * @maxLength 5000
+   */
+  description: string;
+  /**
+   * One or more cities. May be empty for a remote job.
+   * @minLength 0
+   * @maxLength 200
+   */
+  location: string;
+  remote?: boolean;
+  type: JobType;
+  /**
+   * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
    * @nullable
    */
-  result: AssessmentSubmissionDtoResult;
+  salaryMin?: CreateJobDtoSalaryMin;
   /**
-   * When answers are accepted again. Null if they are now.
+   * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
    * @nullable
    */
-  retakeAt: string | null;
-  /** The rank points that finishing would add. */
-  availablePoints: number;
-  pointsGained: number;
+  salaryMax?: CreateJobDtoSalaryMax;
+  /**
+   * @minItems 1
+   * @maxItems 15
+   */
+  skills: string[];
+}
+
+export interface ApplicantFunnelDto {
+  applied: number;
+  viewed: number;
+  shortlisted: number;
+  interview: number;
+  offered: number;
+}
+
+export interface OwnJobDto {
+  /** @nullable */
+  salaryMin: number | null;
+  /** @nullable */
+  salaryMax: number | null;
+  id: string;
+  title: string;
+  location: string;
+  remote: boolean;
+  type: JobType;
+  skills: string[];
+  state: JobState;
+  nextStates: JobState[];
+  createdAt: string;
+  /** @nullable */
+  publishedAt: string | null;
+  /**
+   * Why an operator took the job down, if one did.
+   * @nullable
+   */
+  takedownReason: string | null;
+  /** Applications in every status. */
+  applicantCount: number;
+  /** Applications from applied through interview. */
+  activeCount: number;
+  /** Applications that have had no reply for 14 days. */
+  waitingCount: number;
+  funnel: ApplicantFunnelDto;
+  description: string;
+}
+
+/**
+ * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
+ * @nullable
+ */
+export type UpdateJobDtoSalaryMin = number | string | null;
+
+/**
+ * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
+ * @nullable
+ */
+export type UpdateJobDtoSalaryMax = number | string | null;
+
+export interface UpdateJobDto {
+  /**
+   * @minLength 2
+   * @maxLength 120
+   */
+  title?: string;
+  /**
+   * @minLength 50
+   * @maxLength 5000
+   */
+  description?: string;
+  /**
+   * One or more cities. May be empty for a remote job.
+   * @minLength 0
+   * @maxLength 200
+   */
+  location?: string;
+  remote?: boolean;
+  type?: JobType;
+  /**
+   * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
+   * @nullable
+   */
+  salaryMin?: UpdateJobDtoSalaryMin;
+  /**
+   * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
+   * @nullable
+   */
+  salaryMax?: UpdateJobDtoSalaryMax;
+  /**
+   * @minItems 1
+   * @maxItems 15
+   */
+  skills?: string[];
+}
+
+export interface ChangeJobStateDto {
+  state: JobState;
+}
+
+export interface OwnJobSummaryDto {
+  /** @nullable */
+  salaryMin: number | null;
+  /** @nullable */
+  salaryMax: number | null;
+  id: string;
+  title: string;
+  location: string;
+  remote: boolean;
+  type: JobType;
+  skills: string[];
+  state: JobState;
+  nextStates: JobState[];
+  createdAt: string;
+  /** @nullable */
+  publishedAt: string | null;
+  /**
+   * Why an operator took the job down, if one did.
+   * @nullable
+   */
+  takedownReason: string | null;
+  /** Applications in every status. */
+  applicantCount: number;
+  /** Applications from applied through interview. */
+  activeCount: number;
+  /** Applications that have had no reply for 14 days. */
+  waitingCount: number;
+  funnel: ApplicantFunnelDto;
+}
+
+export interface JobStateCountsDto {
+  draft: number;
+  open: number;
+  closed: number;
+}
+
+export interface OwnJobPageDto {
+  items: OwnJobSummaryDto[];
+  /** @nullable */
+  nextCursor: string | null;
+  stateCounts: JobStateCountsDto;
+  /** Applications that have had no reply for 14 days, by the state of their job. */
+  waitingCounts: JobStateCountsDto;
+  openJobQuota: QuotaDto;
+  plan: Plan;
+}
+
+export interface SalaryRangeDto {
+  /** @nullable */
+  salaryMin: number | null;
+  /** @nullable */
+  salaryMax: number | null;
 }
 
 export type RankTrack = (typeof RankTrack)[keyof typeof RankTrack];
@@ -1066,137 +1374,99 @@ export interface RankSummaryDto {
   nextStep: RankSummaryDtoNextStep;
 }
 
-export interface RequestLoginLinkDto {
-  /** @maxLength 254 */
-  email: string;
+export interface AssessmentItemDto {
+  id: string;
+  situation: string;
+  response: string;
+  /**
+   * The saved answer in the unfinished attempt.
+   * @nullable
+   */
+  answer: number | null;
 }
 
-export interface VerifyLoginDto {
-  /**
-   * @minLength 0
-   * @maxLength 200
-   */
-  token?: string;
-  /** @maxLength 254 */
-  email?: string;
-  /**
-   * @minLength 0
-   * @maxLength 20
-   */
-  code?: string;
-}
-
-export type Role = (typeof Role)[keyof typeof Role];
+export type Trait = (typeof Trait)[keyof typeof Trait];
 
 // eslint-disable-next-line @typescript-eslint/no-redeclare
-export const Role = {
-  candidate: 'candidate',
-  recruiter: 'recruiter',
+export const Trait = {
+  teamwork: 'teamwork',
+  communication: 'communication',
+  adaptability: 'adaptability',
+  ownership: 'ownership',
+  problemSolving: 'problemSolving',
 } as const;
 
+export interface TraitResultDto {
+  trait: Trait;
+  score: number;
+  advice: string;
+}
+
+export interface AssessmentResultDto {
+  headline: string;
+  summary: string;
+  /** Highest score first. */
+  traits: TraitResultDto[];
+  finishedAt: string;
+}
+
 /**
+ * The latest finished attempt.
  * @nullable
  */
-export type UserDtoRole = Role | null;
+export type AssessmentDtoResult = AssessmentResultDto | null;
 
-export interface UserDto {
-  id: string;
-  email: string;
-  /** @nullable */
-  role: UserDtoRole;
-  plan: Plan;
-  referralCode: string;
-  /** Referral points. They do not affect rank. */
-  points: number;
+export interface AssessmentDto {
+  items: AssessmentItemDto[];
   /**
-   * The candidate's name, or the recruiter's company name.
+   * The latest finished attempt.
    * @nullable
    */
-  displayName: string | null;
-  /** True once a candidate has saved a profile with a name, or a recruiter a company. */
-  onboarded: boolean;
-  createdAt: string;
-}
-
-export interface SessionDto {
-  sessionToken: string;
-  user: UserDto;
-}
-
-export interface ChooseRoleDto {
-  role: Role;
+  result: AssessmentDtoResult;
   /**
-   * @minLength 0
-   * @maxLength 20
+   * When answers are accepted again. Null if they are now.
+   * @nullable
    */
-  referralCode?: string;
+  retakeAt: string | null;
+  /** The rank points that finishing would add. */
+  availablePoints: number;
 }
 
-export type ReferralState = (typeof ReferralState)[keyof typeof ReferralState];
+export interface AssessmentAnswerDto {
+  itemId: string;
+  /**
+   * @minimum 1
+   * @maximum 5
+   */
+  value: number;
+}
 
-// eslint-disable-next-line @typescript-eslint/no-redeclare
-export const ReferralState = {
-  pending: 'pending',
-  qualified: 'qualified',
-} as const;
-
-export type ReferralStep = (typeof ReferralStep)[keyof typeof ReferralStep];
-
-// eslint-disable-next-line @typescript-eslint/no-redeclare
-export const ReferralStep = {
-  profile: 'profile',
-  test: 'test',
-} as const;
+export interface SaveAssessmentAnswersDto {
+  /** @maxItems 30 */
+  answers: AssessmentAnswerDto[];
+}
 
 /**
- * Why a pending referral can never qualify.
- */
-export type IneligibilityReason = (typeof IneligibilityReason)[keyof typeof IneligibilityReason];
-
-// eslint-disable-next-line @typescript-eslint/no-redeclare
-export const IneligibilityReason = {
-  recruiter: 'recruiter',
-  alreadyRewarded: 'alreadyRewarded',
-} as const;
-
-/**
- * Why a pending referral can never qualify.
+ * The latest finished attempt.
  * @nullable
  */
-export type ReferralDtoIneligibilityReason = IneligibilityReason | null;
+export type AssessmentSubmissionDtoResult = AssessmentResultDto | null;
 
-export interface ReferralDto {
-  id: string;
+export interface AssessmentSubmissionDto {
+  items: AssessmentItemDto[];
   /**
-   * First name and last initial. Null until the referee saves a name.
+   * The latest finished attempt.
    * @nullable
    */
-  name: string | null;
-  state: ReferralState;
-  remainingSteps: ReferralStep[];
+  result: AssessmentSubmissionDtoResult;
   /**
-   * Why a pending referral can never qualify.
+   * When answers are accepted again. Null if they are now.
    * @nullable
    */
-  ineligibilityReason: ReferralDtoIneligibilityReason;
-  rewardPoints: number;
-  createdAt: string;
-  /** @nullable */
-  qualifiedAt: string | null;
-}
-
-export interface ReferralPageDto {
-  items: ReferralDto[];
-  /** @nullable */
-  nextCursor: string | null;
-}
-
-export interface ReferralSummaryDto {
-  code: string;
-  inviteUrl: string;
-  /** What the next qualified referral earns. */
-  rewardPoints: number;
-  earnedPoints: number;
+  retakeAt: string | null;
+  /** The rank points that finishing would add. */
+  availablePoints: number;
+  pointsGained: number;
 }
 
 export interface CandidateTestScoreDto {
@@ -1250,280 +1520,154 @@ export interface InviteCandidateDto {
   candidateId: string;
 }
 
-export interface CloseAndRejectDto {
-  /**
-   * Shown to the candidate.
-   * @minLength 0
-   * @maxLength 1000
-   */
-  message?: string;
-}
-
-export interface JobClosureDto {
-  rejectedCount: number;
-}
-
-/**
- * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
- * @nullable
- */
-export type CreateJobDtoSalaryMin = number | string | null;
-
-/**
- * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
- * @nullable
- */
-export type CreateJobDtoSalaryMax = number | string | null;
-
-export interface CreateJobDto {
-  /**
-   * @minLength 2
-   * @maxLength 120
-   */
-  title: string;
-  /**
-   * @minLength 50
-   * @maxLength 5000
-   */
-  description: string;
-  /**
-   * One or more cities. May be empty for a remote job.
-   * @minLength 0
-   * @maxLength 200
-   */
-  location: string;
-  remote?: boolean;
-  type: JobType;
-  /**
-   * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
-   * @nullable
-   */
-  salaryMin?: CreateJobDtoSalaryMin;
-  /**
-   * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
-   * @nullable
-   */
-  salaryMax?: CreateJobDtoSalaryMax;
-  /**
-   * Pasted lists are split; 1 to 15 skills must remain.
-   * @minItems 1
-   * @maxItems 50
-   */
-  skills: string[];
-}
-
-export interface ApplicantFunnelDto {
-  applied: number;
-  viewed: number;
-  shortlisted: number;
-  interview: number;
-  offered: number;
-}
-
-export interface OwnJobDto {
-  /** @nullable */
-  salaryMin: number | null;
-  /** @nullable */
-  salaryMax: number | null;
-  id: string;
-  title: string;
-  location: string;
-  remote: boolean;
-  type: JobType;
-  skills: string[];
-  state: JobState;
-  nextStates: JobState[];
-  createdAt: string;
-  /** @nullable */
-  publishedAt: string | null;
-  /**
-   * Why an operator took the job down, if one did.
-   * @nullable
-   */
-  takedownReason: string | null;
-  /** Applications in every status. */
-  applicantCount: number;
-  /** Applications from applied through interview. */
-  activeCount: number;
-  /** Applications that have had no reply for 14 days. */
-  waitingCount: number;
-  funnel: ApplicantFunnelDto;
-  description: string;
-}
-
-/**
- * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
- * @nullable
- */
-export type UpdateJobDtoSalaryMin = number | string | null;
-
-/**
- * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
- * @nullable
- */
-export type UpdateJobDtoSalaryMax = number | string | null;
-
-export interface UpdateJobDto {
-  /**
-   * @minLength 2
-   * @maxLength 120
-   */
-  title?: string;
-  /**
-   * @minLength 50
-   * @maxLength 5000
-   */
-  description?: string;
-  /**
-   * One or more cities. May be empty for a remote job.
-   * @minLength 0
-   * @maxLength 200
-   */
-  location?: string;
-  remote?: boolean;
-  type?: JobType;
-  /**
-   * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
-   * @nullable
-   */
-  salaryMin?: UpdateJobDtoSalaryMin;
-  /**
-   * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
-   * @nullable
-   */
-  salaryMax?: UpdateJobDtoSalaryMax;
-  /**
-   * Pasted lists are split; 1 to 15 skills must remain.
-   * @minItems 1
-   * @maxItems 50
-   */
-  skills?: string[];
-}
-
-export interface ChangeJobStateDto {
-  state: JobState;
-}
-
-export interface OwnJobSummaryDto {
-  /** @nullable */
-  salaryMin: number | null;
-  /** @nullable */
-  salaryMax: number | null;
-  id: string;
-  title: string;
-  location: string;
-  remote: boolean;
-  type: JobType;
-  skills: string[];
-  state: JobState;
-  nextStates: JobState[];
-  createdAt: string;
-  /** @nullable */
-  publishedAt: string | null;
-  /**
-   * Why an operator took the job down, if one did.
-   * @nullable
-   */
-  takedownReason: string | null;
-  /** Applications in every status. */
-  applicantCount: number;
-  /** Applications from applied through interview. */
-  activeCount: number;
-  /** Applications that have had no reply for 14 days. */
-  waitingCount: number;
-  funnel: ApplicantFunnelDto;
-}
-
-export interface JobStateCountsDto {
-  draft: number;
-  open: number;
-  closed: number;
-}
-
-export interface OwnJobPageDto {
-  items: OwnJobSummaryDto[];
-  /** @nullable */
-  nextCursor: string | null;
-  stateCounts: JobStateCountsDto;
-  /** Applications that have had no reply for 14 days, by the state of their job. */
-  waitingCounts: JobStateCountsDto;
-  openJobQuota: QuotaDto;
-  plan: Plan;
-}
-
-export interface SalaryRangeDto {
-  /** @nullable */
-  salaryMin: number | null;
-  /** @nullable */
-  salaryMax: number | null;
-}
-
 export interface SupportContactDto {
   email: string;
 }
 
-export type SizeBand = (typeof SizeBand)[keyof typeof SizeBand];
-
-// eslint-disable-next-line @typescript-eslint/no-redeclare
-export const SizeBand = {
-  '1-10': '1-10',
-  '11-50': '11-50',
-  '51-200': '51-200',
-  '200+': '200+',
-} as const;
-
-export interface ReplyStatisticsDto {
-  /** How many applications the figures are based on. */
-  applicationCount: number;
-  replyPercent: number;
-  /**
-   * Rounded up. Null if the company has never replied.
-   * @nullable
-   */
-  medianReplyDays: number | null;
-}
-
-/**
- * Null until there are enough applications.
- * @nullable
- */
-export type CompanyDtoReplyStatistics = ReplyStatisticsDto | null;
-
-export interface CompanyDto {
-  id: string;
-  name: string;
-  /**
-   * Relative to the API's origin.
-   * @nullable
-   */
-  logoUrl: string | null;
+export interface TrackTestDto {
+  track: Track;
   /** @nullable */
-  website: string | null;
-  sizeBand: SizeBand;
-  /**
-   * The website’s domain, if the owner’s email is at it.
-   * @nullable
-   */
-  verifiedDomain: string | null;
-  /**
-   * Null until there are enough applications.
-   * @nullable
-   */
-  replyStatistics: CompanyDtoReplyStatistics;
+  bestScore: number | null;
+  /** Submitted attempts. */
+  attemptCount: number;
+  /** Today's attempts on the track. */
+  quota: QuotaDto;
+  /** @nullable */
+  openAttemptId: string | null;
 }
 
-export interface SaveCompanyDto {
+export interface TestOverviewDto {
+  items: TrackTestDto[];
+  questionCount: number;
+  pointsPerQuestion: number;
+  durationMinutes: number;
   /**
-   * @minLength 1
-   * @maxLength 100
-   */
-  name: string;
-  /**
-   * @maxLength 200
+   * Premium's daily attempts, if that is more than now.
    * @nullable
    */
-  website?: string | null;
-  sizeBand: SizeBand;
+  upgradeLimit: number | null;
+}
+
+export interface TestResultDto {
+  /** The id of the attempt. */
+  id: string;
+  score: number;
+  pointsGained: number;
+  submittedAt: string;
+}
+
+export interface TestResultPageDto {
+  items: TestResultDto[];
+  /** @nullable */
+  nextCursor: string | null;
+}
+
+export interface StartTestDto {
+  track: Track;
+}
+
+export interface TestQuestionDto {
+  topic: string;
+  /** Backticks mark inline code, here and in options and explanations. */
+  text: string;
+  /** @nullable */
+  code: string | null;
+  options: string[];
+}
+
+export interface TestAttemptDto {
+  /** The timer counts from this, never from the phone's clock. */
+  serverTime: string;
+  id: string;
+  track: Track;
+  questions: TestQuestionDto[];
+  /**
+   * @minItems 20
+   * @maxItems 20
+   */
+  answers: (number | null)[];
+  startedAt: string;
+  deadline: string;
+  /** The deadline plus the grace period. Answers that arrive later do not score. */
+  answersDueAt: string;
+  submitted: boolean;
+}
+
+export interface SaveTestAnswersDto {
+  /**
+   * For each question, the index of the chosen option. Null keeps the saved answer.
+   * @minItems 20
+   * @maxItems 20
+   */
+  answers: (number | null)[];
+}
+
+export interface ServerTimeDto {
+  /** The timer counts from this, never from the phone's clock. */
+  serverTime: string;
+}
+
+export interface SubmitTestDto {
+  /**
+   * For each question, the index of the chosen option. Null keeps the saved answer.
+   * @minItems 20
+   * @maxItems 20
+   */
+  answers?: (number | null)[];
+}
+
+export interface TopicResultDto {
+  topic: string;
+  correctCount: number;
+  questionCount: number;
+}
+
+export interface ReviewedQuestionDto {
+  topic: string;
+  /** Backticks mark inline code, here and in options and explanations. */
+  text: string;
+  /** @nullable */
+  code: string | null;
+  options: string[];
+  /** The index of the correct option. */
+  correct: number;
+  explanation: string;
+  /**
+   * The answer that was scored.
+   * @nullable
+   */
+  answer: number | null;
+  /**
+   * An answer that arrived too late to be scored.
+   * @nullable
+   */
+  lateAnswer: number | null;
+}
+
+export interface TestReviewDto {
+  /** The id of the attempt. */
+  id: string;
+  score: number;
+  pointsGained: number;
+  submittedAt: string;
+  track: Track;
+  correctCount: number;
+  /**
+   * Null for the first attempt on the track.
+   * @nullable
+   */
+  previousBestScore: number | null;
+  /**
+   * The overall rank just after the submission.
+   * @nullable
+   */
+  rank: number | null;
+  placesGained: number;
+  durationSeconds: number;
+  timedOut: boolean;
+  /** Strongest first. */
+  topics: TopicResultDto[];
+  questions: ReviewedQuestionDto[];
 }
 
 export type ReportReason = (typeof ReportReason)[keyof typeof ReportReason];
@@ -1692,6 +1836,9 @@ export const ErrorCode = {
   profile_incomplete: 'profile_incomplete',
   receipt_already_used: 'receipt_already_used',
   role_already_chosen: 'role_already_chosen',
+  test_closed: 'test_closed',
+  test_not_submitted: 'test_not_submitted',
+  test_unavailable: 'test_unavailable',
   payload_too_large: 'payload_too_large',
   rate_limited: 'rate_limited',
   lab_queue_full: 'lab_queue_full',
@@ -1865,14 +2012,6 @@ export type UploadResumeBody = {
   file: Blob;
 };
 
-export type GetLeaderboardParams = {
-  track?: RankTrack;
-};
-
-export type GetRankSummaryParams = {
-  track?: RankTrack;
-};
-
 export type ListReferralsParams = {
   /**
    * @minLength 0
@@ -1884,6 +2023,46 @@ export type ListReferralsParams = {
    * @maximum 100
    */
   limit?: number;
+};
+
+export type UploadLogoBody = {
+  file: Blob;
+};
+
+export type ListOwnJobsParams = {
+  /**
+   * @minLength 0
+   * @maxLength 500
+   */
+  cursor?: string;
+  /**
+   * @minimum 1
+   * @maximum 100
+   */
+  limit?: number;
+  state?: JobState;
+};
+
+export type PreviewSalaryParams = {
+  type: JobType;
+  /**
+   * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
+   * @nullable
+   */
+  salaryMin?: number | string | null;
+  /**
+   * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
+   * @nullable
+   */
+  salaryMax?: number | string | null;
+};
+
+export type GetLeaderboardParams = {
+  track?: RankTrack;
+};
+
+export type GetRankSummaryParams = {
+  track?: RankTrack;
 };
 
 export type SearchCandidatesParams = {
@@ -1920,7 +2099,7 @@ export type SearchCandidatesParams = {
   jobId?: string;
 };
 
-export type ListOwnJobsParams = {
+export type ListTestResultsParams = {
   /**
    * @minLength 0
    * @maxLength 500
@@ -1931,25 +2110,7 @@ export type ListOwnJobsParams = {
    * @maximum 100
    */
   limit?: number;
-  state?: JobState;
-};
-
-export type PreviewSalaryParams = {
-  type: JobType;
-  /**
-   * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
-   * @nullable
-   */
-  salaryMin?: number | string | null;
-  /**
-   * Whole rupees (per month for an internship, per year otherwise), or text such as "3.5 LPA".
-   * @nullable
-   */
-  salaryMax?: number | string | null;
-};
-
-export type UploadLogoBody = {
-  file: Blob;
+  track: Track;
 };
 
 export type ListHiddenCompaniesParams = {

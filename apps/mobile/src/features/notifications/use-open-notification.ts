@@ -6,7 +6,7 @@ function navigateToTarget({ type, applicationId, jobId }: PushData): void {
   if (applicationId) navigationRef.navigate('ApplicationDetail', { applicationId });
   else if (type === 'invitation' && jobId) navigationRef.navigate('JobDetail', { jobId });
   else if (type === 'new_applicants' && jobId) navigationRef.navigate('Applicants', { jobId });
-  else if (type === 'job_taken_down') openTab('Jobs');
+  else if (type === 'job_taken_down') openTab('Jobs', { state: 'closed' });
   else if (type === 'referral_qualified') navigationRef.navigate('Referrals');
   else navigationRef.navigate('Inbox');
 }

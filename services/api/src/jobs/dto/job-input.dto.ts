@@ -2,14 +2,8 @@ import { PartialType, PickType } from '@nestjs/swagger';
 import { ValidateBy } from 'class-validator';
 import { JOB_STATES, JOB_TYPES, type JobState, type JobType } from '../../common/enums.js';
 import { PageQueryDto } from '../../common/pagination.js';
-import {
-  BooleanField,
-  EnumField,
-  Field,
-  TextField,
-  TextListField,
-  TransformText,
-} from '../../common/validation/fields.js';
+import { BooleanField, EnumField, Field, TextField, TransformText } from '../../common/validation/fields.js';
+import { SkillsField } from '../../skills/skills-field.js';
 import type { SalaryInput } from '../salary.js';
 
 const MAX_SALARY_TEXT_LENGTH = 40;
@@ -51,12 +45,7 @@ export class CreateJobDto {
   @SalaryField()
   salaryMax?: SalaryInput;
 
-  @TextListField({
-    minItems: 1,
-    maxItems: 50,
-    maxLength: 1000,
-    description: 'Pasted lists are split; 1 to 15 skills must remain.',
-  })
+  @SkillsField({ minItems: 1, maxItems: 15 })
   skills: string[];
 }
 

@@ -8,8 +8,8 @@ export const updateJobBodyLocationMin = 0;
 export const updateJobBodyLocationMax = 200;
 export const updateJobBodySalaryMinMaxTwo = 40;
 export const updateJobBodySalaryMaxMaxTwo = 40;
-export const updateJobBodySkillsItemMax = 1000;
-export const updateJobBodySkillsMax = 50;
+export const updateJobBodySkillsItemMax = 60;
+export const updateJobBodySkillsMax = 15;
 
 export const updateJobBody = zod.object({
   title: zod.string().min(updateJobBodyTitleMin).max(updateJobBodyTitleMax).optional(),
@@ -30,12 +30,7 @@ export const updateJobBody = zod.object({
     .union([zod.number(), zod.string().max(updateJobBodySalaryMaxMaxTwo)])
     .nullish()
     .describe('Whole rupees (per month for an internship, per year otherwise), or text such as \"3.5 LPA\".'),
-  skills: zod
-    .array(zod.string().max(updateJobBodySkillsItemMax))
-    .min(1)
-    .max(updateJobBodySkillsMax)
-    .optional()
-    .describe('Pasted lists are split; 1 to 15 skills must remain.'),
+  skills: zod.array(zod.string().max(updateJobBodySkillsItemMax)).min(1).max(updateJobBodySkillsMax).optional(),
 });
 
 export const closeJobAndRejectApplicantsBodyMessageMin = 0;
@@ -58,8 +53,8 @@ export const createJobBodyLocationMin = 0;
 export const createJobBodyLocationMax = 200;
 export const createJobBodySalaryMinMaxTwo = 40;
 export const createJobBodySalaryMaxMaxTwo = 40;
-export const createJobBodySkillsItemMax = 1000;
-export const createJobBodySkillsMax = 50;
+export const createJobBodySkillsItemMax = 60;
+export const createJobBodySkillsMax = 15;
 
 export const createJobBody = zod.object({
   title: zod.string().min(createJobBodyTitleMin).max(createJobBodyTitleMax),
@@ -79,11 +74,7 @@ export const createJobBody = zod.object({
     .union([zod.number(), zod.string().max(createJobBodySalaryMaxMaxTwo)])
     .nullish()
     .describe('Whole rupees (per month for an internship, per year otherwise), or text such as \"3.5 LPA\".'),
-  skills: zod
-    .array(zod.string().max(createJobBodySkillsItemMax))
-    .min(1)
-    .max(createJobBodySkillsMax)
-    .describe('Pasted lists are split; 1 to 15 skills must remain.'),
+  skills: zod.array(zod.string().max(createJobBodySkillsItemMax)).min(1).max(createJobBodySkillsMax),
 });
 
 export const changeJobStateBody = zod.object({

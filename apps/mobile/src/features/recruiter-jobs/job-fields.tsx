@@ -1,0 +1,127 @@
+import type { ReactElement, Ref } from 'react';
+import { type Control, useController, useWatch } from 'react-hook-form';
+import { JobType } from '@/api/generated/api.schemas';
+import { createJobBodyDescriptionMax, createJobBodySkillsMax } from '@/api/generated/limits/jobs';
+import { Card } from '@/components/card';
+import { Chip } from '@/components/chip';
+import { Field } from '@/components/field';
+import { IconText } from '@/components/icon-text';
+import { Column, Row } from '@/components/layout';
+import { SectionHeader } from '@/components/section-header';
+import { SegmentedControl } from '@/components/segmented-control';
+import { SwitchRow } from '@/components/selection';
+import { FormTextField } from '@/components/text-field';
+import { CityField } from '@/features/skills/city-field';
+import { SkillsField, type SkillsFieldHandle } from '@/features/skills/skills-field';
+import { JOB_TYPE_LABELS } from '@/lib/labels';
+import type { JobFormValues } from './job-form';
+import { useMentionedSkills } from './queries';
+
+interface FieldsProps {
+  control: Control<JobFormValues>;
+}
+
+const TYPE_OPTIONS = Object.values(JobType).map((value) => ({ value, label: JOB_TYPE_LABELS[value] }));
+const MAX_SUGGESTION_COUNT = 8;
+
+function LocationFields({ control }: FieldsProps): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'location' });
+  const { field: remote } = useController({ control, name: 'remote', rules: { deps: 'location' } });
+  return (
+    <Column gap="xs">
+      <CityField
+        ref={ref}
+        label="Location"
+        optional={remote.value}
+        placeholder="One or more cities"
+        value={value}
+        onChange={onChange}
+        error={fieldState.error?.message}
+      />
+      <SwitchRow
+        title="Remote"
+        subtitle="Can be done from anywhere in India"
+        checked={remote.value}
+        onChange={remote.onChange}
+      />
+    </Column>
+  );
+}
+
+export function RoleFields({ control }: FieldsProps): ReactElement {
+  const { field: type } = useController({ control, name: 'type' });
+  return (
+    <Card gap="lg">
+      <FormTextField
+        control={control}
+        name="title"
+        label="Job title"
+        placeholder="e.g. Junior Backend Engineer"
+        autoCapitalize="words"
+      />
+      <Field label="Job type">
+        <SegmentedControl options={TYPE_OPTIONS} value={type.value} onChange={type.onChange} />
+      </Field>
+      <LocationFields control={control} />
+      <FormTextField
+        multiline
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="What will they do, who will they learn from, and who can apply?"
+        hint="Never ask candidates to pay."
+        characterLimit={createJobBodyDescriptionMax}
+      />
+    </Card>
+  );
+}
+
+export function RequiredSkillsFields({ control, ref }: FieldsProps & { ref: Ref<SkillsFieldHandle> }): ReactElement {
+  const {
+    field: { value: skills, onChange },
+    fieldState,
+  } = useController({ control, name: 'skills' });
+  const jobText = useWatch({ control, name: ['title', 'description'] }).join('\n');
+  const suggestions = useMentionedSkills(jobText)
+    .filter((name) => !skills.includes(name))
+    .slice(0, MAX_SUGGESTION_COUNT);
+  return (
+    <>
+      <SectionHeader title="Required skills" trailing={`${skills.length} of ${createJobBodySkillsMax}`} />
+      <Card>
+        <SkillsField
+          ref={ref}
+          hidesLabel
+          label="Required skills"
+          hint="Matches depend most on these, so list what the work really needs."
+          value={skills}
+          onChange={onChange}
+          maxCount={createJobBodySkillsMax}
+          error={fieldState.error?.message}
+        />
+        {suggestions.length > 0 && skills.length < createJobBodySkillsMax && (
+          <Column gap="sm">
+            <IconText icon="sparkles" variant="label" color="text" iconColor="primary">
+              Found in your description
+            </IconText>
+            <Row wrap>
+              {suggestions.map((name) => (
+                <Chip
+                  key={name}
+                  label={name}
+                  accessibilityLabel={`Add ${name}`}
+                  trailingIcon="add"
+                  background="background"
+                  onPress={() => onChange([...skills, name])}
+                />
+              ))}
+            </Row>
+          </Column>
+        )}
+      </Card>
+    </>
+  );
+}

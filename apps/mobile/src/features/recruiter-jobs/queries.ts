@@ -1,0 +1,125 @@
+import {
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useDebounce } from 'use-debounce';
+import type {
+  JobClosureDto,
+  JobState,
+  JobType,
+  OwnJobDto,
+  OwnJobPageDto,
+  SalaryRangeDto,
+} from '@/api/generated/api.schemas';
+import {
+  changeJobState,
+  closeJobAndRejectApplicants,
+  deleteJob,
+  getOwnJob,
+  listOwnJobs,
+  previewSalary,
+} from '@/api/generated/jobs';
+import { extractSkills } from '@/api/generated/skills';
+import { usePollingInterval } from '@/api/socket';
+import { formatCount } from '@/lib/format-number';
+import { playHaptic } from '@/lib/haptics';
+import { CURSOR_PAGING } from '@/lib/page';
+import { showToast } from '@/lib/toast';
+
+export type OwnJobsQuery = UseInfiniteQueryResult<InfiniteData<OwnJobPageDto>>;
+
+const TYPING_DELAY_MS = 500;
+// The editor works without these hints, so their failure needs no message.
+const HINT_OPTIONS = { placeholderData: keepPreviousData, meta: { isMemoryOnly: true, isSilent: true } };
+
+export function useOwnJobsQuery(state: JobState): OwnJobsQuery {
+  return useInfiniteQuery({
+    ...CURSOR_PAGING,
+    queryKey: ['own-jobs', state],
+    queryFn: ({ pageParam }) => listOwnJobs({ state, cursor: pageParam }),
+    refetchInterval: usePollingInterval(),
+  });
+}
+
+/** Never cached: a form that started from an old copy would overwrite newer edits. */
+export function useEditableJobQuery(jobId: string): UseQueryResult<OwnJobDto> {
+  return useQuery({
+    queryKey: ['own-job', jobId],
+    queryFn: () => getOwnJob(jobId),
+    gcTime: 0,
+    meta: { isMemoryOnly: true },
+  });
+}
+
+export function useSalaryPreviewQuery(type: JobType, minText: string, maxText: string): UseQueryResult<SalaryRangeDto> {
+  const [salaryMin] = useDebounce(minText, TYPING_DELAY_MS);
+  const [salaryMax] = useDebounce(maxText, TYPING_DELAY_MS);
+  return useQuery({
+    ...HINT_OPTIONS,
+    queryKey: ['salary-preview', type, salaryMin, salaryMax],
+    queryFn: () =>
+      salaryMin || salaryMax ? previewSalary({ type, salaryMin, salaryMax }) : { salaryMin: null, salaryMax: null },
+  });
+}
+
+/** Returns the known skills that `jobText` mentions. */
+export function useMentionedSkills(jobText: string): string[] {
+  const [text] = useDebounce(jobText.trim(), TYPING_DELAY_MS);
+  const { data } = useQuery({
+    ...HINT_OPTIONS,
+    queryKey: ['suggestions', 'mentioned', text],
+    queryFn: () => (text ? extractSkills({ text }) : { items: [] }),
+    gcTime: 0,
+  });
+  return data?.items ?? [];
+}
+
+/** Publishes a draft or reopens a closed job. At the plan's limit, the Plans screen opens. */
+export function useOpenJob(onOpened?: () => void): UseMutationResult<OwnJobDto, Error, string> {
+  return useMutation({
+    mutationFn: (jobId: string) => changeJobState(jobId, { state: 'open' }),
+    onSuccess: () => {
+      playHaptic('success');
+      showToast('Your job is live');
+      onOpened?.();
+    },
+  });
+}
+
+interface JobClosure {
+  jobId: string;
+  /** Present when the remaining applicants are to be rejected. */
+  rejection?: { message?: string };
+}
+
+async function closeJob({ jobId, rejection }: JobClosure): Promise<JobClosureDto> {
+  if (rejection) return closeJobAndRejectApplicants(jobId, rejection);
+  await changeJobState(jobId, { state: 'closed' });
+  return { rejectedCount: 0 };
+}
+
+export function useCloseJob(onClosed: () => void): UseMutationResult<JobClosureDto, Error, JobClosure> {
+  return useMutation({
+    mutationFn: closeJob,
+    onSuccess: ({ rejectedCount }) => {
+      onClosed();
+      showToast(rejectedCount > 0 ? `Job closed. We told ${formatCount(rejectedCount, 'applicant')}.` : 'Job closed');
+    },
+  });
+}
+
+export function useDeleteJob(onDeleted?: () => void): UseMutationResult<void, Error, string> {
+  return useMutation({
+    mutationFn: (jobId: string) => deleteJob(jobId),
+    onSuccess: () => {
+      showToast('Job deleted');
+      onDeleted?.();
+    },
+  });
+}
