@@ -17,14 +17,14 @@ export function buildReplyStatisticsSql(companyId: string, now: string): string 
     )
     FROM (
       SELECT job_applications.reply_delay
-      FROM (SELECT id, created_at FROM jobs AS any_job WHERE company_id = ${companyId} ORDER BY created_at DESC, id) AS company_jobs,
+      FROM (SELECT id, created_at FROM jobs AS any_job WHERE company_id = ${companyId} ORDER BY created_at DESC) AS company_jobs,
       LATERAL (
         SELECT first_reply_at - created_at AS reply_delay FROM applications
         WHERE job_id = company_jobs.id AND created_at <= ${now}::timestamptz - ${REPLY_PERIOD_SQL}
           AND (first_reply_at IS NOT NULL OR status <> 'withdrawn' OR updated_at > created_at + ${REPLY_PERIOD_SQL})
         ORDER BY created_at DESC LIMIT ${MAX_APPLICATION_COUNT}
       ) AS job_applications
-      ORDER BY company_jobs.created_at DESC, company_jobs.id LIMIT ${MAX_APPLICATION_COUNT}
+      ORDER BY company_jobs.created_at DESC LIMIT ${MAX_APPLICATION_COUNT}
     ) AS recent_applications
     HAVING count(*) >= ${MIN_APPLICATION_COUNT}
   )`;

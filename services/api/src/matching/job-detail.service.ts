@@ -1,7 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import type { SessionUser } from '../common/access.js';
+import { Clock } from '../common/clock.js';
 import { NotFoundError } from '../common/errors/api-error.js';
+import { buildCompanyRowSql, type CompanyRow, toCompanyDto } from '../companies/company-rows.js';
 import { JOB_COLUMNS, type JobRow, mapJob } from '../jobs/job-rows.js';
 import { QuotasService } from '../plans/quotas.service.js';
 import { getSkillKey } from '../skills/skill-vocabulary.js';
@@ -12,7 +14,11 @@ import { MatchingService } from './matching.service.js';
 import type { MatchCandidate } from './scoring/match-inputs.js';
 import { buildTrainingWeeksSql, findTrainingWeek, type SkillTrainingWeekRow } from './training-weeks-sql.js';
 
-interface CandidateJobRow extends JobRow {
+interface JobDetailRow extends JobRow {
+  company: CompanyRow;
+}
+
+interface CandidateJobRow extends JobDetailRow {
   candidate: MatchCandidate;
   saved: boolean;
   application: OwnApplicationDto | null;
@@ -23,6 +29,7 @@ interface CandidateJobRow extends JobRow {
 export class JobDetailService {
   constructor(
     private readonly dataSource: DataSource,
+    private readonly clock: Clock,
     private readonly matchingService: MatchingService,
     private readonly quotasService: QuotasService,
   ) {}
@@ -32,31 +39,34 @@ export class JobDetailService {
   }
 
   private async getOwnJob(recruiterId: string, jobId: string): Promise<JobDetailDto> {
-    const [row] = await this.dataSource.query<JobRow[]>(
-      `SELECT ${JOB_COLUMNS} FROM jobs JOIN companies ON companies.id = jobs.company_id
+    const [row] = await this.dataSource.query<JobDetailRow[]>(
+      `SELECT ${JOB_COLUMNS}, ${buildCompanyRowSql('$3')} AS company
+       FROM jobs JOIN companies ON companies.id = jobs.company_id
        WHERE companies.owner_id = $1 AND jobs.id = $2 AND jobs.deleted_at IS NULL`,
-      [recruiterId, jobId],
+      [recruiterId, jobId, this.clock.now()],
     );
     if (!row) throw new NotFoundError('Job', jobId);
-    return { ...mapJob(row), match: null, saved: false, application: null, applicationQuota: null };
+    return { ...mapJob(row), company: toCompanyDto(row.company), match: null, saved: false, application: null, applicationQuota: null };
   }
 
   private async getJobForCandidate(user: SessionUser, jobId: string): Promise<JobDetailDto> {
     const [[row], applicationQuota] = await Promise.all([
       this.dataSource.query<CandidateJobRow[]>(
         `SELECT ${JOB_COLUMNS}, ${buildMatchCandidateSql('$1')} AS candidate, ${IS_SAVED_SQL} AS saved,
+           ${buildCompanyRowSql('$3')} AS company,
            (SELECT json_build_object('id', id, 'status', status) FROM applications
             WHERE candidate_id = $1 AND job_id = jobs.id) AS application,
            (SELECT COALESCE(json_agg(weeks), '[]') FROM (${buildTrainingWeeksSql('jobs.skills')}) weeks) AS "trainingWeeks"
          FROM jobs JOIN companies ON companies.id = jobs.company_id
          WHERE jobs.id = $2 AND (${IS_PUBLISHED_SQL} OR ${IS_APPLIED_SQL})`,
-        [user.id, jobId],
+        [user.id, jobId, this.clock.now()],
       ),
       this.quotasService.getApplicationQuota(this.dataSource.manager, user),
     ]);
     if (!row) throw new NotFoundError('Job', jobId);
     return {
       ...mapJob(row),
+      company: toCompanyDto(row.company),
       match: this.getMatch(row),
       saved: row.saved,
       application: row.application,

@@ -17,9 +17,14 @@ const STATE_INDEX = new TermIndex(readVocabularyFile<string>('states.json'), (st
 const CITIES = readVocabularyFile<City>('cities.json');
 const CITY_INDEX = new TermIndex(CITIES, (city) => [city.name, ...(city.aliases ?? [])]);
 
+/** Returns the canonical name of a known city. */
+export function findCity(input: string): string | undefined {
+  return CITY_INDEX.findEntry(input)?.name;
+}
+
 /** Returns the canonical name of a known city, and any other input as typed. */
 export function canonicalizeCity(input: string): string {
-  return CITY_INDEX.findEntry(input)?.name ?? collapseWhitespace(input);
+  return findCity(input) ?? collapseWhitespace(input);
 }
 
 function getCityNames(locationPart: string): string[] {

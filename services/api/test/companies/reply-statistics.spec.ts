@@ -50,6 +50,15 @@ describe('reply statistics', () => {
     expect(statistics).toEqual({ applicationCount: 10, replyPercent: 90, medianReplyDays: 3 });
   });
 
+  it('are part of the job detail', async () => {
+    const { jobs } = await createCompanyWithApplications({ count: 10, status: 'rejected', changeDays: 2 });
+    const { client } = await createCandidate(server);
+
+    const { body } = await client.get(`/jobs/${jobs[0].id}`).expect(200);
+
+    expect(body.company.replyStatistics).toEqual({ applicationCount: 10, replyPercent: 100, medianReplyDays: 2 });
+  });
+
   it('are absent with nine applications older than 14 days', async () => {
     expect(await getReplyStatistics({ count: 9 }, { count: 5, ageDays: 13, status: 'rejected' })).toBeNull();
   });

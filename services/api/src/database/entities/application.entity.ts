@@ -20,6 +20,7 @@ export interface ApplicationEvent {
 @Entity('applications')
 @Unique(['candidateId', 'jobId'])
 @Index(['jobId', 'status'])
+@Index(['jobId', 'createdAt'])
 @EnumCheck('status', APPLICATION_STATUSES)
 export class Application {
   @PrimaryGeneratedColumn('uuid')

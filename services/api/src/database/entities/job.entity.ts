@@ -5,6 +5,7 @@ import { Company } from './company.entity.js';
 
 @Entity('jobs')
 @Index(['companyId', 'state'])
+@Index(['companyId', 'createdAt'])
 @Index(['revision'])
 @EnumCheck('type', JOB_TYPES)
 @EnumCheck('state', JOB_STATES)

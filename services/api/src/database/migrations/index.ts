@@ -1,4 +1,5 @@
 import type { MigrationInterface } from 'typeorm';
+import { IndexReplyStatistics1799590092878 } from './1799590092878-IndexReplyStatistics.js';
 import { AddMockTests1799589488369 } from './1799589488369-AddMockTests.js';
 import { IndexRankEntryDate1799588901900 } from './1799588901900-IndexRankEntryDate.js';
 import { InitialSchema1799588631965 } from './1799588631965-InitialSchema.js';
@@ -19,4 +20,5 @@ export const MIGRATIONS: (new () => MigrationInterface)[] = [
   MatchVersion1799589396127,
   AddMockTests1799589488369,
   AddTakedownNotifications1799589716868,
+  IndexReplyStatistics1799590092878,
 ];

@@ -1,5 +1,6 @@
 import { ApiProperty } from '@nestjs/swagger';
 import { APPLICATION_STATUSES, type ApplicationStatus } from '../../common/enums.js';
+import { CompanyDto } from '../../companies/dto/company.dto.js';
 import { JobDto } from '../../jobs/dto/job.dto.js';
 import { QuotaDto } from '../../plans/dto/quota.dto.js';
 import { MatchDto } from './match.dto.js';
@@ -22,6 +23,9 @@ export class OwnApplicationDto {
 }
 
 export class JobDetailDto extends JobDto {
+  @ApiProperty({ type: CompanyDto })
+  override company: CompanyDto;
+
   @ApiProperty({ type: JobMatchDto, nullable: true, description: 'Null for the recruiter.' })
   match: JobMatchDto | null;
 

@@ -45,7 +45,8 @@ export function splitEducationEntries(lines: TextLine[]): EducationEntry[] {
     // A college directly above its university opens one entry, not two.
     const opensEntry = row.some(hasOpeningPart) && otherPartTests.some((hasPart) => entry.some(hasPart));
     const repeatsQualification = row.some(hasQualification) && entry.some(hasQualification);
-    if (opensEntry || repeatsQualification) entries.push(row);
+    const followsCompleteEntry = row.some(hasInstitution) && partTests.every((hasPart) => entry.some(hasPart));
+    if (opensEntry || repeatsQualification || followsCompleteEntry) entries.push(row);
     else entry.push(...row);
   }
   return entries;

@@ -24,11 +24,12 @@ function isLessProminent(line: TextLine, heading: TextLine): boolean {
 
 function findHeading(line: TextLine, current: Heading | undefined, bodyFontSize: number): Heading | undefined {
   const kind = getHeadingKind(line.text);
-  if (kind && (!current || current.kind === 'other' || !isLessProminent(line, current.line))) return { kind, line };
+  const isLarge = line.fontSize >= MIN_HEADING_SCALE * bodyFontSize;
+  if (kind && (isLarge || !current || current.kind === 'other' || !isLessProminent(line, current.line))) return { kind, line };
 
   const hasHeadingStyle =
     current &&
-    line.fontSize >= MIN_HEADING_SCALE * bodyFontSize &&
+    isLarge &&
     Math.abs(line.fontSize - current.line.fontSize) < 0.1 &&
     isUpperCase(line) === isUpperCase(current.line);
   return hasHeadingStyle ? { kind: 'other', line } : undefined;

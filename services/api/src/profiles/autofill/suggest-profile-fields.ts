@@ -1,10 +1,9 @@
-import { extractSkills } from '../../skills/skill-vocabulary.js';
 import type { ResumeSuggestionsDto } from '../dto/resume.dto.js';
 import type { TextItem } from '../pdf/pdf-text.js';
 import { MAX_COLLEGE_LENGTH, MAX_DEGREE_LENGTH, MAX_NAME_LENGTH } from '../profile-rules.js';
 import { findEducation } from './find-education.js';
 import { findName } from './find-name.js';
-import { findListedSkills } from './find-skills.js';
+import { findListedSkills, findNamedSkills } from './find-skills.js';
 import { splitSections } from './sections.js';
 import { groupLines } from './text-lines.js';
 
@@ -22,14 +21,16 @@ function keepValidText(text: string | undefined, maxLength: number): string | un
 
 export function suggestProfileFields(items: TextItem[]): ResumeSuggestionsDto {
   const lines = groupLines(items).filter((line) => line.text.length <= MAX_LINE_LENGTH).slice(0, MAX_LINE_COUNT);
+  const name = findName(lines);
   const sections = splitSections(lines);
   const { degree, college, gradYear } = findEducation(sections.education);
-  const skills = sections.skills.length > 0 ? findListedSkills(sections.skills) : extractSkills(sections.work.map((line) => line.text).join('\n'));
+  const skills = sections.skills.length > 0 ? findListedSkills(sections.skills) : findNamedSkills(sections.work.map((line) => line.text).join('\n'));
   return {
-    name: keepValidText(findName(lines), MAX_NAME_LENGTH),
+    name: keepValidText(name, MAX_NAME_LENGTH),
     degree: keepValidText(degree, MAX_DEGREE_LENGTH),
     college: keepValidText(college, MAX_COLLEGE_LENGTH),
     gradYear,
-    skills: skills.slice(0, MAX_SUGGESTED_SKILL_COUNT),
+    // A page's header or footer may repeat the name inside the skills section.
+    skills: skills.filter((skill) => skill !== name).slice(0, MAX_SUGGESTED_SKILL_COUNT),
   };
 }
