@@ -33,6 +33,9 @@ export class CompaniesService {
       const company = await manager.findOneBy(Company, { ownerId });
       if (company) await manager.update(Company, company.id, { name, website, sizeBand });
       else await manager.insert(Company, { ownerId, name, website, sizeBand, createdAt: this.clock.now() });
+      if (company && company.name !== name) {
+        await this.taskQueue.enqueue(manager, 'reindex-company-jobs', { recruiterId: ownerId });
+      }
     });
     return this.getOwnCompany(ownerId);
   }

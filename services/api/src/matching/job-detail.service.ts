@@ -46,7 +46,14 @@ export class JobDetailService {
       [recruiterId, jobId, this.clock.now()],
     );
     if (!row) throw new NotFoundError('Job', jobId);
-    return { ...mapJob(row), company: toCompanyDto(row.company), match: null, saved: false, application: null, applicationQuota: null };
+    return {
+      ...mapJob(row),
+      company: toCompanyDto(row.company),
+      match: null,
+      saved: false,
+      application: null,
+      applicationQuota: null,
+    };
   }
 
   private async getJobForCandidate(user: SessionUser, jobId: string): Promise<JobDetailDto> {

@@ -15,6 +15,7 @@ export interface TaskPayloads {
 
   'deliver-notifications': { notificationIds: string[] };
 
+  'reindex-company-jobs': { recruiterId: string };
   'recompute-job-matches': { jobId: string };
   'recompute-candidate-matches': { candidateId: string };
   'recompute-outdated-matches': NoPayload;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
+import { createJob } from '../factories/jobs.js';
 import { createCandidate, createRecruiter, createUser } from '../factories/users.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -55,6 +56,19 @@ describe('PUT /me/company', () => {
       .expect(200);
 
     expect(body).toMatchObject({ id: recruiter.companyId, name: 'Paylekha Labs', sizeBand: '200+', logoUrl });
+  });
+
+  it('makes job search find the new name after a rename', async () => {
+    const recruiter = await createRecruiter(server, { name: 'Tarangi Labs' });
+    const job = await createJob(server, recruiter);
+    const { client } = await createCandidate(server);
+    await client.get('/matches').expect(200);
+
+    await recruiter.client.put('/me/company').send({ name: 'Kesarloop', sizeBand: '1-10' }).expect(200);
+    await server.runTasks();
+
+    const { body } = await client.get('/matches').query({ query: 'Kesarloop' });
+    expect(body.items.map((item) => item.job.id)).toEqual([job.id]);
   });
 
   it.each([

@@ -156,14 +156,19 @@ export function DateTimeField(options: FieldOptions = {}): PropertyDecorator {
   );
 }
 
+function normalizeWebUrl(text: string): string | null {
+  const url = text.trim();
+  if (url === '') return null;
+  return URL_SCHEME_PATTERN.test(url) ? url : `https://${url}`;
+}
+
 /** An http(s) address. "example.com/page" becomes "https://example.com/page", and blank text becomes `null`. */
 export function WebUrlField({ maxLength, ...options }: TextOptions): PropertyDecorator {
   const message = 'Enter a web address like https://example.com.';
   return Field(
     options,
     { type: String, maxLength },
-    TransformText((text) => text.trim() || null),
-    TransformText((text) => (URL_SCHEME_PATTERN.test(text) ? text : `https://${text}`)),
+    TransformText(normalizeWebUrl),
     Matches(STORABLE_TEXT_PATTERN, { message }),
     MaxLength(maxLength, { message: `Use at most ${maxLength} characters.` }),
     IsUrl({ protocols: ['http', 'https'], require_protocol: true, disallow_auth: true }, { message }),

@@ -1,16 +1,17 @@
-import { MigrationInterface, QueryRunner } from "typeorm";
+import { MigrationInterface, QueryRunner } from 'typeorm';
 
 export class IndexReplyStatistics1799590092878 implements MigrationInterface {
-    name = 'IndexReplyStatistics1799590092878'
+  name = 'IndexReplyStatistics1799590092878';
 
-    public async up(queryRunner: QueryRunner): Promise<void> {
-        await queryRunner.query(`CREATE INDEX "IDX_f530f3d89dd90986f85ddfe7d4" ON "jobs"  ("company_id", "created_at") `);
-        await queryRunner.query(`CREATE INDEX "IDX_364001a9cec9595cbd807a57fe" ON "applications"  ("job_id", "created_at") `);
-    }
+  public async up(queryRunner: QueryRunner): Promise<void> {
+    await queryRunner.query(`CREATE INDEX "IDX_f530f3d89dd90986f85ddfe7d4" ON "jobs"  ("company_id", "created_at") `);
+    await queryRunner.query(
+      `CREATE INDEX "IDX_364001a9cec9595cbd807a57fe" ON "applications"  ("job_id", "created_at") `,
+    );
+  }
 
-    public async down(queryRunner: QueryRunner): Promise<void> {
-        await queryRunner.query(`DROP INDEX "public"."IDX_364001a9cec9595cbd807a57fe"`);
-        await queryRunner.query(`DROP INDEX "public"."IDX_f530f3d89dd90986f85ddfe7d4"`);
-    }
-
+  public async down(queryRunner: QueryRunner): Promise<void> {
+    await queryRunner.query(`DROP INDEX "public"."IDX_364001a9cec9595cbd807a57fe"`);
+    await queryRunner.query(`DROP INDEX "public"."IDX_f530f3d89dd90986f85ddfe7d4"`);
+  }
 }

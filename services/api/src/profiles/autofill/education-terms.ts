@@ -17,7 +17,8 @@ const DEGREE_NAME_PATTERN = createWordPattern(
   'i',
 );
 // In lower case these are ordinary words, and "MA" after a comma is a state.
-const DEGREE_ACRONYM_PATTERN = /(?<![\p{L}.])(?:BE|BA|BS|BDS|BPT|GNM|ME(?= in| \()|MA(?= in| \()|MS(?= in| \(|$))(?!\p{L})/u;
+const DEGREE_ACRONYM_PATTERN =
+  /(?<![\p{L}.])(?:BE|BA|BS|BDS|BPT|GNM|ME(?= in| \()|MA(?= in| \()|MS(?= in| \(|$))(?!\p{L})/u;
 
 export function matchDegree(text: string): RegExpExecArray | null {
   return DEGREE_NAME_PATTERN.exec(text) ?? DEGREE_ACRONYM_PATTERN.exec(text);
@@ -42,10 +43,14 @@ export const COLLEGE_PATTERN = createWordPattern(
   ],
   'i',
 );
-export const SCHOOL_PATTERN = createWordPattern(['school(?! of)(?<!business school)|vidyalaya|vidya mandir|convent|(?:junior|jr\\.?|pu|inter) college'], 'i');
+export const SCHOOL_PATTERN = createWordPattern(
+  ['school(?! of)(?<!business school)|vidyalaya|vidya mandir|convent|(?:junior|jr\\.?|pu|inter) college'],
+  'i',
+);
 
 /** Names that many cities share, so that the city is part of the name. */
-export const SHARED_COLLEGE_NAME_PATTERN = /^(?:indian|national|international|government|govt|birla|college of|[a-z]{3,5}$)/i;
+export const SHARED_COLLEGE_NAME_PATTERN =
+  /^(?:indian|national|international|government|govt|birla|college of|[a-z]{3,5}$)/i;
 
 const SUBJECT_WORDS = `accountancy accounting administration aeronautical aerospace agriculture ai analytics applications? applied
   architecture artificial arts automobile banking biology biomedical biotechnology botany business chemical chemistry civil commerce
@@ -56,4 +61,7 @@ const SUBJECT_WORDS = `accountancy accounting administration aeronautical aerosp
 const SUBJECT_SOURCE = `(?:${SUBJECT_WORDS.split(/\s+/).join('|')})`;
 
 /** Text made only of subject words, such as "Electronics and Communication". */
-export const SUBJECT_PATTERN = new RegExp(`^${SUBJECT_SOURCE}(?:[ .(]+(?:(?:and|&) )?${SUBJECT_SOURCE}){0,6}[.)]*$`, 'i');
+export const SUBJECT_PATTERN = new RegExp(
+  `^${SUBJECT_SOURCE}(?:[ .(]+(?:(?:and|&) )?${SUBJECT_SOURCE}){0,6}[.)]*$`,
+  'i',
+);

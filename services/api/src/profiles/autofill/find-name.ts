@@ -4,7 +4,8 @@ import { compareLines, getBodyFontSize, joinWrappedLines, type TextLine } from '
 
 const MIN_NAME_SCALE = 1.15;
 // Latin only: text in Indian scripts comes out of a PDF with its vowel signs reordered or missing.
-const NAME_PATTERN = /^\p{Script=Latin}[\p{Script=Latin}.'’-]+(?: [\p{Script=Latin}.'’-]+){0,4}$|^[A-Z](?: [\p{Script=Latin}.'’-]+){1,4}$/u;
+const NAME_PATTERN =
+  /^\p{Script=Latin}[\p{Script=Latin}.'’-]+(?: [\p{Script=Latin}.'’-]+){0,4}$|^[A-Z](?: [\p{Script=Latin}.'’-]+){1,4}$/u;
 const NAME_LABEL_PATTERN = /^(?:full )?name ?[:-]+ ?/i;
 const HONORIFIC_PATTERN = /^(?:mr|ms|mrs|miss|dr)\b\.? ?/i;
 const DOCUMENT_TITLE_PATTERN = /^(?:r[eé]sum[eé]|curriculum[- ]vitae|cv|bio[- ]?data)$/i;
@@ -16,9 +17,13 @@ function toTitleCase(name: string): string {
 }
 
 function parseName(text: string): string | undefined {
-  const [firstPart] = text.replace(NAME_LABEL_PATTERN, '').replace(HONORIFIC_PATTERN, '').split(/ ?[,|•(]| [-–—] /);
+  const [firstPart] = text
+    .replace(NAME_LABEL_PATTERN, '')
+    .replace(HONORIFIC_PATTERN, '')
+    .split(/ ?[,|•(]| [-–—] /);
   const name = firstPart.trim();
-  if (!NAME_PATTERN.test(name) || NON_NAME_PATTERN.test(name) || getHeadingKind(name) || findSkill(name)) return undefined;
+  if (!NAME_PATTERN.test(name) || NON_NAME_PATTERN.test(name) || getHeadingKind(name) || findSkill(name))
+    return undefined;
   return name === name.toUpperCase() ? toTitleCase(name) : name;
 }
 

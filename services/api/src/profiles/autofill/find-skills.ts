@@ -10,7 +10,8 @@ const CATEGORY_PATTERN =
   /^(?:[\w/&-]+ ){0,3}(?:languages?|technologies|frameworks?|libraries|tools|platforms|databases?|concepts|technical|others?|miscellaneous|ides?)$|^(?:(?:soft|hard|technical) skills|front-?end|back-?end|programming|software|operating systems?|web|cloud)$/i;
 const FILLER_WORD_PATTERN =
   /\b(?:basics?|beginner|intermediate|advanced|expert|proficient|familiar|fluent|native|good|excellent|years?|months?|etc|page|list|i|my|to|in|of|with|the)\b/i;
-const SPOKEN_LANGUAGE_PATTERN = /^(?:english|hindi|tamil|telugu|kannada|malayalam|marathi|bengali|gujarati|punjabi|urdu|odia)(?:$| and )/i;
+const SPOKEN_LANGUAGE_PATTERN =
+  /^(?:english|hindi|tamil|telugu|kannada|malayalam|marathi|bengali|gujarati|punjabi|urdu|odia)(?:$| and )/i;
 const LOWER_CASE_WORD_PATTERN = /(?<!\S)\p{Ll}+(?![\p{L}\p{N}.]*[\p{L}\p{N}])/gu;
 const MAX_ITEM_WORD_COUNT = 5;
 // Above this share of lines with one item, such lines are skills and not the titles of groups.
@@ -60,7 +61,9 @@ function parseItem(item: string, isInList: boolean): string[] {
 
 /** Returns the skills of a skills section. One outside the vocabulary counts only as an item of a list. */
 export function findListedSkills(lines: TextLine[]): string[] {
-  const lists = getLists(lines).map((list) => list.split(ITEM_SEPARATOR_PATTERN).map((item) => item.trim().replace(/^(?:and|&) |\.$/g, '')));
+  const lists = getLists(lines).map((list) =>
+    list.split(ITEM_SEPARATOR_PATTERN).map((item) => item.trim().replace(/^(?:and|&) |\.$/g, '')),
+  );
   const hasOneSkillPerLine = lists.filter((items) => items.length === 1).length > MIN_SINGLE_ITEM_SHARE * lists.length;
   return canonicalizeSkills(
     lists.flatMap((items) => {

@@ -12,7 +12,10 @@ const HEADING_PATTERNS: [SectionKind, RegExp][] = [
     'skills',
     /^(?:\w+ (?:and )?){0,2}(?:skills?|skill ?sets?|competenc(?:y|ies)|proficienc(?:y|ies)|expertise)(?: summary| and \w+)?$|^(?:tech(?:nology|nical)? stack|(?:tools and )?technologies|(?:technical|computer) (?:knowledge|strengths))$/,
   ],
-  ['work', /^(?:\w+ (?:and )?){0,2}(?:experiences?|projects?|internships?|employment)(?: history| details| work| undertaken| and \w+)?$|^work history$/],
+  [
+    'work',
+    /^(?:\w+ (?:and )?){0,2}(?:experiences?|projects?|internships?|employment)(?: history| details| work| undertaken| and \w+)?$|^work history$/,
+  ],
   [
     'other',
     /^(?:\w+ ){0,2}(?:summary|objectives?|pro\w{0,2}les?|certi\w{0,2}cat\w+|achievements?|accomplishments|awards|honou?rs|activities|hobbies|interests?|publications|patents|references|declaration|strengths|courses|coursework|trainings?|workshops|volunteer\w*|extra ?curriculars?)(?: and \w+)?$|^(?:about(?: me)?|contacts?(?: \w+)?|personal (?:details|information)|languages known|positions? of responsibilit\w+|leadership and \w+|links)$/,
@@ -22,6 +25,11 @@ const HEADING_PATTERNS: [SectionKind, RegExp][] = [
 /** Returns the kind of section that `text` opens, if it is a common résumé heading. */
 export function getHeadingKind(text: string): SectionKind | undefined {
   if (text.length > MAX_HEADING_LENGTH || /[,:]./.test(text.replace(/:-$/, ''))) return undefined;
-  const words = text.toLowerCase().replace(/[&/]/g, ' and ').replaceAll('\0', '').match(/[a-z]+/g) ?? [];
+  const words =
+    text
+      .toLowerCase()
+      .replace(/[&/]/g, ' and ')
+      .replaceAll('\0', '')
+      .match(/[a-z]+/g) ?? [];
   return HEADING_PATTERNS.find(([, pattern]) => pattern.test(words.join(' ')))?.[0];
 }

@@ -23,7 +23,9 @@ function findGutter(pageLines: TextLine[]): Gutter | undefined {
   });
   return gutters
     .filter((gutter) => gutter.crossingShare <= MAX_CROSSING_SHARE)
-    .toSorted((first, second) => first.top - second.top || first.crossingShare - second.crossingShare || second.x - first.x)[0];
+    .toSorted(
+      (first, second) => first.top - second.top || first.crossingShare - second.crossingShare || second.x - first.x,
+    )[0];
 }
 
 function orderPage(pageLines: TextLine[]): TextLine[] {
@@ -37,5 +39,7 @@ function orderPage(pageLines: TextLine[]): TextLine[] {
 export function sortInReadingOrder(lines: TextLine[]): TextLine[] {
   const sortedLines = lines.toSorted(compareLines);
   const pageNumbers = new Set(sortedLines.map((line) => line.pageNumber));
-  return [...pageNumbers].flatMap((pageNumber) => orderPage(sortedLines.filter((line) => line.pageNumber === pageNumber)));
+  return [...pageNumbers].flatMap((pageNumber) =>
+    orderPage(sortedLines.filter((line) => line.pageNumber === pageNumber)),
+  );
 }

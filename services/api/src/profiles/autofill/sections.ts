@@ -25,7 +25,8 @@ function isLessProminent(line: TextLine, heading: TextLine): boolean {
 function findHeading(line: TextLine, current: Heading | undefined, bodyFontSize: number): Heading | undefined {
   const kind = getHeadingKind(line.text);
   const isLarge = line.fontSize >= MIN_HEADING_SCALE * bodyFontSize;
-  if (kind && (isLarge || !current || current.kind === 'other' || !isLessProminent(line, current.line))) return { kind, line };
+  if (kind && (isLarge || !current || current.kind === 'other' || !isLessProminent(line, current.line)))
+    return { kind, line };
 
   const hasHeadingStyle =
     current &&
@@ -49,7 +50,9 @@ export function splitSections(lines: TextLine[]): Record<SectionKind, TextLine[]
   // "Skills: Java, SQL" with no heading line of its own.
   for (const kind of ['education', 'skills'] as const) {
     if (sections[kind].length === 0) {
-      sections[kind] = lines.filter(({ text }) => getHeadingKind(INLINE_HEADING_PATTERN.exec(text)?.[1] ?? '') === kind);
+      sections[kind] = lines.filter(
+        ({ text }) => getHeadingKind(INLINE_HEADING_PATTERN.exec(text)?.[1] ?? '') === kind,
+      );
     }
   }
   return sections;

@@ -20,11 +20,16 @@ function keepValidText(text: string | undefined, maxLength: number): string | un
 }
 
 export function suggestProfileFields(items: TextItem[]): ResumeSuggestionsDto {
-  const lines = groupLines(items).filter((line) => line.text.length <= MAX_LINE_LENGTH).slice(0, MAX_LINE_COUNT);
+  const lines = groupLines(items)
+    .filter((line) => line.text.length <= MAX_LINE_LENGTH)
+    .slice(0, MAX_LINE_COUNT);
   const name = findName(lines);
   const sections = splitSections(lines);
   const { degree, college, gradYear } = findEducation(sections.education);
-  const skills = sections.skills.length > 0 ? findListedSkills(sections.skills) : findNamedSkills(sections.work.map((line) => line.text).join('\n'));
+  const skills =
+    sections.skills.length > 0
+      ? findListedSkills(sections.skills)
+      : findNamedSkills(sections.work.map((line) => line.text).join('\n'));
   return {
     name: keepValidText(name, MAX_NAME_LENGTH),
     degree: keepValidText(degree, MAX_DEGREE_LENGTH),

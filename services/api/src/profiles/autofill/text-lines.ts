@@ -25,7 +25,15 @@ export const BULLET_PATTERN = /^(?:•\s*|[-–*o] |\d{1,2}[.)] )+/;
 
 function createLine({ text, pageNumber, x, y, width, fontSize }: TextItem): TextLine {
   const words = LETTER_SPACED_PATTERN.test(text) ? text.replaceAll(' ', '') : text;
-  return { text: words.replace(SYMBOL_PATTERN, '•'), pageNumber, left: x, right: x + width, top: y - fontSize, bottom: y, fontSize };
+  return {
+    text: words.replace(SYMBOL_PATTERN, '•'),
+    pageNumber,
+    left: x,
+    right: x + width,
+    top: y - fontSize,
+    bottom: y,
+    fontSize,
+  };
 }
 
 function joinLines(first: TextLine, second: TextLine, separator: string): TextLine {
@@ -42,8 +50,13 @@ function joinLines(first: TextLine, second: TextLine, separator: string): TextLi
 
 function isSameLine(line: TextLine, next: TextLine): boolean {
   const fontSize = Math.max(line.fontSize, next.fontSize);
-  const isAdjacent = Math.abs(next.left - line.right) < MAX_SPACE_WIDTH * fontSize || (line.text === '•' && next.left > line.left);
-  return isAdjacent && line.pageNumber === next.pageNumber && Math.abs(line.bottom - next.bottom) < MAX_BASELINE_SHIFT * fontSize;
+  const isAdjacent =
+    Math.abs(next.left - line.right) < MAX_SPACE_WIDTH * fontSize || (line.text === '•' && next.left > line.left);
+  return (
+    isAdjacent &&
+    line.pageNumber === next.pageNumber &&
+    Math.abs(line.bottom - next.bottom) < MAX_BASELINE_SHIFT * fontSize
+  );
 }
 
 export function groupLines(items: TextItem[]): TextLine[] {
@@ -51,7 +64,11 @@ export function groupLines(items: TextItem[]): TextLine[] {
   for (const next of items.filter((item) => item.text.trim()).map(createLine)) {
     const line = lines.at(-1);
     if (line && isSameLine(line, next)) {
-      lines[lines.length - 1] = joinLines(line, next, next.left - line.right > MIN_SPACE_WIDTH * next.fontSize ? ' ' : '');
+      lines[lines.length - 1] = joinLines(
+        line,
+        next,
+        next.left - line.right > MIN_SPACE_WIDTH * next.fontSize ? ' ' : '',
+      );
     } else lines.push(next);
   }
   return lines.map((line) => ({ ...line, text: collapseWhitespace(line.text.normalize('NFKC')) }));
@@ -73,11 +90,15 @@ function isDirectlyBelow(line: TextLine, next: TextLine): boolean {
 }
 
 /** Joins each line to the one directly above it when `isContinuation` accepts their texts. */
-export function joinWrappedLines(lines: TextLine[], isContinuation: (text: string, nextText: string) => boolean): TextLine[] {
+export function joinWrappedLines(
+  lines: TextLine[],
+  isContinuation: (text: string, nextText: string) => boolean,
+): TextLine[] {
   const joinedLines: TextLine[] = [];
   for (const next of lines) {
     const index = joinedLines.findLastIndex((line) => isDirectlyBelow(line, next));
-    const isWrapped = index >= 0 && !BULLET_PATTERN.test(next.text) && isContinuation(joinedLines[index].text, next.text);
+    const isWrapped =
+      index >= 0 && !BULLET_PATTERN.test(next.text) && isContinuation(joinedLines[index].text, next.text);
     if (isWrapped) joinedLines[index] = joinLines(joinedLines[index], next, ' ');
     else joinedLines.push(next);
   }
@@ -90,7 +111,9 @@ export function groupRows(lines: TextLine[]): TextLine[][] {
   for (const line of lines) {
     const row = rows.at(-1);
     const isBeside = row?.some(
-      (other) => other.pageNumber === line.pageNumber && Math.min(other.bottom, line.bottom) - Math.max(other.top, line.top) > line.fontSize / 4,
+      (other) =>
+        other.pageNumber === line.pageNumber &&
+        Math.min(other.bottom, line.bottom) - Math.max(other.top, line.top) > line.fontSize / 4,
     );
     if (row && isBeside) row.push(line);
     else rows.push([line]);
