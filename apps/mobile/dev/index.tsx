@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '@/app';
 import { devAdapters } from './dev-adapters';
 import { PhoneFrame } from './phone-frame';
+import { TestLogins } from './test-logins';
 
 const Frame = Platform.OS === 'web' ? PhoneFrame : Fragment;
 
@@ -12,7 +13,9 @@ function DevRoot(): ReactElement {
   return (
     <SafeAreaProvider>
       <Frame>
-        <App adapters={devAdapters} />
+        <App adapters={devAdapters}>
+          <TestLogins />
+        </App>
       </Frame>
     </SafeAreaProvider>
   );

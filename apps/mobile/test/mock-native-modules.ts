@@ -22,7 +22,8 @@ jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => tr
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `firstrung://${path.replace(/^\//, '')}`,
-  useLinkingURL: jest.fn(() => null),
+  getLinkingURL: jest.fn(() => null),
+  addEventListener: jest.fn(() => ({ remove: () => undefined })),
   openURL: jest.fn(async () => true),
   openSettings: jest.fn(async () => undefined),
 }));

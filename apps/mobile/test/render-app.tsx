@@ -5,7 +5,6 @@ import type { Adapters } from '@/adapters/adapters';
 import { CurrentUserContext } from '@/api/current-user';
 import type { UserDto } from '@/api/generated/api.schemas';
 import { useApiConnection } from '@/api/use-api-connection';
-import { App } from '@/app';
 import { AppProviders } from '@/app-providers';
 import { navigationRef } from '@/navigation/navigation-ref';
 import { STACK_ROUTE_NAMES } from '@/navigation/routes';
@@ -50,6 +49,8 @@ async function renderAndSettle(element) {
 
 /** Renders the whole app, as an entry point does. */
 export async function renderApp(options: RenderOptions = {}) {
+  // Loaded on demand, so that a test of one screen does not load every feature.
+  const { App } = jest.requireActual('@/app');
   const adapters = await prepareAdapters(options);
   await renderAndSettle(<App adapters={adapters} />);
   return { adapters };

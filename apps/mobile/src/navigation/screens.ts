@@ -1,5 +1,8 @@
 import type { ComponentType } from 'react';
 import { CandidateSearchScreen } from '@/features/candidate-search/candidate-search-screen';
+import { CheckEmailScreen } from '@/features/auth/check-email-screen';
+import { RoleChoiceScreen } from '@/features/auth/role-choice-screen';
+import { WelcomeScreen } from '@/features/auth/welcome-screen';
 import { CompanyPageScreen } from '@/features/discovery/company-page-screen';
 import { HomeScreen } from '@/features/discovery/home/home-screen';
 import { JobDetailScreen } from '@/features/discovery/job-detail/job-detail-screen';
@@ -42,6 +45,9 @@ type Screens = { [Name in Exclude<keyof StackParams, 'Tabs'>]: ComponentType<Scr
 // prettier-ignore
 export const SCREENS: Partial<Screens> = {
   Apply: ApplyScreen,
+  Welcome: WelcomeScreen,
+  CheckEmail: CheckEmailScreen,
+  RoleChoice: RoleChoiceScreen,
   Applications: ApplicationsScreen,
   ApplicationDetail: ApplicationDetailScreen,
   Jobs: RecruiterHomeScreen,
