@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import type { ToastAction } from '@/lib/toast';
+import { transferVisibleToast, type ToastAction } from '@/lib/toast';
 import { createStyles, radii, spacing } from '@/theme';
 import { Button } from './button';
 import type { IconName } from './icon';
@@ -61,6 +61,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
+  useEffect(() => transferVisibleToast, []);
   return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.sm} />;
 }
 

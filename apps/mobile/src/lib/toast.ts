@@ -1,4 +1,4 @@
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
 export interface ToastAction {
   label: string;
@@ -12,6 +12,19 @@ interface ToastOptions {
   action?: ToastAction;
 }
 
+let visibleToast: ToastShowParams | undefined;
+
+function presentToast(params: ToastShowParams): void {
+  Toast.show({ ...params, onShow: () => (visibleToast = params), onHide: () => (visibleToast = undefined) });
+}
+
 export function showToast(message: string, { type = 'success', detail, action }: ToastOptions = {}): void {
-  Toast.show({ type, text1: message, text2: detail, props: { action }, visibilityTime: action ? 8000 : 4000 });
+  presentToast({ type, text1: message, text2: detail, props: { action }, visibilityTime: action ? 8000 : 4000 });
+}
+
+/** Shows the visible toast again in the next host. Without this, a toast would vanish with the sheet that showed it. */
+export function transferVisibleToast(): void {
+  const params = visibleToast;
+  visibleToast = undefined;
+  if (params) presentToast(params);
 }

@@ -15,6 +15,7 @@ import { EmptyFeed } from './empty-feed';
 import { hasActiveFilter, type FeedFilters } from './feed-filters';
 import { FilterChips } from './filter-chips';
 import { FilterSheet } from './filter-sheet';
+import { RankBadge } from './rank-badge';
 import { Shortcuts } from './shortcuts';
 
 const SEARCH_DEBOUNCE_MS = 250;
@@ -67,6 +68,7 @@ export function HomeScreen(): ReactElement {
       leading="none"
       overline={getGreeting(hour)}
       title={getFirstName(displayName ?? '')}
+      headerRight={<RankBadge />}
       query={query}
       scroll={false}
     >
