@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { Adapters } from '@/adapters/adapters';
 import { CurrentUserContext } from '@/api/current-user';
 import type { UserDto } from '@/api/generated/api.schemas';
@@ -91,5 +91,11 @@ export async function renderScreen(
 }
 
 export function getCurrentRoute() {
-  return navigationRef.getCurrentRoute();
+  return navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+}
+
+/** Waits for a button, presses it, and flushes the promises that the press starts. */
+export async function pressButton(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
 }

@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useSyncExternalStore, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -66,8 +67,22 @@ function SheetPanel({ title, subtitle, onClose, footer, children }: SheetProps):
   );
 }
 
+/** Like `useIsFocused`, and also usable outside a navigator, where it returns true. */
+function useIsScreenFocused(): boolean {
+  const navigation = useContext(NavigationContext);
+  return useSyncExternalStore(
+    (onChange) => {
+      const unsubscribers = [navigation?.addListener('focus', onChange), navigation?.addListener('blur', onChange)];
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe?.());
+    },
+    () => navigation?.isFocused() ?? true,
+  );
+}
+
+/** Hides while another screen, such as Plans, is above its own, and returns with it. Keep form state in the parent. */
 export function Sheet(props: SheetProps): ReactElement | null {
-  if (!props.visible) return null;
+  const isScreenFocused = useIsScreenFocused();
+  if (!props.visible || !isScreenFocused) return null;
   // A native modal covers the root hosts, so the sheet mounts its own.
   return (
     <Overlay label={props.title} onDismiss={props.onClose}>

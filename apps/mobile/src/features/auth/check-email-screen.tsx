@@ -7,8 +7,8 @@ import { verifyLogin } from '@/api/generated/auth';
 import { useFormMutation } from '@/api/use-form-mutation';
 import { Button } from '@/components/button';
 import { Card, HeroCard } from '@/components/card';
+import { Icon } from '@/components/icon';
 import { IconText } from '@/components/icon-text';
-import { IconTile } from '@/components/icon-tile';
 import { Column, Row } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { PageIntro } from '@/components/section-header';
@@ -60,7 +60,7 @@ export function CheckEmailScreen({ route, navigation }: ScreenProps<'CheckEmail'
       <LoginLinkError />
       <HeroCard>
         <Row gap="md">
-          <IconTile icon="mail-unread-outline" size={48} />
+          <Icon name="mail-unread-outline" size={36} color="onHero" />
           <Column flex gap="xxs">
             <Text variant="caption" color="onHeroSecondary">
               We sent a link to

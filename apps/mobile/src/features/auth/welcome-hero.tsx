@@ -18,7 +18,7 @@ export function WelcomeHero(): ReactElement {
 
   return (
     <Gradient style={[styles.hero, { paddingTop: insets.top + spacing.lg }]}>
-      <LadderArt milestoneCount={Math.max(0, Math.floor((freeHeight - MILESTONE_BOTTOM_MARGIN) / MILESTONE_PITCH))} />
+      <LadderArt milestoneCount={Math.max(1, Math.floor((freeHeight - MILESTONE_BOTTOM_MARGIN) / MILESTONE_PITCH))} />
       <Logo size={40} color="onHero" />
       <Column gap="sm" style={styles.pitch}>
         <Text variant="display" color="onHero" role="heading" maxFontSizeMultiplier={HERO_MAX_FONT_SCALE}>
@@ -36,5 +36,5 @@ export function WelcomeHero(): ReactElement {
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, overflow: 'hidden', paddingHorizontal: spacing.xxl, paddingBottom: radii.sheet },
   pitch: { marginTop: spacing.xxl },
-  freeSpace: { flexGrow: 1, minHeight: spacing.xxl },
+  freeSpace: { flexGrow: 1, minHeight: MILESTONE_PITCH + MILESTONE_BOTTOM_MARGIN },
 });
