@@ -7,17 +7,28 @@ import { Callout } from '@/components/callout';
 import { HeroCard } from '@/components/card';
 import { useConfirm } from '@/components/confirm-dialog';
 import { IconText } from '@/components/icon-text';
-import { Row } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { ListCard } from '@/components/list-row';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
+import { Skeleton, SkeletonRows } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { openPlans } from '@/navigation/navigation-ref';
 import type { ScreenProps } from '@/navigation/route-params';
+import { radii } from '@/theme';
 import { MonthSection } from './month-section';
 import { formatProgress, PathProgress, WEEKS_PER_MONTH } from './path-progress';
 import { useDropPath, useEnroll, useTrainingPaths } from './queries';
 import { UnavailableState } from './unavailable-state';
+
+function PathSkeleton(): ReactElement {
+  return (
+    <Column gap="md">
+      <Skeleton height={74} radius={radii.card} />
+      <SkeletonRows />
+    </Column>
+  );
+}
 
 function PathHero({ path }: { path: TrainingPathDto }): ReactElement {
   const isCompleted = path.enrollment?.state === 'completed';
@@ -131,7 +142,7 @@ export function PathDetailScreen({ route }: ScreenProps<'PathDetail'>): ReactEle
           : 'One lab a week is a guide. Go at your own pace.'
       }
     >
-      <QueryView query={query} isEmpty={() => !path} empty={<UnavailableState />}>
+      <QueryView query={query} skeleton={<PathSkeleton />} isEmpty={() => !path} empty={<UnavailableState />}>
         {() =>
           path && (
             <>
