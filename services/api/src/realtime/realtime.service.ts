@@ -12,6 +12,7 @@ type FindSessionUser = (sessionToken: string) => Promise<SessionUser | undefined
 
 // Clients send nothing but the handshake.
 const MAX_CLIENT_MESSAGE_BYTES = 1024;
+const CLOSE_RETRY_INTERVAL_MS = 500;
 
 @Injectable()
 export class RealtimeService implements BeforeApplicationShutdown, OnApplicationShutdown {
@@ -49,8 +50,12 @@ export class RealtimeService implements BeforeApplicationShutdown, OnApplication
 
   /** Runs after the last request and task, whose events must still reach the other replicas. */
   async onApplicationShutdown(): Promise<void> {
-    await this.server.of('/').adapter.close();
-    await this.pool.end();
+    const { adapter } = this.server.of('/');
+    await adapter.close();
+    // close() does not release a LISTEN connection that is still being set up, as after a short console command,
+    // and the pool would wait for it forever.
+    const retryTimer = setInterval(() => void adapter.close(), CLOSE_RETRY_INTERVAL_MS);
+    await this.pool.end().finally(() => clearInterval(retryTimer));
   }
 
   /** Returns the error with which to refuse the connection, if any. */

@@ -16,6 +16,7 @@ import { Screen } from '@/components/screen';
 import { SkeletonRows } from '@/components/skeleton';
 import { FormTextField } from '@/components/text-field';
 import { getApplyNote } from '@/features/discovery/job-detail/apply-footer';
+import { useRequestPushPermissionOnce } from '@/features/notifications/push-permission';
 import { useProfileQuery } from '@/features/profile/queries';
 import { playHaptic } from '@/lib/haptics';
 import { useIsOffline } from '@/lib/use-is-offline';
@@ -56,12 +57,14 @@ export function ApplyForm({ job, jobQuery, onSent }: ApplyFormProps): ReactEleme
     [form, job.id],
   );
 
+  const requestPushPermission = useRequestPushPermissionOnce();
   const apply = useFormMutation(form, {
     mutationFn: (values: z.infer<typeof APPLY_SCHEMA>) => applyToJob(job.id, values),
     onSuccess(application) {
       useCoverNoteDrafts.setState({ [job.id]: undefined });
       playHaptic('success');
       onSent(application.id);
+      requestPushPermission();
     },
   });
 

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useCurrentUser } from '@/api/current-user';
+import { openApiPage } from '@/api/open-api-page';
 import { Avatar } from '@/components/avatar';
 import { useConfirm } from '@/components/confirm-dialog';
 import { Icon } from '@/components/icon';
@@ -19,7 +20,6 @@ import { setAppearance, useAppearanceStore } from '@/theme';
 import { NotificationSettings } from './notification-settings';
 import { PrivacySettings } from './privacy-settings';
 import { useContactSupport } from './use-contact-support';
-import { useOpenLegalPage } from './use-open-legal-page';
 
 const APPEARANCE_OPTIONS = [
   { value: 'system', label: 'System' },
@@ -29,7 +29,6 @@ const APPEARANCE_OPTIONS = [
 
 function HelpLinks(): ReactElement {
   const contactSupport = useContactSupport();
-  const openLegalPage = useOpenLegalPage();
   const linkProps = { role: 'link', trailing: <Icon name="open-outline" size={18} color="textSecondary" /> } as const;
   return (
     <ListCard>
@@ -43,13 +42,13 @@ function HelpLinks(): ReactElement {
         {...linkProps}
         title="Terms of use"
         leading={<IconTile icon="document-text-outline" />}
-        onPress={() => openLegalPage('terms')}
+        onPress={() => openApiPage('/terms')}
       />
       <ListRow
         {...linkProps}
         title="Privacy policy"
         leading={<IconTile icon="shield-checkmark-outline" />}
-        onPress={() => openLegalPage('privacy')}
+        onPress={() => openApiPage('/privacy')}
       />
     </ListCard>
   );
