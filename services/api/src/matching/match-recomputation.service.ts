@@ -1,6 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DataSource, type FindOptionsWhere, In, MoreThan } from 'typeorm';
 import { Application, Match, MatchVersion } from '../database/entities/index.js';
+import { ProfileKeysService } from '../skills/profile-keys.service.js';
 import { computeVocabularyHash } from '../skills/vocabulary-files.js';
 import { TaskWorker } from '../tasks/task-worker.js';
 import { MatchingService } from './matching.service.js';
@@ -15,6 +16,7 @@ export class MatchRecomputationService implements OnModuleInit {
   constructor(
     private readonly dataSource: DataSource,
     private readonly matchingService: MatchingService,
+    private readonly profileKeysService: ProfileKeysService,
     private readonly taskWorker: TaskWorker,
   ) {}
 
@@ -33,7 +35,10 @@ export class MatchRecomputationService implements OnModuleInit {
     const stored = await manager.findOneBy(MatchVersion, { id: 1 });
     if (stored?.version === CURRENT_VERSION) return;
     // Without a stored version the database is new, and every match is current.
-    if (stored) await this.recomputeMatches({});
+    if (stored) {
+      await this.profileKeysService.refreshProfileKeys();
+      await this.recomputeMatches({});
+    }
     await manager.upsert(MatchVersion, { id: 1, version: CURRENT_VERSION }, ['id']);
   }
 

@@ -14,6 +14,8 @@ export interface Skill {
   roles?: string[];
   /** True for a skill that says little about a role, such as Communication. */
   generic?: boolean;
+  /** True for a whole field, such as Software Development, which is too broad to recommend as a next skill. */
+  broad?: boolean;
 }
 
 export const SUGGESTION_LIMIT = 8;
@@ -29,10 +31,16 @@ const CONTEXT_LENGTH = 12;
 export const SKILLS: readonly Skill[] = readVocabularyDirectory<Skill>('skills');
 
 const SKILL_INDEX = new TermIndex(SKILLS, (skill) => [skill.name, ...(skill.aliases ?? [])]);
+// Stored skills are canonical, so most lookups need no parsing.
+const SKILLS_BY_KEY = new Map(SKILLS.map((skill) => [skill.name.toLowerCase(), skill]));
 const AMBIGUOUS_KEYS = new Set(SKILLS.flatMap((skill) => skill.ambiguousTerms ?? []).map(getTermKey));
 
 export function findSkill(name: string): Skill | undefined {
-  return SKILL_INDEX.findEntry(name) ?? SKILL_INDEX.findEntry(collapseWhitespace(name).replace(QUALIFIER_PATTERN, ''));
+  return (
+    SKILLS_BY_KEY.get(name.toLowerCase()) ??
+    SKILL_INDEX.findEntry(name) ??
+    SKILL_INDEX.findEntry(collapseWhitespace(name).replace(QUALIFIER_PATTERN, ''))
+  );
 }
 
 function getCanonicalName(name: string): string {

@@ -1,35 +1,19 @@
-import { Application, Job, TrainingPath } from '../../src/database/entities/index.js';
+import { Job, TrainingPath } from '../../src/database/entities/index.js';
+import { JobWriterService } from '../../src/jobs/job-writer.service.js';
 import type { TestServer } from '../support/test-server.js';
 
-function updateJobs(server: TestServer, where, fields: Partial<Job>) {
-  return server.manager.transaction(async (manager) => {
-    const [[{ revision }]] = await manager.query(
-      'UPDATE job_revision_counter SET revision = revision + 1 RETURNING revision',
-    );
-    await manager.update(Job, where, { ...fields, revision });
-  });
+function updateJobs(server: TestServer, jobs: { id: string }[], fields: Partial<Job>) {
+  const jobIds = jobs.map((job) => job.id);
+  return server.manager.transaction((manager) => server.app.get(JobWriterService).updateJobs(manager, jobIds, fields));
 }
 
 export function updateJob(server: TestServer, job: { id: string }, fields: Partial<Job>) {
-  return updateJobs(server, { id: job.id }, fields);
+  return updateJobs(server, [job], fields);
 }
 
 /** Empties the feed, which the tests of one file share. */
-export function closeAllJobs(server: TestServer) {
-  return updateJobs(server, { state: 'open' }, { state: 'closed' });
-}
-
-export function insertApplication(server: TestServer, candidate: { id: string }, job: { id: string }) {
-  const now = server.clock.now();
-  const fields = {
-    candidateId: candidate.id,
-    jobId: job.id,
-    status: 'applied',
-    history: [],
-    createdAt: now,
-    updatedAt: now,
-  };
-  return server.manager.save(Application, fields);
+export async function closeAllJobs(server: TestServer) {
+  await updateJobs(server, await server.manager.findBy(Job, { state: 'open' }), { state: 'closed' });
 }
 
 /** Inserts a path with one week for each entry of `skillsByWeek`. */

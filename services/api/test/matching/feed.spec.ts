@@ -1,11 +1,13 @@
+import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { CandidateProfile, HiddenCompany, TrackScore } from '../../src/database/entities/index.js';
 import { computeMatch } from '../../src/matching/scoring/match-scorer.js';
-import { createCandidate, createRecruiter, createUser } from '../factories/users.js';
+import { TaskQueue } from '../../src/tasks/task-queue.js';
+import { createApplication } from '../factories/applications.js';
 import { createJob } from '../factories/jobs.js';
-import { closeAllJobs, insertApplication, listAllMatches, updateJob } from '../factories/matching.js';
+import { closeAllJobs, listAllMatches, updateJob } from '../factories/matching.js';
+import { createCandidate, createRecruiter, createUser } from '../factories/users.js';
 import { useTestServer } from '../support/test-server.js';
-import fc from 'fast-check';
 
 const server = useTestServer();
 
@@ -114,7 +116,7 @@ describe('GET /matches', () => {
   it('marks applied and saved jobs', async () => {
     const appliedJob = await createJob(server, recruiter, { skills: ['Java'] });
     const savedJob = await createJob(server, recruiter);
-    await insertApplication(server, candidate, appliedJob);
+    await createApplication(server, candidate, appliedJob);
     await candidate.client.put(`/me/saved-jobs/${savedJob.id}`).expect(204);
 
     expect((await getFeed()).items).toMatchObject([
@@ -202,6 +204,17 @@ describe('the next request after a change', () => {
     });
 
     expect((await getFeed()).items[0].reason).toBe('You have 2 of 3 skills, and scored 85 in Java.');
+  });
+
+  it("finds a company's jobs by its new name, once they are reindexed", async () => {
+    await createJob(server, recruiter);
+    await getFeed();
+
+    await recruiter.client.put('/me/company').send({ name: 'Meghdhara', sizeBand: '11-50' }).expect(200);
+    await server.app.get(TaskQueue).enqueue(server.manager, 'reindex-company-jobs', { ownerId: recruiter.id });
+    await server.runTasks();
+
+    expect((await getFeed({ query: 'meghdhara' })).totalCount).toBe(1);
   });
 
   it('counts every job that concurrent writers published', async () => {

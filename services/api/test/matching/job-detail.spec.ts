@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { Enrollment } from '../../src/database/entities/index.js';
+import { createApplication } from '../factories/applications.js';
 import { createJob } from '../factories/jobs.js';
-import { insertApplication, insertTrainingPath, listAllMatches, updateJob } from '../factories/matching.js';
+import { insertTrainingPath, listAllMatches, updateJob } from '../factories/matching.js';
 import { createCandidate, createRecruiter } from '../factories/users.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -58,7 +59,7 @@ describe('GET /jobs/{id} for a candidate', () => {
 
   it("has the candidate's own application and remaining quota", async () => {
     const { candidate, job } = await createScenario();
-    const application = await insertApplication(server, candidate, job);
+    const application = await createApplication(server, candidate, job);
 
     expect(await getJob(candidate, job)).toMatchObject({
       application: { id: application.id, status: 'applied' },
@@ -68,7 +69,7 @@ describe('GET /jobs/{id} for a candidate', () => {
 
   it("has no trace of another candidate's application or saved mark", async () => {
     const { candidate, job } = await createScenario();
-    await insertApplication(server, candidate, job);
+    await createApplication(server, candidate, job);
     await candidate.client.put(`/me/saved-jobs/${job.id}`).expect(204);
 
     expect(await getJob(await createCandidate(server), job)).toMatchObject({ application: null, saved: false });
@@ -80,18 +81,20 @@ describe('GET /jobs/{id} for a candidate', () => {
     expect((await getJob(candidate, job)).state).toBe('closed');
   });
 
-  it.each([{ state: 'draft' }, { state: 'closed', publishedAt: null }, { state: 'closed', deletedAt: new Date() }])(
-    'answers 404 for a job with %j',
-    async (jobFields) => {
-      const { candidate, job } = await createScenario(jobFields);
+  it.each([
+    { state: 'draft' },
+    { state: 'closed', publishedAt: null },
+    { state: 'closed', deletedAt: new Date() },
+    { state: 'closed', takedownReason: 'Asks for a fee' },
+  ])('answers 404 for a job with %j', async (jobFields) => {
+    const { candidate, job } = await createScenario(jobFields);
 
-      await candidate.client.get(`/jobs/${job.id}`).expect(404);
-    },
-  );
+    await candidate.client.get(`/jobs/${job.id}`).expect(404);
+  });
 
   it('keeps a deleted job readable for its applicant', async () => {
     const { candidate, job } = await createScenario();
-    await insertApplication(server, candidate, job);
+    await createApplication(server, candidate, job);
     await updateJob(server, job, { state: 'closed', deletedAt: new Date() });
 
     expect((await getJob(candidate, job)).title).toBe(job.title);

@@ -47,8 +47,8 @@ describe('GET /me/skill-gaps', () => {
     expect(await getScore()).toBe(previousScore + scoreGain);
   });
 
-  it('leaves out generic skills and those that the candidate implies', async () => {
-    await createJobs([['Java', 'Spring', 'Communication']]);
+  it('leaves out generic and broad skills, and those that the candidate implies', async () => {
+    await createJobs([['Java', 'Spring', 'Communication', 'Computer Science']]);
 
     expect(await listSkillGaps(await createCandidate(server, { skills: ['Spring'] }))).toEqual([]);
   });

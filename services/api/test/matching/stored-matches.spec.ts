@@ -3,8 +3,9 @@ import { describe, expect, it } from 'vitest';
 import { CandidateProfile, Match, MatchVersion } from '../../src/database/entities/index.js';
 import { MatchingService } from '../../src/matching/matching.service.js';
 import { TaskQueue } from '../../src/tasks/task-queue.js';
+import { createApplication } from '../factories/applications.js';
 import { createJob } from '../factories/jobs.js';
-import { insertApplication, updateJob } from '../factories/matching.js';
+import { updateJob } from '../factories/matching.js';
 import { createCandidate, createRecruiter } from '../factories/users.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -13,7 +14,7 @@ const server = useTestServer();
 async function createMatchedApplication() {
   const candidate = await createCandidate(server);
   const job = await createJob(server, await createRecruiter(server));
-  const { id: applicationId } = await insertApplication(server, candidate, job);
+  const { id: applicationId } = await createApplication(server, candidate, job);
   await server.app.get(MatchingService).storeMatches(server.manager, [applicationId]);
   return { candidate, job, getMatch: () => server.manager.findOneBy(Match, { applicationId }) };
 }
@@ -79,5 +80,20 @@ describe('the stored match of an application', () => {
     const candidate = await createCandidate(server);
 
     await expect(runTask('recompute-candidate-matches', { candidateId: candidate.id })).resolves.toBeUndefined();
+  });
+});
+
+describe('the comparison keys of a profile', () => {
+  it('are refreshed after a change of the vocabulary', async () => {
+    const outdatedKeys = { skillKeys: ['reactjs'], cityKeys: ['bangalore'] };
+    const { id } = await createCandidate(server, { skills: ['ReactJS'], city: 'Bangalore', ...outdatedKeys });
+    await server.manager.save(MatchVersion, { id: 1, version: 'previous' });
+
+    await runTask('recompute-outdated-matches', {});
+
+    expect(await server.manager.findOneBy(CandidateProfile, { userId: id })).toMatchObject({
+      skillKeys: ['react'],
+      cityKeys: ['bengaluru'],
+    });
   });
 });

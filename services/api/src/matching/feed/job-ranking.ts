@@ -26,7 +26,7 @@ function isRankedAbove(job: RankPosition, other: RankPosition): boolean {
 /** Returns the top `count` of `rows` in order, without sorting the rest. */
 export function rankJobs(
   index: OpenJobIndex,
-  rows: Int32Array,
+  rows: readonly number[],
   { getScore, count, after }: RankingOptions,
 ): RankedJob[] {
   const topJobs: RankedJob[] = [];
@@ -36,7 +36,9 @@ export function rankJobs(
     const row = rows[rowIndex];
     const score = getScore(row);
     if (lowestJob && score < lowestJob.score) continue;
-    const job = { score, publishTime: index.publishTimes[row], jobId: index.jobIds[row], row };
+    const publishTime = index.publishTimes[row];
+    if (lowestJob && score === lowestJob.score && publishTime < lowestJob.publishTime) continue;
+    const job = { score, publishTime, jobId: index.jobIds[row], row };
     if ((after && !isRankedAbove(after, job)) || (lowestJob && !isRankedAbove(job, lowestJob))) continue;
     topJobs.splice(topJobs.findLastIndex((topJob) => isRankedAbove(topJob, job)) + 1, 0, job);
     topJobs.splice(count);

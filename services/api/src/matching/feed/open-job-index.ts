@@ -42,6 +42,7 @@ export class OpenJobIndex {
   private readonly openFlags: boolean[] = [];
   private readonly rowsByJobId = new Map<string, number>();
   private readonly freeRows: number[] = [];
+  private openRows: number[] | undefined;
 
   get jobCount(): number {
     return this.rowsByJobId.size;
@@ -49,24 +50,15 @@ export class OpenJobIndex {
 
   /** Adds or replaces an open job, and removes any other. */
   applyChange(job: JobRow): void {
+    this.openRows = undefined;
     if (job.state === 'open') this.setJob(job);
     else this.removeJob(job.id);
   }
 
-  findRows(filter: JobFilter): Int32Array {
-    const rows = new Int32Array(this.openFlags.length);
-    let rowCount = 0;
-    for (let row = 0; row < rows.length; row++) {
-      if (this.openFlags[row]) rows[rowCount++] = row;
-    }
-    for (const isIncluded of this.createRowTests(filter)) {
-      const testedCount = rowCount;
-      rowCount = 0;
-      for (let index = 0; index < testedCount; index++) {
-        if (isIncluded(rows[index])) rows[rowCount++] = rows[index];
-      }
-    }
-    return rows.subarray(0, rowCount);
+  /** Returns the rows of the open jobs that pass `filter`, in ascending order. */
+  findRows(filter: JobFilter): readonly number[] {
+    this.openRows ??= [...this.openFlags.keys()].filter((row) => this.openFlags[row]);
+    return this.createRowTests(filter).reduce((rows, isIncluded) => rows.filter(isIncluded), this.openRows);
   }
 
   private createRowTests({

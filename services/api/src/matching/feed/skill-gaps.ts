@@ -19,8 +19,8 @@ export function rankMissingSkills(ownSkills: string[], bestMatches: RankedJob[],
   const demands = new Map<string, SkillDemand & { value: number }>();
   for (const job of bestMatches.filter(({ score }) => score > 0)) {
     const skillKeys = table.skills.getKeys(job.row);
-    for (const { name, generic } of skillKeys.flatMap((key) => findSkill(key) ?? [])) {
-      if (generic || knownNames.has(name)) continue;
+    for (const { name, generic, broad } of skillKeys.flatMap((key) => findSkill(key) ?? [])) {
+      if (generic || broad || knownNames.has(name)) continue;
       const { jobs, value } = demands.get(name) ?? { jobs: [], value: 0 };
       demands.set(name, { name, jobs: [...jobs, job], value: value + job.score / skillKeys.length });
     }

@@ -26,10 +26,6 @@ export class InvertedIndex {
     return [...this.postingsByKey.keys()];
   }
 
-  getRows(key: string): readonly number[] {
-    return this.postingsByKey.get(key)?.rows ?? [];
-  }
-
   /** Returns, for each row, the sum of the values of its keys. */
   sumValues(valuesByKey: Iterable<[string, number]>): Float32Array {
     const sums = new Float32Array(this.postingsByRow.length);
@@ -40,8 +36,16 @@ export class InvertedIndex {
   }
 
   /** Returns, for each row, how many of `keys` it has. */
-  countKeys(keys: string[]): Float32Array {
-    return this.sumValues(new Map(keys.map((key) => [key, 1])));
+  countKeys(keys: string[]): Uint8ClampedArray {
+    const counts = new Uint8ClampedArray(this.postingsByRow.length);
+    for (const key of new Set(keys)) {
+      for (const row of this.getRows(key)) counts[row]++;
+    }
+    return counts;
+  }
+
+  private getRows(key: string): readonly number[] {
+    return this.postingsByKey.get(key)?.rows ?? [];
   }
 
   private removeRow(posting: Posting, row: number): void {

@@ -42,7 +42,7 @@ function formatReasons(sharedCount: number, skillCount: number, evidence?: Wordi
 
 /** Applies the match formula to one candidate and the rows of `jobs`. It is valid until `jobs` changes. */
 export class MatchScorer {
-  private readonly sharedSkillCounts: Float32Array;
+  private readonly sharedSkillCounts: Uint8ClampedArray;
   private readonly fit: CandidateFit | undefined;
   private hasReportedError = false;
 

@@ -25,7 +25,7 @@ export class VocabularyFit implements CandidateFit {
   private readonly skillStrengthsByRow: Float32Array;
   private readonly skillCreditsByRow: Float32Array;
   private readonly titleCreditsByRow: Float32Array;
-  private readonly sharedCitiesByRow: Float32Array;
+  private readonly sharedCitiesByRow: Uint8ClampedArray;
 
   constructor(
     private readonly candidate: MatchCandidate,
