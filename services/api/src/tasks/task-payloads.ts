@@ -19,7 +19,6 @@ export interface TaskPayloads {
   'recompute-job-matches': { jobId: string };
   'recompute-candidate-matches': { candidateId: string };
   'recompute-outdated-matches': NoPayload;
-  'reindex-company-jobs': { ownerId: string };
 }
 
 export type TaskName = keyof TaskPayloads;

@@ -2,7 +2,7 @@ import { Job, TrainingPath } from '../../src/database/entities/index.js';
 import { JobWriterService } from '../../src/jobs/job-writer.service.js';
 import type { TestServer } from '../support/test-server.js';
 
-function updateJobs(server: TestServer, jobs: { id: string }[], fields: Partial<Job>) {
+export function updateJobs(server: TestServer, jobs: { id: string }[], fields: Partial<Job>) {
   const jobIds = jobs.map((job) => job.id);
   return server.manager.transaction((manager) => server.app.get(JobWriterService).updateJobs(manager, jobIds, fields));
 }

@@ -18,7 +18,7 @@ describe('suggestions', () => {
   it.each([
     ['/skills/extraction', { text: 'You will file GST returns in Tally Prime.' }, ['GST', 'Tally']],
     ['/skills/canonicalization', { skills: ['ReactJS, react.js; Node JS'] }, ['React', 'Node.js']],
-    ['/skills/related', { skills: ['docker'] }, ['Kubernetes']],
+    ['/skills/related', { skills: ['django'] }, ['Flask', 'FastAPI']],
   ])('POST %s turns %j into %j', async (path, body, items) => {
     const { client } = await createUser(server);
 

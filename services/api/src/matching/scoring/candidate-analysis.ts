@@ -1,4 +1,5 @@
 import type { Track } from '../../common/enums.js';
+import { getImpliedSkills, getRelatedSkills } from '../../skills/skill-relations.js';
 import { extractSkills, findSkill, getSkillKey } from '../../skills/skill-vocabulary.js';
 import { readVocabularyFile } from '../../skills/vocabulary-files.js';
 import type { MatchCandidate } from './match-inputs.js';
@@ -10,7 +11,6 @@ import {
   type RoleVector,
   sumRoleVectors,
 } from './role-vocabulary.js';
-import { getImpliedSkills, getRelatedSkills } from '../../skills/skill-relations.js';
 
 interface TrackVocabulary {
   id: Track;

@@ -1,10 +1,10 @@
+import { getImpliedSkills, getRelatedSkills } from '../../skills/skill-relations.js';
 import { findSkill } from '../../skills/skill-vocabulary.js';
 import type { CandidateAnalysis } from './candidate-analysis.js';
 import type { Wording } from './fit-function.js';
 import { Column, type JobTable } from './job-table.js';
 import type { MatchCandidate } from './match-inputs.js';
 import { ROLES } from './role-vocabulary.js';
-import { getImpliedSkills, getRelatedSkills } from '../../skills/skill-relations.js';
 
 interface EvidenceContext {
   candidate: MatchCandidate;
