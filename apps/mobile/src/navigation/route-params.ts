@@ -59,7 +59,6 @@ export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps
 export type StackNavigation = NativeStackNavigationProp<StackParams>;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types from this namespace.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
     interface RootParamList extends StackParams {}
