@@ -1,9 +1,10 @@
+import { enablePush } from '../support/account';
 import { openApp } from '../support/app';
 import { applyToJob } from '../support/applications';
 import { createCandidate, createJob, createRecruiter } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 
-test('Acceptance check 4: a shortlisting reaches the open My Applications screen live', async ({
+test('Acceptance check 4: a shortlisting reaches the open My Applications screen live, and a push arrives', async ({
   page,
   server,
   openSecondPage,
@@ -13,6 +14,7 @@ test('Acceptance check 4: a shortlisting reaches the open My Applications screen
   const candidate = await createCandidate(server);
   const application = await applyToJob(candidate, job);
   await openApp(page, candidate, '/applications');
+  await enablePush(page);
   await expect(page.getByRole('img', { name: 'Status: Applied' })).toBeVisible();
   const recruiterPage = await openSecondPage();
   await openApp(recruiterPage, recruiter, `/jobs/${job.id}/applicants/${application.id}`);
@@ -24,4 +26,5 @@ test('Acceptance check 4: a shortlisting reaches the open My Applications screen
   await recruiterPage.getByRole('button', { name: 'Shortlist and notify' }).click();
 
   await expect(page.getByRole('img', { name: 'Status: Shortlisted' })).toBeVisible();
+  await expect(page.getByText('Paylekha shortlisted you for Junior Backend Engineer.')).toBeVisible();
 });

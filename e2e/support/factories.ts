@@ -16,6 +16,11 @@ export async function createCandidate(
   { email, plan, referralCode, ...profile }: Omit<UserOptions, 'role'> & SaveProfileDto = {},
 ): Promise<TestUser> {
   const candidate = await createUser(server, { email, plan, referralCode, role: 'candidate' });
+  await completeProfile(candidate, profile);
+  return candidate;
+}
+
+export async function completeProfile(candidate: TestUser, profile: SaveProfileDto = {}): Promise<void> {
   const resumeForm = new FormData();
   resumeForm.set('file', new Blob([await readFile(join(ROOT_DIRECTORY, 'e2e/fixtures/resume.pdf'))]), 'resume.pdf');
   await candidate.api.put('/me/resume', resumeForm);
@@ -28,7 +33,6 @@ export async function createCandidate(
     skills: ['Java', 'SQL'],
     ...profile,
   });
-  return candidate;
 }
 
 /** Creates a recruiter with a company. */
@@ -41,9 +45,8 @@ export async function createRecruiter(
   return recruiter;
 }
 
-/** Creates a job and publishes it. */
-export async function createJob(recruiter: TestUser, fields: Partial<CreateJobDto> = {}): Promise<OwnJobDto> {
-  const { id } = await recruiter.api.post<OwnJobDto>('/jobs', {
+export function createDraftJob(recruiter: TestUser, fields: Partial<CreateJobDto> = {}): Promise<OwnJobDto> {
+  return recruiter.api.post('/jobs', {
     title: 'Junior Backend Engineer',
     description: 'Build and test payment APIs with a senior engineer during your first six months.',
     location: 'Bengaluru',
@@ -53,5 +56,10 @@ export async function createJob(recruiter: TestUser, fields: Partial<CreateJobDt
     skills: ['Java', 'SQL', 'Docker'],
     ...fields,
   });
+}
+
+/** Creates a job and publishes it. */
+export async function createJob(recruiter: TestUser, fields: Partial<CreateJobDto> = {}): Promise<OwnJobDto> {
+  const { id } = await createDraftJob(recruiter, fields);
   return recruiter.api.put(`/jobs/${id}/state`, { state: 'open' });
 }

@@ -27,6 +27,7 @@ import {
 } from '@/api/generated/jobs';
 import { extractSkills } from '@/api/generated/skills';
 import { usePollingInterval } from '@/api/socket';
+import { useRequestPushPermissionOnce } from '@/features/notifications/push-permission';
 import { formatCount } from '@/lib/format-number';
 import { playHaptic } from '@/lib/haptics';
 import { CURSOR_PAGING } from '@/lib/page';
@@ -82,12 +83,14 @@ export function useMentionedSkills(jobText: string): string[] {
 
 /** Publishes a draft or reopens a closed job. At the plan's limit, the Plans screen opens. */
 export function useOpenJob(onOpened?: () => void): UseMutationResult<OwnJobDto, Error, string> {
+  const requestPushPermission = useRequestPushPermissionOnce();
   return useMutation({
     mutationFn: (jobId: string) => changeJobState(jobId, { state: 'open' }),
     onSuccess: () => {
       playHaptic('success');
       showToast('Your job is live');
       onOpened?.();
+      requestPushPermission();
     },
   });
 }
