@@ -11,6 +11,7 @@ import { SectionHeader } from '@/components/section-header';
 import { Text } from '@/components/text';
 import type { StackNavigation } from '@/navigation/route-params';
 import { spacing } from '@/theme';
+import { CompanySignals } from '../company-signals';
 import { useHideCompany } from '../queries';
 import { JobHeaderCard } from './job-header-card';
 import { MatchCard } from './match-card';
@@ -58,7 +59,7 @@ export function JobContent({ job }: { job: JobDetailDto }): ReactElement {
   const { company } = job;
   return (
     <>
-      <JobHeaderCard job={job}></JobHeaderCard>
+      <JobHeaderCard job={job}><CompanySignals {...company} /></JobHeaderCard>
       {job.match && <MatchCard {...job.match} />}
       <SectionHeader title="About the role" />
       <Text selectable color="textSecondary" style={{ paddingHorizontal: spacing.xs, paddingBottom: spacing.xs }}>
