@@ -40,8 +40,10 @@ export function formatJobLocation({ location, remote }: { location: string; remo
   return remote ? 'Remote' : location;
 }
 
+export const MIN_PARTIAL_MATCH_SCORE = 25;
+
 export function getMatchLabel(score: number): string {
   if (score >= 75) return 'Strong match';
   if (score >= 50) return 'Good match';
-  return score >= 25 ? 'Partial match' : 'Low match';
+  return score >= MIN_PARTIAL_MATCH_SCORE ? 'Partial match' : 'Low match';
 }

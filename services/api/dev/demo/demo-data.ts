@@ -12,7 +12,8 @@ export interface DemoCompany {
 }
 
 export interface DemoRole {
-  title: string;
+  /** Companies take these in turn. */
+  titles: string[];
   type: JobType;
   salary: number;
   remote?: boolean;

@@ -110,7 +110,7 @@ companies:
 roles:
   backend:
     {
-      title: Junior Backend Engineer,
+      titles: [Junior Backend Engineer, Software Engineer (Java), Graduate API Developer],
       type: full-time,
       salary: 450000,
       skills: [Java, SQL, REST APIs, Git, Docker],
@@ -119,7 +119,7 @@ roles:
     }
   javaTrainee:
     {
-      title: Java Developer Trainee,
+      titles: [Java Developer Trainee, Associate Java Developer, Graduate Engineer Trainee (Java)],
       type: full-time,
       salary: 400000,
       skills: [Java, Spring Boot, SQL, Data Structures],
@@ -128,7 +128,7 @@ roles:
     }
   frontend:
     {
-      title: Graduate React Developer,
+      titles: [Graduate React Developer, Junior Frontend Developer, UI Developer Trainee],
       type: full-time,
       salary: 400000,
       remote: true,
@@ -138,7 +138,7 @@ roles:
     }
   fullStack:
     {
-      title: Full Stack Developer,
+      titles: [Full Stack Developer, Junior Web Developer, Graduate Product Engineer],
       type: full-time,
       salary: 500000,
       skills: [Node.js, React, PostgreSQL, TypeScript],
@@ -147,7 +147,7 @@ roles:
     }
   android:
     {
-      title: Android Developer Intern,
+      titles: [Android Developer Intern],
       type: internship,
       salary: 20000,
       skills: [Kotlin, Android, Java, Git],
@@ -156,7 +156,7 @@ roles:
     }
   pythonIntern:
     {
-      title: Python Developer Intern,
+      titles: [Python Developer Intern, Backend Intern (Python), Django Intern],
       type: internship,
       salary: 15000,
       remote: true,
@@ -166,7 +166,7 @@ roles:
     }
   qa:
     {
-      title: Associate QA Engineer,
+      titles: [Associate QA Engineer, Software Test Engineer, QA Automation Trainee],
       type: full-time,
       salary: 350000,
       skills: [Manual Testing, Selenium, Java, SQL],
@@ -175,7 +175,7 @@ roles:
     }
   devops:
     {
-      title: DevOps Trainee,
+      titles: [DevOps Trainee, Junior Cloud Engineer, Associate DevOps Engineer],
       type: full-time,
       salary: 450000,
       skills: [Linux, Docker, Git, AWS, CI/CD],
@@ -184,7 +184,7 @@ roles:
     }
   cloudSupport:
     {
-      title: Cloud Support Associate,
+      titles: [Cloud Support Associate],
       type: full-time,
       salary: 350000,
       skills: [Linux, AWS, Networking, SQL],
@@ -193,7 +193,7 @@ roles:
     }
   embedded:
     {
-      title: Embedded Engineer Trainee,
+      titles: [Embedded Engineer Trainee],
       type: full-time,
       salary: 400000,
       skills: [C, Embedded Systems, Microcontrollers, Python],
@@ -202,7 +202,7 @@ roles:
     }
   analyst:
     {
-      title: Junior Data Analyst,
+      titles: [Junior Data Analyst, Business Analyst Trainee, Reporting Analyst],
       type: full-time,
       salary: 420000,
       skills: [SQL, Excel, Power BI, Python],
@@ -211,7 +211,7 @@ roles:
     }
   dataIntern:
     {
-      title: Data Science Intern,
+      titles: [Data Science Intern],
       type: internship,
       salary: 18000,
       remote: true,
@@ -221,7 +221,7 @@ roles:
     }
   machineLearning:
     {
-      title: Associate ML Engineer,
+      titles: [Associate ML Engineer],
       type: full-time,
       salary: 650000,
       skills: [Python, Machine Learning, scikit-learn, SQL],
@@ -230,7 +230,7 @@ roles:
     }
   designer:
     {
-      title: Junior Product Designer,
+      titles: [Junior Product Designer],
       type: contract,
       salary: 400000,
       remote: true,
@@ -240,7 +240,7 @@ roles:
     }
   accounts:
     {
-      title: Accounts Executive,
+      titles: [Accounts Executive, Junior Accountant, Accounts Assistant],
       type: full-time,
       salary: 280000,
       skills: [Tally, GST, Excel, Accounting],
@@ -249,7 +249,7 @@ roles:
     }
   audit:
     {
-      title: Audit Assistant,
+      titles: [Audit Assistant],
       type: full-time,
       salary: 300000,
       skills: [Auditing, Accounting, Excel, Taxation],
@@ -258,7 +258,7 @@ roles:
     }
   finance:
     {
-      title: Finance Analyst Trainee,
+      titles: [Finance Analyst Trainee],
       type: full-time,
       salary: 420000,
       skills: [Financial Analysis, Excel, Accounting],
@@ -267,7 +267,7 @@ roles:
     }
   insideSales:
     {
-      title: Inside Sales Associate,
+      titles: [Inside Sales Associate],
       type: full-time,
       salary: 320000,
       skills: [Sales, Lead Generation, CRM, Communication],
@@ -276,7 +276,7 @@ roles:
     }
   fieldSales:
     {
-      title: Business Development Executive,
+      titles: [Business Development Executive],
       type: full-time,
       salary: 300000,
       skills: [Sales, Negotiation, Business Development],
@@ -285,7 +285,7 @@ roles:
     }
   marketing:
     {
-      title: Digital Marketing Intern,
+      titles: [Digital Marketing Intern],
       type: internship,
       salary: 12000,
       skills: [Digital Marketing, SEO, Social Media Marketing, Canva],
@@ -294,7 +294,7 @@ roles:
     }
   content:
     {
-      title: Content Writer,
+      titles: [Content Writer],
       type: contract,
       salary: 300000,
       remote: true,
@@ -304,7 +304,7 @@ roles:
     }
   humanResources:
     {
-      title: HR Executive,
+      titles: [HR Executive],
       type: full-time,
       salary: 300000,
       skills: [Onboarding, Payroll, Excel, Recruitment],
@@ -313,7 +313,7 @@ roles:
     }
   recruiter:
     {
-      title: Talent Acquisition Intern,
+      titles: [Talent Acquisition Intern],
       type: internship,
       salary: 14000,
       skills: [Recruitment, Sourcing, Communication],
@@ -322,7 +322,7 @@ roles:
     }
   support:
     {
-      title: Customer Support Associate,
+      titles: [Customer Support Associate],
       type: full-time,
       salary: 260000,
       skills: [Customer Service, Communication, CRM],
@@ -331,7 +331,7 @@ roles:
     }
   operations:
     {
-      title: Operations Trainee,
+      titles: [Operations Trainee],
       type: full-time,
       salary: 320000,
       skills: [Excel, Supply Chain, Inventory Management],
@@ -340,7 +340,7 @@ roles:
     }
   mechanical:
     {
-      title: Graduate Mechanical Engineer,
+      titles: [Graduate Mechanical Engineer],
       type: full-time,
       salary: 380000,
       skills: [AutoCAD, SolidWorks, Quality Control],
@@ -349,7 +349,7 @@ roles:
     }
   electrical:
     {
-      title: Electrical Engineer Trainee,
+      titles: [Electrical Engineer Trainee],
       type: full-time,
       salary: 340000,
       skills: [AutoCAD, PLC, Electrical Design],
@@ -358,7 +358,7 @@ roles:
     }
   civil:
     {
-      title: Junior Site Engineer,
+      titles: [Junior Site Engineer],
       type: full-time,
       salary: 320000,
       skills: [AutoCAD, Surveying, Estimation],
@@ -367,7 +367,7 @@ roles:
     }
   pharmacist:
     {
-      title: Pharmacist,
+      titles: [Pharmacist],
       type: full-time,
       salary: 280000,
       skills: [Pharmacology, Inventory Management, Patient Care],
@@ -376,7 +376,7 @@ roles:
     }
   nurse:
     {
-      title: Staff Nurse,
+      titles: [Staff Nurse],
       type: full-time,
       salary: 300000,
       skills: [Nursing, Patient Care, First Aid],
@@ -385,7 +385,7 @@ roles:
     }
   medicalCoder:
     {
-      title: Medical Coding Trainee,
+      titles: [Medical Coding Trainee],
       type: full-time,
       salary: 270000,
       skills: [Medical Coding, Anatomy, Excel],
@@ -394,7 +394,7 @@ roles:
     }
   teacher:
     {
-      title: Online Maths Teacher,
+      titles: [Online Maths Teacher],
       type: contract,
       salary: 360000,
       remote: true,

@@ -19,15 +19,16 @@ export interface DemoJob {
 }
 
 function buildJobInput({ random }: DemoContext, company: DemoCompany, roleName: string): CreateJobDto {
-  const { title, type, salary, remote = false, skills, duties, openTo } = DEMO_DATA.roles[roleName];
+  const { titles, type, salary, remote = false, skills, duties, openTo } = DEMO_DATA.roles[roleName];
+  const companyIndex = DEMO_DATA.companies.filter(({ roles }) => roles.includes(roleName)).indexOf(company);
   const salaryStep = type === 'internship' ? 2_500 : 50_000;
   const salaryMin = salary + salaryStep * random.nextInteger(0, 1);
   const salaryRange = { salaryMin, salaryMax: salaryMin + salaryStep * random.nextInteger(1, 3) };
   return {
-    title,
+    title: titles[Math.max(0, companyIndex) % titles.length],
     type,
     remote,
-    skills,
+    skills: companyIndex % 2 === 1 && skills.length > 3 ? skills.slice(0, -1) : skills,
     location: random.pickItem(company.cities),
     description: `${company.about} ${duties}\n\nOpen to ${openTo}. No experience needed.`,
     ...(random.nextBoolean(0.92) && salaryRange),

@@ -25,7 +25,7 @@ export async function seedFreeCandidate(context: DemoContext, jobs: DemoJob[]): 
     field: BACKEND_FIELD,
     degree: 'B.Tech Computer Science',
     city: 'Bengaluru',
-    skills: ['Java', 'SQL', 'REST APIs', 'Git', 'Python', 'React', 'Data Structures'],
+    skills: ['Java', 'SQL', 'REST APIs', 'Git', 'JUnit', 'Data Structures', 'React'],
     searchable: true,
   });
   scheduleTest(context, candidate, 28, 'java', 14);

@@ -9,13 +9,14 @@ import { ScoreRing } from '@/components/score-ring';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { formatSalary } from '@/lib/format-salary';
-import { formatJobLocation, joinDetails } from '@/lib/labels';
+import { formatJobLocation, joinDetails, MIN_PARTIAL_MATCH_SCORE } from '@/lib/labels';
 import type { StackNavigation } from '@/navigation/route-params';
 import { formatJobTerms } from './job-labels';
 
 export function JobCard({ item: { job, score, reason, applied, saved } }: { item: MatchedJobDto }): ReactElement {
   const navigation = useNavigation<StackNavigation>();
   const isOpen = job.state === 'open';
+  const isLowMatch = score < MIN_PARTIAL_MATCH_SCORE;
   return (
     <Card
       background={isOpen ? 'jobCard' : 'surface'}
@@ -39,7 +40,12 @@ export function JobCard({ item: { job, score, reason, applied, saved } }: { item
           trackColor={isOpen ? 'jobCardRaised' : 'surfaceMuted'}
         />
       </Row>
-      <IconText icon="sparkles" variant="label" color="success" numberOfLines={2}>
+      <IconText
+        icon={isLowMatch ? 'information-circle-outline' : 'sparkles'}
+        variant="label"
+        color={isLowMatch ? 'textSecondary' : 'success'}
+        numberOfLines={2}
+      >
         {reason}
       </IconText>
       <Row wrap justify="space-between">

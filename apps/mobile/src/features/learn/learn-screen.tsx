@@ -5,6 +5,7 @@ import { Screen } from '@/components/screen';
 import { AssessmentCard } from '@/features/assessment/assessment-card';
 import { useTestOverview } from '@/features/mock-tests/queries';
 import { TestsSection } from '@/features/mock-tests/tests-section';
+import { SkillGapsSection } from '@/features/discovery/skill-gaps-section';
 import { TrainingSection } from '@/features/training/training-section';
 import { LearnSkeleton } from './learn-skeleton';
 
@@ -24,6 +25,7 @@ export function LearnScreen(): ReactElement {
             <AssessmentCard />
             <TestsSection overview={overview} />
             <TrainingSection />
+            <SkillGapsSection />
           </>
         )}
       </QueryView>

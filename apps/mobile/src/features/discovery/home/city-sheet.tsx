@@ -39,7 +39,7 @@ export function CitySheet({ city = '', onChange, onClose }: CitySheetProps): Rea
       onClose={onClose}
       footer={<Button label="Show jobs" onPress={() => chooseCity(typedCity)} />}
     >
-      <CityField label="City" value={typedCity} onChange={setTypedCity} />
+      <CityField label="City" placeholder="Any city" value={typedCity} onChange={setTypedCity} />
       <ChoiceChips label="Popular" options={CITY_OPTIONS} value={typedCity} onChange={chooseCity} />
     </Sheet>
   );

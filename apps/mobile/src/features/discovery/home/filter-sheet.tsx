@@ -28,7 +28,12 @@ export function FilterSheet({ filters, onChange, onClose }: FeedFiltersProps & {
         </Row>
       }
     >
-      <CityField label="City" value={draft.city ?? ''} onChange={(city) => updateDraft({ city })} />
+      <CityField
+        label="City"
+        placeholder="Any city"
+        value={draft.city ?? ''}
+        onChange={(city) => updateDraft({ city })}
+      />
       <ChoiceChips
         label="Sort by"
         options={SORT_OPTIONS}

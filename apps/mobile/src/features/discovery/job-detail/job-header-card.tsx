@@ -12,7 +12,7 @@ export function JobHeaderCard({ job, children }: PropsWithChildren<{ job: JobSum
   const isRemoteUnstated = job.remote && !/remote/i.test(job.location);
   return (
     <Card background="jobCard">
-      <Row gap="md">
+      <Row gap="md" align="flex-start">
         <CompanyAvatar name={job.company.name} logoUrl={job.company.logoUrl} />
         <Column flex gap="xxs">
           <Text variant="heading" role="heading">
