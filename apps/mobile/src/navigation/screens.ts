@@ -12,6 +12,12 @@ import { NotificationListener } from '@/features/notifications/notification-list
 import { PlansScreen } from '@/features/plans/plans-screen';
 import { JobEditorScreen } from '@/features/recruiter-jobs/job-editor-screen';
 import { RecruiterHomeScreen } from '@/features/recruiter-jobs/recruiter-home-screen';
+import { CompanyEditScreen } from '@/features/company/company-edit-screen';
+import { CompanyScreen } from '@/features/company/company-screen';
+import { CompanySetupScreen } from '@/features/company/company-setup-screen';
+import { ProfileEditScreen } from '@/features/profile/profile-edit-screen';
+import { ProfileSetupScreen } from '@/features/profile/setup/profile-setup-screen';
+import { ProfileScreen } from '@/features/profile/summary/profile-screen';
 import { ReferralsScreen } from '@/features/referrals/referrals-screen';
 import { DeleteAccountScreen } from '@/features/settings/delete-account-screen';
 import { HiddenCompaniesScreen } from '@/features/settings/hidden-companies-screen';
@@ -69,6 +75,12 @@ export const SCREENS: Partial<Screens> = {
   TrainingCatalog: TrainingCatalogScreen,
   PathDetail: PathDetailScreen,
   Lab: LabScreen,
+  ProfileSetup: ProfileSetupScreen,
+  ProfileEdit: ProfileEditScreen,
+  Profile: ProfileScreen,
+  CompanySetup: CompanySetupScreen,
+  CompanyEdit: CompanyEditScreen,
+  Company: CompanyScreen,
   Plans: PlansScreen,
   Referrals: ReferralsScreen,
   Inbox: InboxScreen,

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ApplicantMatchDto, ApplicantProfileDto } from '@/api/generated/api.schemas';
 import { downloadApplicantResume } from '@/api/generated/applicants';
-import { useFileDownload } from '@/api/use-file-download';
 import { Avatar } from '@/components/avatar';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
 import { IconText } from '@/components/icon-text';
@@ -14,9 +12,10 @@ import { ProBadge } from '@/components/pro-badge';
 import { ScoreRing } from '@/components/score-ring';
 import { PointsBadge, Tag } from '@/components/tag';
 import { Text } from '@/components/text';
+import { ResumeRow } from '@/features/profile/resume-row';
 import { copyText } from '@/lib/copy-text';
 import { openLink } from '@/lib/open-link';
-import { formatFileSize, formatNumber } from '@/lib/format-number';
+import { formatNumber } from '@/lib/format-number';
 import { getMatchLabel, joinDetails } from '@/lib/labels';
 import { createStyles, radii, spacing } from '@/theme';
 
@@ -99,33 +98,9 @@ export function ContactCard({
   applicationId: string;
   candidate: ApplicantProfileDto;
 }): ReactElement {
-  const download = useFileDownload();
   return (
     <ListCard>
-      {resume && (
-        <ListRow
-          title="Résumé"
-          subtitle={joinDetails('PDF', formatFileSize(resume.sizeBytes))}
-          leading={<IconTile icon="document-text-outline" />}
-          trailing={
-            <Button
-              variant="link"
-              label="Open"
-              accessibilityLabel="Open résumé"
-              trailingIcon="open-outline"
-              requiresNetwork
-              loading={download.isPending}
-              onPress={() =>
-                download.mutate({
-                  name: resume.fileName,
-                  mimeType: 'application/pdf',
-                  request: (options) => downloadApplicantResume(applicationId, options),
-                })
-              }
-            />
-          }
-        />
-      )}
+      {resume && <ResumeRow resume={resume} request={(options) => downloadApplicantResume(applicationId, options)} />}
       {email ? (
         <Row gap="xxs">
           <ListRow

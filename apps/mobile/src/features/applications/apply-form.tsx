@@ -17,12 +17,13 @@ import { SkeletonRows } from '@/components/skeleton';
 import { FormTextField } from '@/components/text-field';
 import { getApplyNote } from '@/features/discovery/job-detail/apply-footer';
 import { useRequestPushPermissionOnce } from '@/features/notifications/push-permission';
+import { describeMissingFields } from '@/features/profile/missing-fields';
 import { useProfileQuery } from '@/features/profile/queries';
 import { playHaptic } from '@/lib/haptics';
 import { useIsOffline } from '@/lib/use-is-offline';
 import { openPlans } from '@/navigation/navigation-ref';
 import { JobHeading } from './job-heading';
-import { describeMissingFields, SharedProfile } from './shared-profile';
+import { SharedProfile } from './shared-profile';
 
 const APPLY_SCHEMA = z.object({
   coverNote: z.string().trim().max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters.`),

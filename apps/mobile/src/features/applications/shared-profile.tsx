@@ -1,26 +1,12 @@
 import type { ReactElement } from 'react';
 import { useCurrentUser } from '@/api/current-user';
-import type { ProfileDto, RequiredProfileField } from '@/api/generated/api.schemas';
+import type { ProfileDto } from '@/api/generated/api.schemas';
 import { Avatar } from '@/components/avatar';
 import { IconTile } from '@/components/icon-tile';
 import { ListCard, ListRow } from '@/components/list-row';
 import { SectionHeader } from '@/components/section-header';
 import { formatFileSize } from '@/lib/format-number';
 import { joinDetails } from '@/lib/labels';
-
-const FIELD_NAMES: Record<RequiredProfileField, string> = {
-  name: 'name',
-  gradYear: 'graduation year',
-  degree: 'degree',
-  college: 'college',
-  city: 'city',
-  skills: 'skills',
-  resume: 'résumé',
-};
-
-export function describeMissingFields(fields: RequiredProfileField[]): string {
-  return fields.map((field) => FIELD_NAMES[field]).join(', ');
-}
 
 /** What the recruiter receives with an application. */
 export function SharedProfile({

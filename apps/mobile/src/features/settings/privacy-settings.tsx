@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { ListCard, ListRow } from '@/components/list-row';
 import { QueryView } from '@/components/query-view';
 import { SectionHeader } from '@/components/section-header';
-import { SwitchRow } from '@/components/selection';
 import { SkeletonRows } from '@/components/skeleton';
 import { useProfileQuery } from '@/features/profile/queries';
+import { SearchableSwitch } from '@/features/profile/searchable-switch';
 import { useIsOffline } from '@/lib/use-is-offline';
 import { useSetSearchable } from './queries';
 
@@ -21,9 +21,7 @@ export function PrivacySettings(): ReactElement {
       <QueryView query={query} skeleton={<SkeletonRows count={2} />} compact>
         {({ searchable }) => (
           <ListCard>
-            <SwitchRow
-              title="Let recruiters find me"
-              subtitle="Appear in Candidate Search. Your email and résumé stay private until you apply."
+            <SearchableSwitch
               checked={setSearchable.isPending ? setSearchable.variables : searchable}
               disabled={isOffline}
               onChange={(checked) => setSearchable.mutate(checked)}

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useCurrentUser } from '@/api/current-user';
 import { openApiPage } from '@/api/open-api-page';
 import { Avatar } from '@/components/avatar';
-import { useConfirm } from '@/components/confirm-dialog';
 import { Icon } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
 import { ListCard, ListRow } from '@/components/list-row';
@@ -12,7 +11,7 @@ import { Screen } from '@/components/screen';
 import { SectionHeader } from '@/components/section-header';
 import { SegmentedControl } from '@/components/segmented-control';
 import { Text } from '@/components/text';
-import { useSignOut } from '@/features/auth/use-sign-out';
+import { useSignOutPrompt } from '@/features/auth/use-sign-out-prompt';
 import { PLAN_LABELS } from '@/lib/labels';
 import { openPlans } from '@/navigation/navigation-ref';
 import type { ScreenProps } from '@/navigation/route-params';
@@ -58,17 +57,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const { displayName, email, plan, role } = useCurrentUser();
   const appearance = useAppearanceStore((state) => state.appearance);
   const queryClient = useQueryClient();
-  const confirm = useConfirm();
-  const signOut = useSignOut();
-
-  async function confirmSignOut(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: 'Sign out?',
-      message: 'Drafts and offline lists are removed from this phone. Your account stays as it is.',
-      confirmLabel: 'Sign out',
-    });
-    if (isConfirmed) signOut.mutate();
-  }
+  const { confirmSignOut, isSigningOut } = useSignOutPrompt();
 
   return (
     <Screen title="Settings" onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
@@ -97,7 +86,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           title="Sign out"
           leading={<IconTile icon="log-out-outline" tone="neutral" />}
           trailing={null}
-          disabled={signOut.isPending}
+          disabled={isSigningOut}
           onPress={() => void confirmSignOut()}
         />
         <ListRow

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { Chip } from './chip';
+import { Field, type FieldProps } from './field';
+import { Row } from './layout';
+import type { Option } from './option-sheet';
+
+interface ChipFieldProps<Value> extends FieldProps {
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** A choice among a few short options, all in view. */
+export function ChipField<Value>({ options, value, onChange, ...fieldProps }: ChipFieldProps<Value>): ReactElement {
+  return (
+    <Field {...fieldProps}>
+      <Row wrap role="group" aria-label={fieldProps.label}>
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            label={option.label}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { CompanyDto } from '@/api/generated/api.schemas';
+import { CompanyAvatar } from '@/components/avatar';
+import { Button } from '@/components/button';
+import { HeroCard } from '@/components/card';
+import { IconText } from '@/components/icon-text';
+import { IconTile } from '@/components/icon-tile';
+import { Column, Row } from '@/components/layout';
+import { ListCard, ListRow } from '@/components/list-row';
+import { QueryView } from '@/components/query-view';
+import { Screen } from '@/components/screen';
+import { SectionHeader } from '@/components/section-header';
+import { SkeletonCards } from '@/components/skeleton';
+import { Text } from '@/components/text';
+import { formatReplyStatistics } from '@/features/discovery/company-signals';
+import { AccountLinks } from '@/features/profile/account-links';
+import { formatCount } from '@/lib/format-number';
+import { useOwnCompanyQuery } from './queries';
+import { formatSizeBand } from './size-band';
+
+function CompanyHero({ company: { name, logoUrl, sizeBand, website } }: { company: CompanyDto }): ReactElement {
+  return (
+    <HeroCard>
+      <Row gap="md">
+        {logoUrl ? (
+          <CompanyAvatar name={name} logoUrl={logoUrl} size={60} />
+        ) : (
+          <IconTile icon="business-outline" size={60} />
+        )}
+        <Text variant="title" color="onHero" role="heading" flex>
+          {name}
+        </Text>
+      </Row>
+      <Column gap="xs">
+        <IconText icon="people-outline" variant="body" color="onHero" iconColor="brandMint">
+          {formatSizeBand(sizeBand)} people
+        </IconText>
+        {website && (
+          <IconText icon="globe-outline" variant="body" color="onHero" iconColor="brandMint" numberOfLines={1}>
+            {website.replace(/^https?:\/\//i, '')}
+          </IconText>
+        )}
+      </Column>
+    </HeroCard>
+  );
+}
+
+function TrustSignals({ company: { verifiedDomain, replyStatistics } }: { company: CompanyDto }): ReactElement {
+  return (
+    <ListCard>
+      <ListRow
+        title={verifiedDomain ? `Email verified at ${verifiedDomain}` : 'Email not verified'}
+        subtitle={
+          verifiedDomain
+            ? 'Shown on your jobs and company page'
+            : 'Candidates see a badge when your sign-in email is at your website’s address.'
+        }
+        leading={
+          <IconTile
+            icon={verifiedDomain ? 'shield-checkmark-outline' : 'shield-outline'}
+            tone={verifiedDomain ? 'success' : 'neutral'}
+          />
+        }
+      />
+      <ListRow
+        title={replyStatistics ? formatReplyStatistics(replyStatistics) : 'No reply record yet'}
+        subtitle={
+          replyStatistics
+            ? `From ${formatCount(replyStatistics.applicationCount, 'application')}. A rejection counts as a reply; viewing doesn’t.`
+            : 'Once you have enough applicants, candidates see how often and how fast you reply.'
+        }
+        leading={<IconTile icon="chatbubble-ellipses-outline" tone={replyStatistics ? 'primary' : 'neutral'} />}
+      />
+    </ListCard>
+  );
+}
+
+export function CompanyScreen(): ReactElement {
+  const navigation = useNavigation();
+  const query = useOwnCompanyQuery();
+  return (
+    <Screen
+      title="Company"
+      leading="none"
+      query={query}
+      headerRight={
+        <Button
+          size="medium"
+          icon="create-outline"
+          label="Edit"
+          accessibilityLabel="Edit company"
+          onPress={() => navigation.navigate('CompanyEdit')}
+        />
+      }
+    >
+      <QueryView query={query} skeleton={<SkeletonCards count={2} />} compact>
+        {(company) => (
+          <>
+            <CompanyHero company={company} />
+            <SectionHeader title="What candidates see" />
+            <TrustSignals company={company} />
+          </>
+        )}
+      </QueryView>
+      <SectionHeader title="Your account" />
+      <AccountLinks />
+    </Screen>
+  );
+}

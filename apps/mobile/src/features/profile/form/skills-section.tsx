@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { saveProfileBodySkillsMax } from '@/api/generated/limits/profiles';
+import { Card } from '@/components/card';
+import { Chip } from '@/components/chip';
+import { Field } from '@/components/field';
+import { IconText } from '@/components/icon-text';
+import { Column, Row } from '@/components/layout';
+import { Text } from '@/components/text';
+import { mergeSkills } from '@/features/skills/merge-skills';
+import { useRelatedSkills } from '@/features/skills/queries';
+import { SkillsField } from '@/features/skills/skills-field';
+import type { ProfileEditor } from './use-profile-editor';
+
+const MAX_RELATED_SKILL_COUNT = 6;
+
+function SkillOffers({
+  label,
+  names,
+  onAdd,
+}: {
+  label: string;
+  names: string[];
+  onAdd: (name: string) => void;
+}): ReactElement | null {
+  if (names.length === 0) return null;
+  return (
+    <Field label={label}>
+      <Row wrap>
+        {names.map((name) => (
+          <Chip
+            key={name}
+            label={name}
+            trailingIcon="add"
+            accessibilityLabel={`Add ${name}`}
+            onPress={() => onAdd(name)}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+export function SkillsSection({ editor: { form, autofill, skillsFieldRef } }: { editor: ProfileEditor }): ReactElement {
+  const {
+    field: { value: skills, onChange },
+    fieldState,
+  } = useController({ control: form.control, name: 'skills' });
+  const resumeSkills = (autofill?.resumeSkills ?? []).filter((name) => !skills.includes(name));
+  const relatedSkills = useRelatedSkills(skills).filter((name) => !resumeSkills.includes(name));
+  const isFromResume = autofill?.filledValues.skills?.some((name) => skills.includes(name));
+  const addSkill = (name: string): void => onChange(mergeSkills(skills, [name]));
+
+  return (
+    <Column gap="lg">
+      <Card>
+        <Column gap="xxs">
+          <Row justify="space-between">
+            <IconText
+              icon={isFromResume ? 'sparkles' : 'construct-outline'}
+              variant="subheading"
+              color="text"
+              iconColor="primary"
+            >
+              {isFromResume ? 'We filled these in' : 'Your skills'}
+            </IconText>
+            <Text variant="caption" color={skills.length > saveProfileBodySkillsMax ? 'danger' : 'textSecondary'}>
+              {skills.length} of {saveProfileBodySkillsMax}
+            </Text>
+          </Row>
+          <Text variant="caption" color="textSecondary">
+            {isFromResume
+              ? 'Found in your résumé. Remove any that don’t fit.'
+              : 'Tools, languages and subjects that you can work with.'}
+          </Text>
+        </Column>
+        <SkillsField
+          ref={skillsFieldRef}
+          label="Skills"
+          hidesLabel
+          value={skills}
+          onChange={onChange}
+          maxCount={saveProfileBodySkillsMax}
+          error={fieldState.error?.message}
+        />
+      </Card>
+      <SkillOffers label="Also in your résumé" names={resumeSkills} onAdd={addSkill} />
+      {skills.length < saveProfileBodySkillsMax && (
+        <SkillOffers
+          label="Often listed with these"
+          names={relatedSkills.slice(0, MAX_RELATED_SKILL_COUNT)}
+          onAdd={addSkill}
+        />
+      )}
+    </Column>
+  );
+}

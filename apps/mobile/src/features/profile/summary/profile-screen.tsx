@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { downloadOwnResume } from '@/api/generated/profiles';
+import { Button } from '@/components/button';
+import { ListCard } from '@/components/list-row';
+import { QueryView } from '@/components/query-view';
+import { Screen } from '@/components/screen';
+import { SkeletonCards } from '@/components/skeleton';
+import { AccountLinks } from '../account-links';
+import { useProfileQuery } from '../queries';
+import { ResumeRow } from '../resume-row';
+import { AboutCard, CompletionCard } from './profile-details';
+import { ProfileHero } from './profile-hero';
+import { TestScoresCard, WorkStyleCard } from './score-cards';
+
+export function ProfileScreen(): ReactElement {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const query = useProfileQuery();
+  const editProfile = (): void => navigation.navigate('ProfileEdit');
+
+  return (
+    <Screen
+      title="Profile"
+      leading="none"
+      query={query}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      headerRight={
+        <Button
+          size="medium"
+          icon="create-outline"
+          label="Edit"
+          accessibilityLabel="Edit profile"
+          onPress={editProfile}
+        />
+      }
+    >
+      <QueryView query={query} skeleton={<SkeletonCards count={2} />} compact>
+        {(profile) => (
+          <>
+            <ProfileHero profile={profile} />
+            {!profile.complete && <CompletionCard profile={profile} onEditPress={editProfile} />}
+            <AboutCard profile={profile} />
+            {profile.resume && (
+              <ListCard>
+                <ResumeRow resume={profile.resume} request={downloadOwnResume} />
+              </ListCard>
+            )}
+            <TestScoresCard />
+            <WorkStyleCard />
+          </>
+        )}
+      </QueryView>
+      <AccountLinks />
+    </Screen>
+  );
+}
