@@ -7,7 +7,7 @@ import { Text } from './text';
 export function ProBadge(): ReactElement {
   return (
     <View style={useStyles().badge}>
-      <Text variant="caption" color="violet">
+      <Text variant="caption" color="onPrimary">
         Pro
       </Text>
     </View>
@@ -15,5 +15,5 @@ export function ProBadge(): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  badge: { paddingHorizontal: 6, borderRadius: radii.small, backgroundColor: colors.violetSoft },
+  badge: { paddingHorizontal: 6, borderRadius: radii.small, backgroundColor: colors.violet },
 }));

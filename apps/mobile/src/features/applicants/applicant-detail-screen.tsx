@@ -12,10 +12,13 @@ import { InterviewCard } from '@/features/applications/interview-card';
 import { TextCard } from '@/features/applications/text-card';
 import { Timeline } from '@/features/applications/timeline';
 import { formatNumber } from '@/lib/format-number';
+import { getFirstName } from '@/lib/get-first-name';
 import { joinDetails, STATUS_LABELS } from '@/lib/labels';
 import { useLastDefined } from '@/lib/use-last-defined';
 import type { ScreenProps } from '@/navigation/route-params';
+import { spacing } from '@/theme';
 import { ApplicantDecisionSheet } from './applicant-decision-sheet';
+import { getApplicantName } from './applicant-filters';
 import { endSequence, useSequencePosition } from './applicant-sequence';
 import { getForwardDecisions, type Decision } from './decisions';
 import { PrivateNote } from './private-note';
@@ -89,7 +92,13 @@ function DecisionButtons({ applicant: { status, nextStatuses }, onDecide }: Appl
   const forwardDecisions = getForwardDecisions(nextStatuses).filter((decision) => decision !== status);
   return (
     <Row align="stretch">
-      <Button label="Reject" variant="danger" requiresNetwork onPress={() => onDecide(['rejected'])} />
+      <Button
+        label="Reject"
+        variant="danger"
+        style={{ paddingHorizontal: spacing.xxl }}
+        requiresNetwork
+        onPress={() => onDecide(['rejected'])}
+      />
       <Button
         label={`Move to ${STATUS_LABELS[forwardDecisions[0]]}`}
         trailingIcon="arrow-forward"
@@ -150,7 +159,10 @@ export function ApplicantDetailScreen({ route, navigation }: ScreenProps<'Applic
         )
       }
       query={query}
-      footerNote={canDecide && `Status: ${STATUS_LABELS[applicant.status]}. They’re notified of any change.`}
+      footerNote={
+        canDecide &&
+        `Status: ${STATUS_LABELS[applicant.status]}. ${getFirstName(getApplicantName(applicant.candidate))} is notified of any change.`
+      }
       footer={canDecide && <DecisionButtons applicant={applicant} onDecide={setDecisions} />}
     >
       <QueryView query={query}>

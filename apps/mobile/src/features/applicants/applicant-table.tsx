@@ -13,9 +13,9 @@ import { joinDetails, TRACK_LABELS } from '@/lib/labels';
 import { createStyles, MIN_TOUCH_SIZE, radii, spacing, type ColorName } from '@/theme';
 import { APPLICANT_STATUS_LABELS, getApplicantName, SORT_LABELS } from './applicant-filters';
 
-const COLUMN_WIDTHS = { rank: 58, testScore: 62, match: 50 };
+const COLUMN_WIDTHS = { rank: 52, testScore: 60, match: 48 };
 const SORTABLE_COLUMNS = ['rank', 'testScore', 'match'] as const;
-const CHECKBOX_WIDTH = 48;
+const CHECKBOX_WIDTH = MIN_TOUCH_SIZE;
 const HIGHLIGHT_WIDTH = 4;
 
 const STATUS_COLORS: Record<ApplicationStatus, ColorName> = {
@@ -122,7 +122,7 @@ export function ApplicantRow({
       </Touchable>
       <Touchable aria-label={describeApplicant(applicant)} onPress={onPress} style={styles.cells}>
         <Column flex style={styles.identity}>
-          <Text variant="subheading" color={candidate ? 'text' : 'textSecondary'} numberOfLines={1}>
+          <Text variant="subheading" color={candidate ? 'text' : 'textSecondary'} numberOfLines={2}>
             {name}
           </Text>
           {candidate && (
@@ -141,7 +141,9 @@ export function ApplicantRow({
         </Column>
         <View style={{ width: COLUMN_WIDTHS.rank }}>
           {candidate?.rank ? (
-            <CellText color="accentText">#{formatNumber(candidate.rank)}</CellText>
+            <CellText color="accentText" adjustsFontSizeToFit>
+              #{formatNumber(candidate.rank)}
+            </CellText>
           ) : (
             <CellText>—</CellText>
           )}
@@ -152,7 +154,7 @@ export function ApplicantRow({
               {candidate.bestTest.bestScore}
             </CellText>
           )}
-          <CellText>{candidate?.bestTest ? TRACK_LABELS[candidate.bestTest.track] : '—'}</CellText>
+          <CellText numberOfLines={2}>{candidate?.bestTest ? TRACK_LABELS[candidate.bestTest.track] : '—'}</CellText>
         </View>
         <Column align="center" style={{ width: COLUMN_WIDTHS.match }}>
           {matchScore === null ? (
@@ -167,7 +169,7 @@ export function ApplicantRow({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', paddingRight: spacing.md, backgroundColor: colors.surface },
+  row: { flexDirection: 'row', paddingRight: 10, backgroundColor: colors.surface },
   header: { minHeight: MIN_TOUCH_SIZE, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   selectButton: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   sortButton: { flexDirection: 'row', alignItems: 'center' },
@@ -178,6 +180,6 @@ const useStyles = createStyles(({ colors }) => ({
   highlight: { position: 'absolute', top: 0, bottom: 0, width: HIGHLIGHT_WIDTH, backgroundColor: colors.violet },
   checkbox: { width: CHECKBOX_WIDTH, alignItems: 'center', justifyContent: 'center' },
   disabled: { opacity: 0.35 },
-  cells: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: 6 },
-  identity: { paddingRight: spacing.sm },
+  cells: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
+  identity: { paddingRight: 6 },
 }));

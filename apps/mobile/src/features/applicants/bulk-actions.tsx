@@ -1,5 +1,5 @@
 import { useContext, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ApplicantStatusCountDto } from '@/api/generated/api.schemas';
 import { changeApplicantStatuses } from '@/api/generated/applicants';
 import { Button } from '@/components/button';
@@ -16,6 +16,7 @@ import { DECISION_VERBS, getForwardDecisions, type Decision, type DecisionChange
 import type { BulkTarget } from './selection';
 
 export const BULK_BAR_HEIGHT = 60;
+const MIN_WINDOW_WIDTH_FOR_ICON = 390;
 
 const RESULT_LABELS: Record<Decision, string> = {
   shortlisted: 'shortlisted',
@@ -45,10 +46,7 @@ function getBulkWording(decision: Decision, selectedCounts: ApplicantStatusCount
   const applicants = formatCount(movableCount, 'applicant');
   return {
     title: decision === 'offered' ? `Make an offer to ${applicants}?` : `${DECISION_VERBS[decision]} ${applicants}?`,
-    subtitle: joinDetails(
-      breakdown.join(', '),
-      skippedCount > 0 && `${formatNumber(skippedCount)} already past this step will be skipped`,
-    ),
+    subtitle: joinDetails(breakdown.join(', '), skippedCount > 0 && `${formatNumber(skippedCount)} will be skipped`),
     confirmLabel: `${DECISION_VERBS[decision]} and notify ${formatNumber(movableCount)}`,
   };
 }
@@ -57,6 +55,7 @@ function getBulkWording(decision: Decision, selectedCounts: ApplicantStatusCount
 export function BulkActions({ jobId, target, selectedCounts, onClear }: BulkActionsProps): ReactElement {
   const styles = useStyles();
   const bottom = useContext(ContentBottomPaddingContext);
+  const fitsIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICON;
   const [request, setRequest] = useState<BulkRequest>();
   const nextStatuses = selectedCounts.flatMap((entry) => entry.nextStatuses);
   const forwardDecisions = getForwardDecisions(nextStatuses);
@@ -91,6 +90,7 @@ export function BulkActions({ jobId, target, selectedCounts, onClear }: BulkActi
               <Button
                 label={DECISION_VERBS[forwardDecisions[0]]}
                 variant="light"
+                icon={fitsIcon ? 'checkmark' : undefined}
                 size="medium"
                 requiresNetwork
                 onPress={() => openSheet(forwardDecisions)}
@@ -128,7 +128,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     paddingLeft: spacing.xxs,
     borderRadius: BULK_BAR_HEIGHT / 2,
     borderWidth: 1,
-    borderColor: colors.heroEnd,
+    borderColor: colors.heroRaised,
     backgroundColor: colors.heroStart,
     boxShadow: shadows.floating,
   },

@@ -7,22 +7,24 @@ import {
   changeApplicationStatusBodyInterviewLocationMax as MAX_LOCATION_LENGTH,
   changeApplicationStatusBodyMessageMax as MAX_MESSAGE_LENGTH,
 } from '@/api/generated/limits/applications';
+import { ApiError } from '@/lib/errors';
 import type { Decision, DecisionChange } from './decisions';
 
 const DEFAULT_INTERVIEW_HOUR = 11;
 
-/** The field names are those of the request, so that the server's errors appear beside the fields. */
 export const DECISION_SCHEMA = z
   .object({
     status: z.custom<Decision>(),
     message: z.string().trim().max(MAX_MESSAGE_LENGTH, `Use at most ${MAX_MESSAGE_LENGTH} characters.`),
     venueField: z.enum(['meetingUrl', 'location']),
-    interview: z.object({ startsAt: z.string(), meetingUrl: z.string().trim(), location: z.string().trim() }),
+    startsAt: z.string(),
+    meetingUrl: z.string().trim(),
+    location: z.string().trim(),
   })
-  .superRefine(({ status, venueField, interview }, context) => {
-    if (status !== 'interview' || interview[venueField]) return;
+  .superRefine(({ status, venueField, ...values }, context) => {
+    if (status !== 'interview' || values[venueField]) return;
     const message = venueField === 'meetingUrl' ? 'Add the link to the call.' : 'Add the address.';
-    context.addIssue({ code: 'custom', path: ['interview', venueField], message });
+    context.addIssue({ code: 'custom', path: [venueField], message });
   });
 
 export type DecisionValues = z.infer<typeof DECISION_SCHEMA>;
@@ -36,15 +38,31 @@ export function createDecisionValues(status: Decision, interview?: InterviewDto)
     status,
     message: '',
     venueField: interview && !interview.meetingUrl ? 'location' : 'meetingUrl',
-    interview: { startsAt: defaultStart.toISOString(), meetingUrl: '', location: '', ...interview },
+    startsAt: defaultStart.toISOString(),
+    meetingUrl: '',
+    location: '',
+    ...interview,
   };
 }
 
-export function createStatusChange({ status, message, venueField, interview }: DecisionValues): DecisionChange {
+export function createStatusChange({
+  status,
+  message,
+  startsAt,
+  venueField,
+  ...venues
+}: DecisionValues): DecisionChange {
   return {
     status,
     message: message || undefined,
-    interview:
-      status === 'interview' ? { startsAt: interview.startsAt, [venueField]: interview[venueField] } : undefined,
+    interview: status === 'interview' ? { startsAt, [venueField]: venues[venueField] } : undefined,
   };
+}
+
+/** Rethrows `error` with the request's field names ("interview.startsAt") replaced by the form's ("startsAt"). */
+export function rethrowWithFormFields(error: unknown): never {
+  if (!(error instanceof ApiError)) throw error;
+  const { statusCode, code, message } = error;
+  const fieldErrors = Object.entries(error.fieldErrors).map(([field, text]) => [field.replace('interview.', ''), text]);
+  throw new ApiError({ statusCode, code, message, fieldErrors: Object.fromEntries(fieldErrors) });
 }

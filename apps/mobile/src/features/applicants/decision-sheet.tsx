@@ -15,7 +15,13 @@ import { DISCARD_CONFIRMATION } from '@/components/use-discard-guard';
 import { hasErrorCode } from '@/lib/errors';
 import { playHaptic } from '@/lib/haptics';
 import { showToast } from '@/lib/toast';
-import { createDecisionValues, createStatusChange, DECISION_SCHEMA, MAX_MESSAGE_LENGTH } from './decision-form';
+import {
+  createDecisionValues,
+  createStatusChange,
+  DECISION_SCHEMA,
+  MAX_MESSAGE_LENGTH,
+  rethrowWithFormFields,
+} from './decision-form';
 import { DECISION_VERBS, type Decision, type DecisionChange } from './decisions';
 import { InterviewFields } from './interview-fields';
 
@@ -61,11 +67,11 @@ export function DecisionSheet({
   });
   const [decision, message] = useWatch({ control: form.control, name: ['status', 'message'] });
   const { dirtyFields } = form.formState;
-  const hasInput = message.trim() !== '' || Object.values(dirtyFields.interview ?? {}).some(Boolean);
+  const hasInput = message.trim() !== '' || dirtyFields.startsAt || dirtyFields.meetingUrl || dirtyFields.location;
   const { title, subtitle, confirmLabel } = getWording(decision);
 
   const change = useFormMutation(form, {
-    mutationFn: onSubmit,
+    mutationFn: (request: DecisionChange) => onSubmit(request).catch(rethrowWithFormFields),
     onSuccess(confirmation) {
       onClose();
       playHaptic('success');

@@ -30,7 +30,7 @@ const START_PARTS: { mode: PickerMode; label: string; icon: IconName; formatValu
 function StartField({ control }: { control: Control<DecisionValues> }): ReactElement {
   const { DateTimePicker } = useAdapters();
   const boxStyles = useInputBoxStyles();
-  const { field, fieldState } = useController({ control, name: 'interview.startsAt' });
+  const { field, fieldState } = useController({ control, name: 'startsAt' });
   const [openMode, setOpenMode] = useState<PickerMode>();
   const start = new Date(field.value);
 
@@ -83,7 +83,7 @@ export function InterviewFields({ control }: { control: Control<DecisionValues> 
         <FormTextField
           key="meetingUrl"
           control={control}
-          name="interview.meetingUrl"
+          name="meetingUrl"
           label="Meeting link"
           icon="link-outline"
           placeholder="Paste the link"
@@ -95,7 +95,7 @@ export function InterviewFields({ control }: { control: Control<DecisionValues> 
         <FormTextField
           key="location"
           control={control}
-          name="interview.location"
+          name="location"
           label="Address"
           icon="location-outline"
           placeholder="Building, street and city"

@@ -31,14 +31,18 @@ export function IdentityCard({ candidate, match }: ProfileProps): ReactElement {
     <Card style={highlighted && styles.highlighted}>
       <Row gap="md">
         <Avatar name={name} size={48} />
-        <Column flex gap="xxs" align="flex-start">
+        <Column flex gap="xxs">
           <Text variant="heading" role="heading">
             {name}
           </Text>
           <Text variant="caption" color="textSecondary">
             {joinDetails(`${degree} ${gradYear ?? ''}`.trim(), city)}
           </Text>
-          {highlighted && <ProBadge />}
+          {highlighted && (
+            <Row>
+              <ProBadge />
+            </Row>
+          )}
         </Column>
         {rank !== null && <PointsBadge icon="trophy" label={`#${formatNumber(rank)}`} />}
       </Row>

@@ -93,7 +93,7 @@ export function ApplyForm({ job, jobQuery, onSent }: ApplyFormProps): ReactEleme
         <Callout
           icon="person-circle-outline"
           title="Finish your profile to apply"
-          message={`Add your ${describeMissingFields(missingFields)}.`}
+          message={`Still missing: ${describeMissingFields(missingFields)}`}
           onPress={editProfile}
         />
       )}

@@ -10,13 +10,17 @@ import { Text } from '@/components/text';
 import { copyText } from '@/lib/copy-text';
 import { openLink } from '@/lib/open-link';
 import { createStyles, radii } from '@/theme';
-import { formatMeetingUrl } from './interview';
 
 const MAP_SEARCH_URL = Platform.OS === 'ios' ? 'maps:?q=' : 'geo:0,0?q=';
 
 /** "11:00 am IST". The zone is named because the two sides may be in different ones. */
 function formatZonedTime(startsAt: string): string {
   return new Date(startsAt).toLocaleTimeString('en-IN', { hour: 'numeric', minute: '2-digit', timeZoneName: 'short' });
+}
+
+/** "meet.example.com/asha" */
+function formatMeetingUrl(meetingUrl: string): string {
+  return meetingUrl.replace(/^https?:\/\//i, '');
 }
 
 function getActions({ meetingUrl, location = '' }: InterviewDto): [open: ButtonProps, copy: ButtonProps] {

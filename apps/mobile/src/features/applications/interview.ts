@@ -11,8 +11,3 @@ export function getCurrentInterview(history: ApplicationEventDto[]): InterviewDt
 export function formatInterviewStart({ startsAt }: InterviewDto): string {
   return `${format(startsAt, 'EEE d MMM')}, ${formatTime(startsAt)}`;
 }
-
-/** "meet.example.com/asha" */
-export function formatMeetingUrl(meetingUrl: string): string {
-  return meetingUrl.replace(/^https?:\/\//i, '');
-}

@@ -51,7 +51,7 @@ export function StatusTrack({ status }: { status: ApplicationStatus }): ReactEle
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  track: { flexDirection: 'row', marginHorizontal: -spacing.sm },
+  track: { flexDirection: 'row', marginHorizontal: -10, marginBottom: spacing.xxs },
   line: {
     position: 'absolute',
     top: (STEP_MARKER_SIZE - LINE_HEIGHT) / 2,
@@ -60,5 +60,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surfaceMuted,
   },
   step: { flex: 1, alignItems: 'center', gap: spacing.xxs },
-  label: { width: 72, maxWidth: 72 },
+  label: { width: 72, maxWidth: 72, letterSpacing: -0.2 },
 }));

@@ -5,9 +5,9 @@ import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { formatDateTime } from '@/lib/format-date';
-import { joinDetails, STATUS_LABELS } from '@/lib/labels';
+import { STATUS_LABELS } from '@/lib/labels';
 import { createStyles, radii, spacing, useTheme, type ColorName } from '@/theme';
-import { formatInterviewStart, formatMeetingUrl } from './interview';
+import { formatInterviewStart } from './interview';
 import { PROGRESS_STATUSES } from './statuses';
 import { STEP_MARKER_SIZE, StepMarker, type StepState } from './step-marker';
 
@@ -63,12 +63,8 @@ function EventDetails({ interview, message }: Pick<ApplicationEventDto, 'intervi
   return (
     <>
       {interview && (
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {joinDetails(
-            formatInterviewStart(interview),
-            interview.location,
-            interview.meetingUrl && formatMeetingUrl(interview.meetingUrl),
-          )}
+        <Text variant="caption" color="textSecondary">
+          Set for {formatInterviewStart(interview)}
         </Text>
       )}
       {message ? (
