@@ -40,9 +40,11 @@ export function monitorConnectivity(): () => void {
     if (!hasNetwork) reportApiUnreachable();
     else if (!onlineManager.isOnline()) probeApi();
   });
-  const appStateSubscription = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
-  );
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    // Requests fail while the system suspends the app, so the offline state may be out of date.
+    if (state === 'active' && !onlineManager.isOnline()) probeApi();
+  });
 
   return () => {
     unsubscribeFromNetwork();
