@@ -21,4 +21,5 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+// The first test of a file also transforms the modules that load on demand, which is slow with an empty cache.
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 300_000 };
