@@ -51,7 +51,11 @@ export function PagedList<Item>({
   const paddingBottom = useContext(ContentBottomPaddingContext);
   const refreshControl = useRefreshControl(onRefresh);
   const data = getVisibleData(query);
-  const items = useMemo(() => getPageItems(data), [data]);
+  // An item that moved in the order between two page requests arrives twice.
+  const items = useMemo(
+    () => [...new Map(getPageItems(data).map((item) => [getKey(item), item])).values()],
+    [data, getKey],
+  );
 
   function loadNextPage(): void {
     // With cancelRefetch false, a refresh in progress finishes first, so the pages stay consistent.
