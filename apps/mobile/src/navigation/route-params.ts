@@ -1,4 +1,5 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { JobState } from '@/api/generated/api.schemas';
 import type { PlanLimit } from '@/lib/errors';
@@ -54,6 +55,11 @@ export type StackParams = {
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  ScreenProps<'Tabs'>
+>;
 
 /** The argument of `useNavigation` where a component needs `push`, `replace` or `popTo`. */
 export type StackNavigation = NativeStackNavigationProp<StackParams>;

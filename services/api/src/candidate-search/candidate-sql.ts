@@ -1,6 +1,6 @@
 // SQL for the row `profile` of candidate_profiles. `companyId` and `now` are SQL expressions.
 import type { SqlParameters } from '../common/sql-parameters.js';
-import { buildRankSql, STANDING_ORDER_SQL } from '../rankings/rank-sql.js';
+import { buildRankSql } from '../rankings/rank-sql.js';
 import { getCityKeys } from '../skills/city-vocabulary.js';
 import { canonicalizeSkills, getSkillKey } from '../skills/skill-vocabulary.js';
 import { buildPlanSql, HIGHLIGHTED_PLAN } from '../users/user-plan.js';
@@ -11,24 +11,20 @@ export type CandidateRow = Omit<CandidateResultDto, 'match'>;
 /** Returns the condition under which a company may find and invite the candidate. */
 export function buildVisibilitySql(companyId: string): string {
   return `profile.searchable AND profile.name <> ''
-    AND profile.user_id NOT IN (SELECT id FROM users WHERE deleted_at IS NOT NULL OR suspended_at IS NOT NULL)
-    AND profile.user_id NOT IN (SELECT candidate_id FROM hidden_companies WHERE company_id = ${companyId})`;
+    AND NOT EXISTS (SELECT FROM users WHERE id = profile.user_id AND (deleted_at IS NOT NULL OR suspended_at IS NOT NULL))
+    AND NOT EXISTS (SELECT FROM hidden_companies hidden WHERE hidden.candidate_id = profile.user_id AND company_id = ${companyId})`;
 }
 
+/** Returns the condition for visibility, skills and city. Each sort order applies `maxRank` in its own way. */
 export function buildFilterSql(
   companyId: string,
-  { skill, city, maxRank }: CandidateSearchQueryDto,
+  { skill, city }: CandidateSearchQueryDto,
   parameters: SqlParameters,
 ): string {
   return [
     buildVisibilitySql(companyId),
     skill && `profile.skill_keys @> ${parameters.add(canonicalizeSkills([skill]).map(getSkillKey))}`,
     city && `profile.city_keys && ${parameters.add(getCityKeys(city))}`,
-    maxRank &&
-      `profile.user_id IN (
-         SELECT candidate_id FROM rank_standings WHERE track = 'overall'
-         ORDER BY ${STANDING_ORDER_SQL} LIMIT ${parameters.add(maxRank)}
-       )`,
   ]
     .filter(Boolean)
     .join(' AND ');

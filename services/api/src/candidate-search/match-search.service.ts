@@ -7,22 +7,32 @@ import { SqlParameters } from '../common/sql-parameters.js';
 import type { Job } from '../database/entities/index.js';
 import { buildMatchCandidateSql } from '../matching/match-candidate-sql.js';
 import { MatchingService } from '../matching/matching.service.js';
+import type { JobTable } from '../matching/scoring/job-table.js';
 import type { MatchCandidate } from '../matching/scoring/match-inputs.js';
 import { createJobTable, getMaxScore, type MatchScorer } from '../matching/scoring/match-scorer.js';
+import { STANDING_ORDER_SQL } from '../rankings/rank-sql.js';
 import { getSkillKey } from '../skills/skill-vocabulary.js';
 import { buildCandidateColumnsSql, buildFilterSql, type CandidateRow } from './candidate-sql.js';
 import type { CandidateResultPageDto, CandidateSearchQueryDto } from './dto/candidate-search.dto.js';
 
-const CURSOR_SCHEMA = z.object({ score: z.int().min(0).max(100), id: z.guid() });
+const CURSOR_SCHEMA = z.object({ score: z.int(), points: z.int(), id: z.guid() });
 
+/** Rank points, then the id, break a tie of scores. */
 type SortKey = z.infer<typeof CURSOR_SCHEMA>;
+type CandidateKey = Omit<SortKey, 'score'>;
 type ScoredCandidate = SortKey & { scorer: MatchScorer };
 
+/** Bounds the processor time of one request. */
+export const MAX_SCORED_COUNT = 5000;
 /** Each batch is one query, so other requests run between batches. */
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 100;
 
 function compareSortKeys(first: SortKey, second: SortKey): number {
-  return second.score - first.score || Number(first.id > second.id) - Number(first.id < second.id);
+  return (
+    second.score - first.score ||
+    second.points - first.points ||
+    Number(first.id > second.id) - Number(first.id < second.id)
+  );
 }
 
 /**
@@ -40,8 +50,8 @@ function buildSharedCountSql(skillKeys: string[], sharedCount: number, parameter
 }
 
 /**
- * Sorts candidates exactly by their match to a job without scoring all of them. The number of shared skills caps a
- * score, so it scores those who share the most first, and stops when the rest cannot reach the page.
+ * Sorts candidates by their match to a job without scoring all of them. The number of shared skills caps a score, so
+ * it scores those who share the most first, and stops when the rest cannot reach the page.
  */
 @Injectable()
 export class MatchSearchService {
@@ -52,8 +62,8 @@ export class MatchSearchService {
   ) {}
 
   async searchCandidates(job: Job, query: CandidateSearchQueryDto): Promise<CandidateResultPageDto> {
-    const bestCandidates = await this.findBestCandidates(job, query, decodeCursor(query.cursor, CURSOR_SCHEMA));
-    const { items, nextCursor } = createPage(bestCandidates, query.limit, ({ score, id }) => ({ score, id }));
+    const { best, exhaustive } = await this.findBestCandidates(job, query);
+    const { items, nextCursor } = createPage(best, query.limit, ({ score, points, id }) => ({ score, points, id }));
     const rows = await this.dataSource.query<CandidateRow[]>(
       `SELECT ${buildCandidateColumnsSql('$1', '$2')} FROM candidate_profiles profile WHERE profile.user_id = ANY ($3)`,
       [job.companyId, this.clock.now(), items.map(({ id }) => id)],
@@ -62,63 +72,66 @@ export class MatchSearchService {
       const row = rows.find((candidate) => candidate.id === id);
       return row ? { ...row, match: { score, reason: scorer.getResult(0).recruiterReason } } : [];
     });
-    return { items: results, nextCursor };
+    return { items: results, nextCursor, exhaustive };
   }
 
-  /** Returns the first `query.limit + 1` candidates after `cursor`. */
+  /** Returns the first `query.limit + 1` candidates after the cursor. Every page draws on the same sequence of candidates. */
   private async findBestCandidates(
     job: Job,
     query: CandidateSearchQueryDto,
-    cursor?: SortKey,
-  ): Promise<ScoredCandidate[]> {
+  ): Promise<{ best: ScoredCandidate[]; exhaustive: boolean }> {
+    const cursor = decodeCursor(query.cursor, CURSOR_SCHEMA);
     const jobTable = createJobTable([job]);
-    const skillKeys = job.skills.map(getSkillKey);
     let best: ScoredCandidate[] = [];
+    let scoredCount = 0;
     const canReachPage = (key: SortKey): boolean =>
       best.length <= query.limit || compareSortKeys(key, best[query.limit]) < 0;
 
-    for (let sharedCount = skillKeys.length; sharedCount >= 0; sharedCount--) {
-      const maxScore = getMaxScore(sharedCount, skillKeys.length);
-      if (!canReachPage({ score: maxScore, id: '' })) break;
+    for (let sharedCount = job.skills.length; sharedCount >= 0; sharedCount--) {
+      const maxScore = getMaxScore(sharedCount, job.skills.length);
+      if (!canReachPage({ score: maxScore, points: Infinity, id: '' })) break;
 
-      const ids = await this.findCandidateIds(job.companyId, query, skillKeys, sharedCount);
-      for (
-        let start = 0;
-        start < ids.length && canReachPage({ score: maxScore, id: ids[start] });
-        start += BATCH_SIZE
-      ) {
-        for (const { id, candidate } of await this.loadMatchCandidates(ids.slice(start, start + BATCH_SIZE))) {
-          const scorer = this.matchingService.createScorer(candidate, jobTable);
-          const scored = { id, score: scorer.getScore(0), scorer };
-          if (!cursor || compareSortKeys(cursor, scored) < 0) best.push(scored);
-        }
-        best = best.sort(compareSortKeys).slice(0, query.limit + 1);
+      const keys = await this.findCandidateKeys(job, query, sharedCount);
+      while (keys.length > 0 && canReachPage({ ...keys[0], score: maxScore })) {
+        if (scoredCount === MAX_SCORED_COUNT) return { best, exhaustive: false };
+        const batch = keys.splice(0, Math.min(BATCH_SIZE, MAX_SCORED_COUNT - scoredCount));
+        scoredCount += batch.length;
+        const scored = await this.scoreCandidates(batch, jobTable);
+        best = [...best, ...scored.filter((key) => !cursor || compareSortKeys(cursor, key) < 0)]
+          .sort(compareSortKeys)
+          .slice(0, query.limit + 1);
       }
     }
-    return best;
+    return { best, exhaustive: true };
   }
 
-  /** Returns ids in ascending order, which is also the order of tied scores. */
-  private async findCandidateIds(
-    companyId: string,
-    query: CandidateSearchQueryDto,
-    skillKeys: string[],
-    sharedCount: number,
-  ): Promise<string[]> {
+  /** Returns the candidates who have exactly `sharedCount` of the job's skills, in the order of tied scores. */
+  private findCandidateKeys(job: Job, query: CandidateSearchQueryDto, sharedCount: number): Promise<CandidateKey[]> {
     const parameters = new SqlParameters();
-    const [{ ids }] = await this.dataSource.query<{ ids: string[] }[]>(
-      `SELECT COALESCE(json_agg(profile.user_id ORDER BY profile.user_id), '[]') AS ids FROM candidate_profiles profile
-       WHERE ${buildFilterSql(parameters.add(companyId), query, parameters)}
-         AND ${buildSharedCountSql(skillKeys, sharedCount, parameters)}`,
+    const rankCondition = query.maxRank
+      ? `profile.user_id IN (
+           SELECT candidate_id FROM rank_standings WHERE track = 'overall' ORDER BY ${STANDING_ORDER_SQL} LIMIT ${parameters.add(query.maxRank)}
+         )`
+      : 'true';
+    return this.dataSource.query(
+      `SELECT profile.user_id AS id, COALESCE(standing.points, 0) AS points FROM candidate_profiles profile
+       LEFT JOIN rank_standings standing ON standing.candidate_id = profile.user_id AND standing.track = 'overall'
+       WHERE ${buildFilterSql(parameters.add(job.companyId), query, parameters)} AND ${rankCondition}
+         AND ${buildSharedCountSql(job.skills.map(getSkillKey), sharedCount, parameters)}
+       ORDER BY points DESC, id LIMIT ${MAX_SCORED_COUNT + 1}`,
       parameters.values,
     );
-    return ids;
   }
 
-  private loadMatchCandidates(ids: string[]): Promise<{ id: string; candidate: MatchCandidate }[]> {
-    return this.dataSource.query(
-      `SELECT batch.id, ${buildMatchCandidateSql('batch.id')} AS candidate FROM unnest($1::uuid[]) AS batch (id)`,
-      [ids],
+  private async scoreCandidates(keys: CandidateKey[], jobTable: JobTable): Promise<ScoredCandidate[]> {
+    const rows = await this.dataSource.query<(CandidateKey & { candidate: MatchCandidate })[]>(
+      `SELECT batch.*, ${buildMatchCandidateSql('batch.id')} AS candidate
+       FROM unnest($1::uuid[], $2::int[]) AS batch (id, points)`,
+      [keys.map(({ id }) => id), keys.map(({ points }) => points)],
     );
+    return rows.map(({ candidate, ...key }) => {
+      const scorer = this.matchingService.createScorer(candidate, jobTable);
+      return { ...key, score: scorer.getScore(0), scorer };
+    });
   }
 }

@@ -27,7 +27,9 @@ export class RankSearchService {
   async searchCandidates(recruiterId: string, query: CandidateSearchQueryDto): Promise<CandidateResultPageDto> {
     const cursor = decodeCursor(query.cursor, CURSOR_SCHEMA);
     const isPastRanked = typeof cursor === 'string';
-    const rows = isPastRanked ? [] : await this.findRanked(recruiterId, query, cursor);
+    const rankedRows = isPastRanked ? [] : await this.findRanked(recruiterId, query, cursor);
+    // The rows are in rank order, so the cut-off needs no condition in the query.
+    const rows = rankedRows.filter(({ rank }) => !query.maxRank || (rank !== null && rank <= query.maxRank));
     if (rows.length <= query.limit && !query.maxRank) {
       rows.push(...(await this.findUnranked(recruiterId, query, isPastRanked ? cursor : undefined)));
     }
@@ -38,6 +40,7 @@ export class RankSearchService {
     return {
       items: items.map(({ points: _points, reachedAt: _reachedAt, ...row }) => ({ ...row, match: null })),
       nextCursor,
+      exhaustive: true,
     };
   }
 

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { MAX_SCORED_COUNT } from '../../src/candidate-search/match-search.service.js';
 import { User } from '../../src/database/entities/index.js';
 import { createApplication } from '../factories/applications.js';
 import { createJob } from '../factories/jobs.js';
@@ -175,4 +176,33 @@ it('sorts by the match score that each candidate sees for the job', async () => 
   expectedResults.sort((first, second) => second.match.score - first.match.score || (first.id < second.id ? -1 : 1));
 
   expect(await searchCandidates({ jobId: job.id, limit: 3 })).toMatchObject(expectedResults);
+});
+
+it('puts the candidate with more rank points first among equal matches', async () => {
+  const job = await createJob(server, recruiter, {
+    title: 'Staff Nurse',
+    description: 'Care for patients on the ward.',
+    skills: ['Nursing'],
+  });
+  for (const score of [10, 20, 0, 15]) await createListedCandidate({ score });
+
+  expect((await searchCandidates({ jobId: job.id })).map(({ rank }) => rank)).toEqual([1, 2, 3, null]);
+});
+
+it('says when a sort by match could not score every candidate who might belong on the page', async () => {
+  const job = await createJob(server, recruiter);
+  const closest = await createListedCandidate({ skills: job.skills });
+  await server.manager.query(
+    `WITH new_users AS (
+       INSERT INTO users (role, referral_code, created_at)
+       SELECT 'candidate', gen_random_uuid(), now() FROM generate_series(1, $1::int) RETURNING id
+     )
+     INSERT INTO candidate_profiles (user_id, name, searchable) SELECT id, 'Asha', true FROM new_users`,
+    [MAX_SCORED_COUNT],
+  );
+  const search = async (query) =>
+    (await recruiter.client.get('/candidates').query({ jobId: job.id, limit: 1, ...query })).body;
+
+  expect(await search({})).toMatchObject({ items: [{ id: closest.id }], exhaustive: false });
+  expect(await search({ city: 'Bengaluru' })).toMatchObject({ items: [{ id: closest.id }], exhaustive: true });
 });

@@ -457,6 +457,56 @@ export interface MatchPageDto {
   totalCount: number;
 }
 
+export type SizeBand = (typeof SizeBand)[keyof typeof SizeBand];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const SizeBand = {
+  '1-10': '1-10',
+  '11-50': '11-50',
+  '51-200': '51-200',
+  '200+': '200+',
+} as const;
+
+export interface ReplyStatisticsDto {
+  /** How many applications the figures are based on. */
+  applicationCount: number;
+  replyPercent: number;
+  /**
+   * Rounded up. Null if the company has never replied.
+   * @nullable
+   */
+  medianReplyDays: number | null;
+}
+
+/**
+ * Null until there are enough applications.
+ * @nullable
+ */
+export type CompanyDtoReplyStatistics = ReplyStatisticsDto | null;
+
+export interface CompanyDto {
+  id: string;
+  name: string;
+  /**
+   * Relative to the API's origin.
+   * @nullable
+   */
+  logoUrl: string | null;
+  /** @nullable */
+  website: string | null;
+  sizeBand: SizeBand;
+  /**
+   * The website’s domain, if the owner’s email is at it.
+   * @nullable
+   */
+  verifiedDomain: string | null;
+  /**
+   * Null until there are enough applications.
+   * @nullable
+   */
+  replyStatistics: CompanyDtoReplyStatistics;
+}
+
 export interface SkillTrainingWeekDto {
   pathId: string;
   track: Track;
@@ -536,7 +586,7 @@ export type JobDetailDtoApplicationQuota = QuotaDto | null;
 export interface JobDetailDto {
   id: string;
   title: string;
-  company: CompanySummaryDto;
+  company: CompanyDto;
   location: string;
   remote: boolean;
   type: JobType;
@@ -997,56 +1047,6 @@ export interface ChooseRoleDto {
    * @maxLength 20
    */
   referralCode?: string;
-}
-
-export type SizeBand = (typeof SizeBand)[keyof typeof SizeBand];
-
-// eslint-disable-next-line @typescript-eslint/no-redeclare
-export const SizeBand = {
-  '1-10': '1-10',
-  '11-50': '11-50',
-  '51-200': '51-200',
-  '200+': '200+',
-} as const;
-
-export interface ReplyStatisticsDto {
-  /** How many applications the figures are based on. */
-  applicationCount: number;
-  replyPercent: number;
-  /**
-   * Rounded up. Null if the company has never replied.
-   * @nullable
-   */
-  medianReplyDays: number | null;
-}
-
-/**
- * Null until there are enough applications.
- * @nullable
- */
-export type CompanyDtoReplyStatistics = ReplyStatisticsDto | null;
-
-export interface CompanyDto {
-  id: string;
-  name: string;
-  /**
-   * Relative to the API's origin.
-   * @nullable
-   */
-  logoUrl: string | null;
-  /** @nullable */
-  website: string | null;
-  sizeBand: SizeBand;
-  /**
-   * The website’s domain, if the owner’s email is at it.
-   * @nullable
-   */
-  verifiedDomain: string | null;
-  /**
-   * Null until there are enough applications.
-   * @nullable
-   */
-  replyStatistics: CompanyDtoReplyStatistics;
 }
 
 export interface SaveCompanyDto {
@@ -1514,6 +1514,8 @@ export interface CandidateResultPageDto {
   items: CandidateResultDto[];
   /** @nullable */
   nextCursor: string | null;
+  /** False when a sort by match reached its limit while an unscored candidate could still belong on the page. */
+  exhaustive: boolean;
 }
 
 export interface InviteCandidateDto {

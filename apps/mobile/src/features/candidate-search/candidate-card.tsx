@@ -63,6 +63,7 @@ export function CandidateCard({
 }: CandidateCardProps): ReactElement {
   const styles = useStyles();
   const { name, degree, gradYear, college, city, rank, highlighted, testScores, match, invitedJobIds } = candidate;
+  const wasInvited = !matchedJobId && invitedJobIds.length > 0;
   const contactStatus = matchedJobId && getContactStatus(candidate, matchedJobId);
   return (
     <Card style={highlighted && styles.highlighted}>
@@ -78,8 +79,8 @@ export function CandidateCard({
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {joinDetails(degree, gradYear?.toString())}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {joinDetails(college, city)}
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {joinDetails(city, college)}
           </Text>
         </Column>
         {match && <ScoreRing showsPercent value={match.score} label={`${match.score}% match`} />}
@@ -113,8 +114,8 @@ export function CandidateCard({
             requiresNetwork
             variant="secondary"
             size="small"
-            icon={invitedJobIds.length > 0 && !matchedJobId ? 'checkmark' : 'paper-plane-outline'}
-            label={invitedJobIds.length > 0 && !matchedJobId ? 'Invited' : 'Invite to apply'}
+            icon={wasInvited ? 'checkmark' : 'paper-plane-outline'}
+            label={wasInvited ? 'Invited' : 'Invite to apply'}
             accessibilityLabel={`Invite ${name} to apply`}
             onPress={onInvitePress}
           />
@@ -126,5 +127,5 @@ export function CandidateCard({
 
 const useStyles = createStyles(({ colors }) => ({
   highlighted: { borderWidth: 2, borderColor: colors.violet },
-  footer: { minHeight: 36 },
+  footer: { minHeight: 36, alignContent: 'center' },
 }));

@@ -1,14 +1,14 @@
-import { type RouteProp, useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useCurrentUser } from '@/api/current-user';
 import type { CandidateResultDto } from '@/api/generated/api.schemas';
+import { Callout } from '@/components/callout';
 import { EmptyState } from '@/components/empty-state';
 import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { useOwnJobsQuery } from '@/features/recruiter-jobs/queries';
 import { getPageItems } from '@/lib/page';
-import { openTab } from '@/navigation/navigation-ref';
-import type { TabParams } from '@/navigation/route-params';
+import type { TabScreenProps } from '@/navigation/route-params';
 import { CandidateCard } from './candidate-card';
 import { InviteSheet } from './invite-sheet';
 import { useCandidatesQuery } from './queries';
@@ -18,7 +18,8 @@ import { SearchUpsell } from './search-upsell';
 const NO_FILTERS: CandidateFilters = { skills: [] };
 
 function CandidateSearch(): ReactElement {
-  const requestedJobId = useRoute<RouteProp<TabParams, 'Search'>>().params?.jobId;
+  const navigation = useNavigation<TabScreenProps<'Search'>['navigation']>();
+  const requestedJobId = useRoute<TabScreenProps<'Search'>['route']>().params?.jobId;
   // A job that has since been closed or deleted is no longer in this list, so the results return to rank order.
   const matchedJob = getPageItems(useOwnJobsQuery('open').data).find(({ id }) => id === requestedJobId);
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -40,13 +41,22 @@ function CandidateSearch(): ReactElement {
           filters={filters}
           onFiltersChange={setFilters}
           matchedJob={matchedJob}
-          onMatchedJobChange={(jobId) => openTab('Search', { jobId })}
+          onMatchedJobChange={(jobId) => navigation.setParams({ jobId })}
         />
       }
     >
       <PagedList
         key={JSON.stringify(params)}
         query={query}
+        header={
+          query.data?.pages.some((page) => !page.exhaustive) && (
+            <Callout
+              icon="funnel-outline"
+              title="Showing the closest by skills and rank"
+              message="Add a skill, city or rank filter to compare everyone."
+            />
+          )
+        }
         getKey={(candidate) => candidate.id}
         renderItem={(candidate) => (
           <CandidateCard

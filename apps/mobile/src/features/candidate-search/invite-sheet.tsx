@@ -4,7 +4,6 @@ import { Button } from '@/components/button';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { useOwnJobsQuery } from '@/features/recruiter-jobs/queries';
-import { hasErrorCode } from '@/lib/errors';
 import { getFirstName } from '@/lib/get-first-name';
 import { playHaptic } from '@/lib/haptics';
 import { getPageItems } from '@/lib/page';
@@ -34,16 +33,15 @@ export function InviteSheet({ candidate, matchedJobId, onClose }: InviteSheetPro
   const job = availableJobs.length === 1 ? availableJobs[0] : availableJobs.find(({ id }) => id === pickedJobId);
   const firstName = getFirstName(candidate.name);
 
-  const invitation = useInviteCandidate(
-    candidate.id,
-    () => {
+  const invitation = useInviteCandidate(candidate.id, {
+    onSent: () => {
       onClose();
       playHaptic('success');
       showToast(`Invitation sent to ${firstName}`);
     },
     // The sheet would cover the Plans screen.
-    (error) => hasErrorCode(error, 'plan_limit_reached') && onClose(),
-  );
+    onPlanLimit: onClose,
+  });
 
   return (
     <Sheet

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ApplicantFunnelDto } from '@/api/generated/api.schemas';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
@@ -17,6 +17,9 @@ const STAGES: { status: keyof ApplicantFunnelDto; color: ColorName }[] = [
 // The card shows the number of new applicants in its own badge.
 const LEGEND_STAGES = STAGES.filter(({ status }) => status !== 'applied');
 
+/** A narrower window, measured at the normal font size, gets the legend in two columns. */
+const ONE_LINE_LEGEND_WIDTH = 385;
+
 export function describeFunnel(funnel: ApplicantFunnelDto): string {
   return [`${funnel.applied} new`, ...LEGEND_STAGES.map(({ status }) => `${funnel[status]} ${status}`)].join(', ');
 }
@@ -24,6 +27,8 @@ export function describeFunnel(funnel: ApplicantFunnelDto): string {
 export function ApplicantFunnel({ funnel }: { funnel: ApplicantFunnelDto }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < ONE_LINE_LEGEND_WIDTH;
   const filledStages = STAGES.filter(({ status }) => funnel[status] > 0);
   return (
     <>
@@ -35,7 +40,7 @@ export function ApplicantFunnel({ funnel }: { funnel: ApplicantFunnelDto }): Rea
       </Row>
       <Row wrap gap="xs" justify="space-between">
         {LEGEND_STAGES.map(({ status, color }) => (
-          <Row key={status} gap="xs">
+          <Row key={status} gap="xs" style={isNarrow && styles.legendColumn}>
             <View style={[styles.dot, { backgroundColor: colors[color] }]} />
             <Text variant="caption" color="textSecondary">
               <Text variant="caption">{formatNumber(funnel[status])}</Text> {status}
@@ -50,5 +55,6 @@ export function ApplicantFunnel({ funnel }: { funnel: ApplicantFunnelDto }): Rea
 const useStyles = createStyles(({ colors }) => ({
   segment: { minWidth: 10, height: 10, borderRadius: radii.pill },
   emptyBar: { flex: 1, backgroundColor: colors.surfaceMuted },
+  legendColumn: { minWidth: '48%' },
   dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
 }));

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { JobState, OwnJobPageDto } from '@/api/generated/api.schemas';
 import { Avatar } from '@/components/avatar';
 import { EmptyState } from '@/components/empty-state';
 import { Row } from '@/components/layout';
 import { formatCount } from '@/lib/format-number';
 import { PLAN_LABELS } from '@/lib/labels';
-import { spacing } from '@/theme';
+import { createStyles, radii, spacing } from '@/theme';
 
-const ILLUSTRATION_INITIALS = ['A R', 'R I', 'F S'];
+const ILLUSTRATION_INITIALS = ['A K', 'R M', 'F R'];
 
 const EMPTY_SEGMENTS = {
   open: {
@@ -34,6 +34,7 @@ export function EmptySegment({ state }: { state: JobState }): ReactElement {
 }
 
 export function FirstJobPrompt({ summary: { plan, openJobQuota } }: { summary: OwnJobPageDto }): ReactElement {
+  const styles = useStyles();
   const navigation = useNavigation();
   const allowance = openJobQuota.limit === null ? 'unlimited open jobs' : formatCount(openJobQuota.limit, 'open job');
   return (
@@ -44,7 +45,7 @@ export function FirstJobPrompt({ summary: { plan, openJobQuota } }: { summary: O
         <Row>
           {ILLUSTRATION_INITIALS.map((initials) => (
             <View key={initials} style={styles.avatar}>
-              <Avatar name={initials} />
+              <Avatar name={initials} size={36} />
             </View>
           ))}
         </Row>
@@ -57,4 +58,6 @@ export function FirstJobPrompt({ summary: { plan, openJobQuota } }: { summary: O
   );
 }
 
-const styles = StyleSheet.create({ avatar: { marginRight: -spacing.lg } });
+const useStyles = createStyles(({ colors }) => ({
+  avatar: { marginRight: -spacing.lg, borderRadius: radii.pill, borderWidth: 2, borderColor: colors.jobCardRaised },
+}));

@@ -1,4 +1,4 @@
-import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useCurrentUser } from '@/api/current-user';
 import type { JobState, OwnJobPageDto, OwnJobSummaryDto } from '@/api/generated/api.schemas';
@@ -13,7 +13,7 @@ import { Text } from '@/components/text';
 import { formatCount } from '@/lib/format-number';
 import { PLAN_LABELS } from '@/lib/labels';
 import { openPlans, openTab } from '@/navigation/navigation-ref';
-import type { TabParams } from '@/navigation/route-params';
+import type { TabScreenProps } from '@/navigation/route-params';
 import { spacing } from '@/theme';
 import { EmptySegment, FirstJobPrompt } from './empty-jobs';
 import { JobMenu } from './job-menu';
@@ -38,13 +38,13 @@ function QuotaLine({ summary: { plan, openJobQuota } }: { summary: OwnJobPageDto
   );
 }
 
-function WaitingNotice({
-  summary: { waitingCounts },
-  state,
-}: {
+interface WaitingNoticeProps {
   summary: OwnJobPageDto;
   state: JobState;
-}): ReactElement {
+  onStateChange: (state: JobState) => void;
+}
+
+function WaitingNotice({ summary: { waitingCounts }, state, onStateChange }: WaitingNoticeProps): ReactElement {
   const totalCount = waitingCounts.open + waitingCounts.closed;
   const otherState = state === 'open' ? 'closed' : 'open';
   const isElsewhere = waitingCounts[state] === 0;
@@ -55,15 +55,15 @@ function WaitingNotice({
       message={
         isElsewhere ? `See your ${otherState} jobs to reply` : 'Even a no helps. Candidates see how often you reply.'
       }
-      onPress={isElsewhere ? () => openTab('Jobs', { state: otherState }) : undefined}
+      onPress={isElsewhere ? () => onStateChange(otherState) : undefined}
     />
   );
 }
 
 export function RecruiterHomeScreen(): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useNavigation<TabScreenProps<'Jobs'>['navigation']>();
   const { displayName } = useCurrentUser();
-  const state = useRoute<RouteProp<TabParams, 'Jobs'>>().params?.state ?? 'open';
+  const state = useRoute<TabScreenProps<'Jobs'>['route']>().params?.state ?? 'open';
   const query = useOwnJobsQuery(state);
   // The counts come from one list that stays mounted, so they hold still while another segment loads.
   const openJobsQuery = useOwnJobsQuery('open');
@@ -72,6 +72,10 @@ export function RecruiterHomeScreen(): ReactElement {
   const [menuJob, setMenuJob] = useState<OwnJobSummaryDto>();
   const hasNoJobs = summary !== undefined && SEGMENTS.every(({ value }) => summary.stateCounts[value] === 0);
   const hasWaitingApplicants = summary !== undefined && summary.waitingCounts.open + summary.waitingCounts.closed > 0;
+
+  function selectState(value: JobState): void {
+    navigation.setParams({ state: value });
+  }
 
   function getMenuActions({ id: jobId, ...job }: OwnJobSummaryDto): SheetAction[] {
     const actions: SheetAction[] = [];
@@ -113,7 +117,7 @@ export function RecruiterHomeScreen(): ReactElement {
           <SegmentedControl
             options={SEGMENTS.map((segment) => ({ ...segment, count: summary?.stateCounts[segment.value] }))}
             value={state}
-            onChange={(value) => openTab('Jobs', { state: value })}
+            onChange={selectState}
           />
         )
       }
@@ -124,7 +128,10 @@ export function RecruiterHomeScreen(): ReactElement {
         onRefresh={() => Promise.all([query.refetch(), openJobsQuery.refetch({ cancelRefetch: false })])}
         getKey={(job) => job.id}
         renderItem={(job) => <OwnJobCard job={job} onMenuPress={() => setMenuJob(job)} />}
-        header={hasWaitingApplicants && state !== 'draft' && <WaitingNotice summary={summary} state={state} />}
+        header={
+          hasWaitingApplicants &&
+          state !== 'draft' && <WaitingNotice summary={summary} state={state} onStateChange={selectState} />
+        }
         footer={summary && <QuotaLine summary={summary} />}
         empty={hasNoJobs ? <FirstJobPrompt summary={summary} /> : <EmptySegment state={state} />}
       />

@@ -4,6 +4,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { JobState, OwnJobDto } from '@/api/generated/api.schemas';
 import { createJob, updateJob } from '@/api/generated/jobs';
 import { useFormMutation } from '@/api/use-form-mutation';
+import { useConfirm } from '@/components/confirm-dialog';
 import { DISCARD_CONFIRMATION, useDiscardGuard } from '@/components/use-discard-guard';
 import { showToast } from '@/lib/toast';
 import { openTab } from '@/navigation/navigation-ref';
@@ -20,13 +21,14 @@ interface JobEditor {
   isKeptAsDraft: boolean;
   hasRestoredEdits: boolean;
   submit: (action: SubmitAction) => Promise<void>;
-  discardRestoredEdits: () => void;
+  discardRestoredEdits: () => Promise<void>;
   /** Drops unsaved edits and returns to the recruiter's jobs in `state`. */
   leave: (state: JobState) => void;
 }
 
 /** Publishing saves first, so a job that the plan blocks is kept as a draft. */
 export function useJobEditor(job: OwnJobDto | undefined): JobEditor {
+  const confirm = useConfirm();
   const [jobId, setJobId] = useState(job?.id);
   const [restoredEdits, setRestoredEdits] = useState(() => getUnsavedEdits(job?.id));
   const form = useForm({ resolver: zodResolver(JOB_FORM_SCHEMA), defaultValues: restoredEdits ?? getFormValues(job) });
@@ -72,7 +74,8 @@ export function useJobEditor(job: OwnJobDto | undefined): JobEditor {
     },
   });
 
-  function discardRestoredEdits(): void {
+  async function discardRestoredEdits(): Promise<void> {
+    if (!(await confirm(DISCARD_CONFIRMATION))) return;
     clearEdits();
     setRestoredEdits(undefined);
     form.reset(getFormValues(job));
