@@ -94,7 +94,8 @@ export function ListCardItem({ index, count, children }: ListCardItemProps): Rea
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 56, paddingVertical: spacing.sm },
   card: { gap: 0, paddingVertical: spacing.xs },
-  item: { paddingHorizontal: spacing.lg },
+  // The overlap hides the seam between rows of fractional height.
+  item: { marginBottom: -1, paddingHorizontal: spacing.lg },
   firstItem: { paddingTop: spacing.xs, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   lastItem: { paddingBottom: spacing.xs, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
 });

@@ -46,7 +46,7 @@ export function InboxScreen(): ReactElement {
             title="Nothing new yet"
             message={
               role === 'recruiter'
-                ? 'When graduates apply to your jobs, you’ll see it here.'
+                ? 'New applicants to your jobs will appear here, grouped by job.'
                 : 'Replies from recruiters, invitations and referral rewards will appear here.'
             }
           />

@@ -8,7 +8,7 @@ import { usePollingInterval, useSocketEvent } from '@/api/socket';
 import { showToast } from '@/lib/toast';
 import { useIsOffline } from '@/lib/use-is-offline';
 import { usePushPermission } from './push-permission';
-import { NOTIFICATIONS_KEY, UNREAD_COUNT_QUERY } from './queries';
+import { refreshNotifications, UNREAD_COUNT_QUERY } from './queries';
 import { useOpenNotification } from './use-open-notification';
 
 const REGISTRATION_RETRY_COUNT = 3;
@@ -18,7 +18,8 @@ function useLiveUnreadCount(): void {
   useQuery({ ...UNREAD_COUNT_QUERY, refetchInterval: usePollingInterval() });
   useSocketEvent('notification:created', ({ type }) => {
     // No other event reports a reward, which changes the points on several screens.
-    void queryClient.invalidateQueries(type === 'referral_qualified' ? undefined : { queryKey: NOTIFICATIONS_KEY });
+    if (type === 'referral_qualified') void queryClient.invalidateQueries();
+    void refreshNotifications();
   });
 }
 

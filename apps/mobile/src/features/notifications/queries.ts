@@ -2,7 +2,6 @@ import {
   useInfiniteQuery,
   useMutation,
   useQuery,
-  useQueryClient,
   type InfiniteData,
   type UseInfiniteQueryResult,
   type UseMutationResult,
@@ -14,16 +13,23 @@ import {
   markAllNotificationsRead,
   markNotificationRead,
 } from '@/api/generated/notifications';
+import { queryClient } from '@/api/query-client';
 import { usePollingInterval } from '@/api/socket';
 import { CURSOR_PAGING } from '@/lib/page';
 
-export const NOTIFICATIONS_KEY = ['notifications'];
+const NOTIFICATIONS_KEY = ['notifications'];
 
 export const UNREAD_COUNT_QUERY = {
   queryKey: [...NOTIFICATIONS_KEY, 'unread-count'],
   queryFn: () => getUnreadNotificationCount(),
   meta: { isSilent: true },
 };
+
+export async function refreshNotifications(): Promise<void> {
+  // Invalidation alone does not restart a first load, whose response can predate the change.
+  await queryClient.cancelQueries({ queryKey: NOTIFICATIONS_KEY });
+  await queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY });
+}
 
 /** Reads the count that `NotificationListener` keeps current, so that opening a screen sends no request for it. */
 export function useUnreadCount(): number {
@@ -40,10 +46,9 @@ export function useNotifications(): UseInfiniteQueryResult<InfiniteData<Notifica
 }
 
 export function useMarkRead(): UseMutationResult<void, Error, string> {
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (id: string) => markNotificationRead(id),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY }),
+    onSuccess: refreshNotifications,
     // An item opened offline is marked once the API is reachable again.
     networkMode: 'online',
     meta: { isSilent: true, skipsInvalidation: true },

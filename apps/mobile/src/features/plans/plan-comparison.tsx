@@ -40,7 +40,7 @@ function renderValue(value: ComparisonValue, isSelected: boolean): ReactNode {
   if (value === true) return <Icon name="checkmark-circle" size={20} color="primary" />;
   if (value === false) return <Icon name="remove" size={18} color="textSecondary" />;
   return (
-    <Text variant="label" align="center" color={isSelected ? 'primary' : 'text'}>
+    <Text variant="label" align="center" color={isSelected ? 'primary' : 'text'} numberOfLines={1} adjustsFontSizeToFit>
       {value}
     </Text>
   );
@@ -90,7 +90,7 @@ const useStyles = createStyles(({ colors }) => ({
   table: { gap: 0, paddingVertical: 0, paddingRight: spacing.sm, overflow: 'hidden' },
   headerRow: { flexDirection: 'row', minHeight: 44 },
   row: { flexDirection: 'row', minHeight: 60, borderTopWidth: 1, borderTopColor: colors.divider },
-  labelCell: { flex: 1.45, justifyContent: 'center', paddingVertical: spacing.sm },
+  labelCell: { flex: 1.3, justifyContent: 'center', paddingVertical: spacing.sm },
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   selectedCell: { backgroundColor: colors.primarySoft },
 }));

@@ -87,5 +87,5 @@ export function PlanPicker({ offers, currentPlan, selectedPlan, onSelect }: Plan
 const styles = StyleSheet.create({
   slot: { flex: 1 },
   tile: { flexGrow: 1, paddingHorizontal: spacing.md },
-  titleRow: { minHeight: 22, marginBottom: spacing.xs },
+  titleRow: { minHeight: 24, marginBottom: spacing.xxs },
 });

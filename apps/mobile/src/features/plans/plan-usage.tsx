@@ -9,7 +9,7 @@ import { formatDateTime } from '@/lib/format-date';
 
 const USAGE_LABELS: Partial<Record<PlanLimitName, string>> = {
   applications: 'Applications this month',
-  testAttempts: 'Most attempts at one test today',
+  testAttempts: 'Attempts today at one test',
   openJobs: 'Jobs open now',
 };
 
@@ -21,7 +21,7 @@ function UsageMeter({ name, used, limit, resetsAt }: PlanUsageDto): ReactElement
         <Text variant="label" flex>
           {label}
         </Text>
-        <Text variant="label">{limit === null ? `${used} · No limit` : `${used} of ${limit}`}</Text>
+        <Text variant="label">{limit === null ? `${used} used, no limit` : `${used} of ${limit}`}</Text>
       </Row>
       {limit !== null && <ProgressBar label={label} value={used} max={limit} />}
       {limit !== null && resetsAt !== null && (

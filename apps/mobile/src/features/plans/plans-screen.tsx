@@ -52,8 +52,9 @@ export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactE
   const role = user.role ?? 'candidate';
   const offers = query.data?.offers ?? [];
   const currentPlan = query.data?.entitlement.plan ?? user.plan;
-  // A link can name any limit, so only the limits of the user's role count.
-  const limitName = offers.at(0)?.limits.find(({ name }) => name === route.params?.limit)?.name;
+  // A link can name any limit, so it counts only if the current plan has it.
+  const currentLimits = offers.find(({ plan }) => plan === currentPlan)?.limits;
+  const limitName = currentLimits?.find(({ name, value }) => name === route.params?.limit && value !== null)?.name;
   const upgrades = getUpgrades(offers, currentPlan, limitName);
   const selectedPlan = chosenPlan ?? upgrades.at(0)?.plan ?? currentPlan;
 

@@ -64,6 +64,7 @@ export function InviteCard({ summary }: { summary: ReferralSummaryDto }): ReactE
         variant="success"
         icon="logo-whatsapp"
         label="Share on WhatsApp"
+        style={styles.shareButton}
         onPress={() => void textSharer.shareOnWhatsApp(getInviteMessage(summary))}
       />
     </>
@@ -79,6 +80,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
   },
+  shareButton: { marginBottom: spacing.md },
   codePanel: {
     padding: spacing.md,
     paddingLeft: spacing.lg,

@@ -12,7 +12,7 @@ import { formatNumber } from '@/lib/format-number';
 
 const STEP_WORDING: Record<ReferralStep, { need: string; task: string }> = {
   profile: { need: 'a profile', task: 'finish your profile' },
-  test: { need: 'one test', task: 'take one mock test' },
+  test: { need: 'a test', task: 'take one mock test' },
 };
 
 const INELIGIBILITY_LABELS: Record<IneligibilityReason, string> = {
@@ -45,7 +45,7 @@ function getReminderMessage(remainingSteps: ReferralStep[]): string {
 export function ReferralRow({ referral }: { referral: ReferralDto }): ReactElement {
   const { textSharer } = useAdapters();
   const { name, state, rewardPoints, remainingSteps, createdAt } = referral;
-  const title = name ?? `Joined ${formatDate(createdAt)}`;
+  const title = name ?? `A friend, ${formatDate(createdAt)}`;
 
   return (
     <ListRow

@@ -77,6 +77,12 @@ const STYLES = html`<style>
   li {
     color: var(--secondary);
   }
+  ul {
+    padding-left: 20px;
+  }
+  li + li {
+    margin-top: 8px;
+  }
   a {
     color: var(--primary);
   }
