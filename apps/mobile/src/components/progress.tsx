@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { durations, radii, spacing, useEasedValue, useTheme, type ColorName } from '@/theme';
 import { Row } from './layout';
@@ -42,13 +42,14 @@ export function ProgressBar({
 interface ScoreBarProps extends ProgressBarProps {
   /** Replaces the number at the end, such as "4/5". */
   valueText?: string;
+  labelWidth?: DimensionValue;
 }
 
 /** A row of label, bar and value. */
-export function ScoreBar({ valueText, ...props }: ScoreBarProps): ReactElement {
+export function ScoreBar({ valueText, labelWidth = '35%', ...props }: ScoreBarProps): ReactElement {
   return (
     <Row gap="md">
-      <Text variant="label" style={styles.scoreLabel}>
+      <Text variant="label" style={{ width: labelWidth }}>
         {props.label}
       </Text>
       <View style={styles.flex}>
@@ -95,7 +96,6 @@ export function SegmentedProgress({ segments, label, groupSize }: SegmentedProgr
 const styles = StyleSheet.create({
   bar: { height: 6, borderRadius: radii.pill },
   flex: { flex: 1 },
-  scoreLabel: { width: '35%' },
   scoreValue: { minWidth: 28, flexShrink: 0 },
   segments: { flexDirection: 'row' },
   groupStart: { marginLeft: spacing.xs },

@@ -61,6 +61,7 @@ describe('import', () => {
     ['a BOM and CRLF', `\uFEFF${HEADER}\n${ROW}\n`.replaceAll('\n', '\r\n')],
     ['semicolons', `sep=;\n${HEADER}\n${ROW}`.replace(/,(?! )/g, ';')],
     ['a title row and blank rows', `Java questions,,,\n\n${HEADER}\n,,,,\n${ROW}\n\n`],
+    ['no-break spaces', `${HEADER}\n${ROW.replaceAll(' ', '\u00a0')}`],
     ['a column of notes', `${HEADER},Notes\n${ROW},Check this`],
     [
       'reordered, capitalised headers and values',

@@ -4,7 +4,7 @@ import type { LeaderboardEntryDto } from '@/api/generated/api.schemas';
 import { Avatar } from '@/components/avatar';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
-import { Tag } from '@/components/tag';
+import { ProBadge } from '@/components/pro-badge';
 import { Text } from '@/components/text';
 import { formatCount, formatNumber } from '@/lib/format-number';
 import { createStyles, radii, spacing } from '@/theme';
@@ -27,11 +27,15 @@ function PodiumStep({ entry }: { entry: LeaderboardEntryDto }): ReactElement {
   const isFirst = entry.rank === 1;
   return (
     <Column flex gap="xs" align="center" accessible role="listitem" aria-label={describeEntry(entry)}>
-      {entry.highlighted && <Tag tone="violet" label="Pro" />}
       <View style={[styles.avatarRing, entry.highlighted && styles.proBorder, isFirst && styles.firstRing]}>
         <Avatar name={entry.name} size={48} />
+        {entry.highlighted && (
+          <View style={styles.podiumBadge}>
+            <ProBadge />
+          </View>
+        )}
       </View>
-      <Text variant="label" align="center" numberOfLines={2} color={entry.isOwn ? 'primary' : 'text'}>
+      <Text variant="label" align="center" numberOfLines={1} color={entry.isOwn ? 'primary' : 'text'}>
         {getName(entry)}
       </Text>
       <View style={[styles.step, isFirst && styles.firstStep, { minHeight: STEP_HEIGHTS[entry.rank - 1] }]}>
@@ -85,7 +89,7 @@ export function LeaderRow({ entry }: { entry: LeaderboardEntryDto }): ReactEleme
           <Text variant="subheading" numberOfLines={2}>
             {getName(entry)}
           </Text>
-          {entry.highlighted && <Tag tone="violet" label="Pro" />}
+          {entry.highlighted && <ProBadge />}
         </Row>
         <Text variant="label" color="accentText">
           {formatNumber(entry.points)} pts
@@ -109,6 +113,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   avatarRing: { padding: spacing.xxs, borderRadius: radii.pill, borderWidth: 2, borderColor: colors.surface },
+  podiumBadge: { position: 'absolute', bottom: -spacing.xs, alignSelf: 'center' },
   firstRing: { borderColor: colors.accent },
   step: {
     alignSelf: 'stretch',
@@ -123,7 +128,8 @@ const useStyles = createStyles(({ colors }) => ({
   rowBackground: { paddingHorizontal: spacing.sm, backgroundColor: colors.surface },
   divider: { height: 1, marginHorizontal: spacing.sm, backgroundColor: colors.divider },
   row: {
-    minHeight: 56,
+    minHeight: 52,
+    marginVertical: spacing.xxs,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.medium,

@@ -86,7 +86,7 @@ export function RankChart({ history }: { history: RankHistoryEntryDto[] }): Reac
           )}
         </View>
         <Row justify="space-between">
-          <AxisLabel>{history.length > 1 ? `${DAY_COUNT} days ago` : 'Your line starts here tomorrow'}</AxisLabel>
+          <AxisLabel>{history.length > 1 ? `${DAY_COUNT} days ago` : 'Your chart grows each day'}</AxisLabel>
           <AxisLabel>Today</AxisLabel>
         </Row>
       </Column>

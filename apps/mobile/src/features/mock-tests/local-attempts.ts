@@ -4,7 +4,7 @@ import { createUserStore } from '@/api/user-storage';
 const LAUNCH_ID = Math.random().toString(36).slice(2);
 
 /** An attempt that this device has opened and not yet submitted. It outlives the app's process. */
-export interface LocalAttempt extends Pick<TestAttemptDto, 'id' | 'answers' | 'deadline'> {
+export interface LocalAttempt extends Pick<TestAttemptDto, 'id' | 'answers' | 'deadline' | 'answersDueAt'> {
   launchId: string;
   hasUnsentAnswers: boolean;
   isSubmissionRequested: boolean;
@@ -16,18 +16,26 @@ export function getLocalAttempt(id: string): LocalAttempt | undefined {
   return useLocalAttempts.getState().attempts.find((attempt) => attempt.id === id);
 }
 
-export function useLocalAttempt(id: string | null): LocalAttempt | undefined {
+export function useLocalAttempt(id: string): LocalAttempt | undefined {
   return useLocalAttempts(({ attempts }) => attempts.find((attempt) => attempt.id === id));
 }
 
 /** An attempt from an earlier launch is submitted without a request: the app was closed during the test. */
-export function isAwaitingSubmission(attempt: LocalAttempt | undefined): boolean {
-  return attempt !== undefined && (attempt.isSubmissionRequested || attempt.launchId !== LAUNCH_ID);
+export function isAwaitingSubmission(attempt: LocalAttempt): boolean {
+  return attempt.isSubmissionRequested || attempt.launchId !== LAUNCH_ID;
 }
 
-export function addLocalAttempt({ id, answers, deadline }: TestAttemptDto): void {
+export function addLocalAttempt({ id, answers, deadline, answersDueAt }: TestAttemptDto): void {
   if (getLocalAttempt(id)) return;
-  const attempt = { id, answers, deadline, launchId: LAUNCH_ID, hasUnsentAnswers: false, isSubmissionRequested: false };
+  const attempt = {
+    id,
+    answers,
+    deadline,
+    answersDueAt,
+    launchId: LAUNCH_ID,
+    hasUnsentAnswers: false,
+    isSubmissionRequested: false,
+  };
   useLocalAttempts.setState(({ attempts }) => ({ attempts: [...attempts, attempt] }));
 }
 

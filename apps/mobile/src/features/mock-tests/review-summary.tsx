@@ -79,6 +79,7 @@ export function ReviewSummary({ review }: { review: TestReviewDto }): ReactEleme
           <ScoreBar
             key={result.topic}
             label={result.topic}
+            labelWidth="44%"
             value={result.correctCount}
             max={result.questionCount}
             valueText={`${result.correctCount}/${result.questionCount}`}

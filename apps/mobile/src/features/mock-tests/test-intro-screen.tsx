@@ -7,12 +7,12 @@ import { Callout } from '@/components/callout';
 import { Card } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { IconText } from '@/components/icon-text';
+import { Row } from '@/components/layout';
 import { getVisibleData, QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { PointsBadge } from '@/components/tag';
-import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
-import { formatDateTime } from '@/lib/format-date';
+import { formatTime } from '@/lib/format-date';
 import { TRACK_LABELS } from '@/lib/labels';
 import { openPlans } from '@/navigation/navigation-ref';
 import type { ScreenProps } from '@/navigation/route-params';
@@ -30,7 +30,7 @@ function isLimitReached({ quota, openAttemptId }: TrackTestDto): boolean {
 }
 
 function describeQuota({ remaining, limit, resetsAt }: QuotaDto): string {
-  const reset = resetsAt ? ` · Resets ${formatDateTime(resetsAt)}` : '';
+  const reset = resetsAt ? ` · Resets at ${formatTime(resetsAt)}` : '';
   return `${remaining} of ${limit} left today${reset}`;
 }
 
@@ -65,7 +65,7 @@ function TestSummary({ test, overview }: TestProps): ReactElement {
       <ScoreCard
         score={bestScore}
         title={bestScore === null ? 'Prove your skill' : 'Your best'}
-        message="Your best score counts toward your rank."
+        message={bestScore === null ? 'Your best score counts toward your rank.' : 'It counts toward your rank.'}
       >
         {availablePoints > 0 && (
           <Row>
@@ -79,7 +79,7 @@ function TestSummary({ test, overview }: TestProps): ReactElement {
           title={`No more ${TRACK_LABELS[track]} attempts today`}
           message={
             overview.upgradeLimit
-              ? `Upgrade to Premium for ${overview.upgradeLimit} attempts a day on every test.`
+              ? `Upgrade to Premium for ${overview.upgradeLimit} attempts a day.`
               : 'Review your mistakes, or try another test.'
           }
         />

@@ -1,8 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import type { TestReviewDto } from '@/api/generated/api.schemas';
 import { saveTestAnswers, submitTest } from '@/api/generated/mock-tests';
+import { queryClient } from '@/api/query-client';
 import { useBackgroundSync } from '@/api/use-background-sync';
-import { hasErrorCode, isRejectedRequest } from '@/lib/errors';
+import { isRejectedRequest } from '@/lib/errors';
 import { TRACK_LABELS } from '@/lib/labels';
 import { showToast } from '@/lib/toast';
 import { navigationRef } from '@/navigation/navigation-ref';
@@ -42,10 +43,11 @@ async function sendLocalAttempt(id: string): Promise<void> {
       markAnswersSent(id, answers);
     }
   } catch (error) {
+    if (!isRejectedRequest(error)) throw error;
     // Submitting a closed attempt records the answers as late, so that the review can name them.
-    if (hasErrorCode(error, 'test_closed')) requestSubmission(id);
-    else if (isRejectedRequest(error)) removeLocalAttempt(id);
-    else throw error;
+    if (error.code === 'test_closed') return requestSubmission(id);
+    removeLocalAttempt(id);
+    void queryClient.invalidateQueries();
   }
 }
 

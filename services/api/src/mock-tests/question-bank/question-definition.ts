@@ -3,10 +3,12 @@ import { DIFFICULTIES, TRACKS } from '../../common/enums.js';
 import { STORABLE_TEXT_PATTERN } from '../../common/validation/fields.js';
 import { OPTION_COUNT } from '../test-rules.js';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string({ error: 'must be text' })
-    .overwrite((text) => text.replace(/\r\n?/g, '\n').trim())
+    .overwrite((text) => text.replace(/\r\n?/g, '\n').replaceAll(NO_BREAK_SPACE, ' ').trim())
     .max(maxLength, `must have at most ${maxLength} characters`)
     .regex(STORABLE_TEXT_PATTERN, 'must not contain a NUL character');
 }
