@@ -49,7 +49,7 @@ type Screens = { [Name in Exclude<keyof StackParams, 'Tabs'>]: ComponentType<Scr
 >;
 
 // prettier-ignore
-export const SCREENS: Partial<Screens> = {
+export const SCREENS: Screens = {
   Apply: ApplyScreen,
   Welcome: WelcomeScreen,
   CheckEmail: CheckEmailScreen,

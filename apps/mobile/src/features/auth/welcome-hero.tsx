@@ -9,7 +9,7 @@ import { radii, spacing } from '@/theme';
 import { LadderArt } from './ladder-art';
 
 const MILESTONE_PITCH = 68;
-const MILESTONE_BOTTOM_MARGIN = 14;
+const MILESTONE_BOTTOM_MARGIN = 26;
 const HERO_MAX_FONT_SCALE = 1.3;
 
 export function WelcomeHero(): ReactElement {
