@@ -3,18 +3,8 @@ import { blockApi, openApp, waitUntilCached } from './support/app';
 import { createCandidate, createJob, createRecruiter } from './support/factories';
 import { expect, test } from './support/fixtures';
 import { getEmailCode, getEmailLink, waitForEmail } from './support/inbox';
+import { followLink, requestLink } from './support/sign-in';
 import { createUser, generateEmail } from './support/users';
-
-async function requestLink(page: Page, email: string) {
-  await page.getByRole('textbox', { name: 'Email', exact: true }).fill(email);
-  await page.getByRole('button', { name: 'Email me a link' }).click();
-  await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
-}
-
-async function followLink(page: Page, link: string) {
-  await page.goto(link);
-  await page.getByRole('link', { name: 'Open Firstrung' }).click();
-}
 
 const getRoleChoice = (page: Page) => page.getByRole('heading', { name: 'What brings you here?' });
 

@@ -1,12 +1,11 @@
 import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import type {
   CreateJobDto,
   OwnJobDto,
   SaveCompanyDto,
   SaveProfileDto,
 } from '../../apps/mobile/src/api/generated/api.schemas';
-import { ROOT_DIRECTORY } from './paths';
+import { RESUME_PATH } from './files';
 import type { Server } from './server';
 import { createUser, type TestUser, type UserOptions } from './users';
 
@@ -22,7 +21,7 @@ export async function createCandidate(
 
 export async function completeProfile(candidate: TestUser, profile: SaveProfileDto = {}): Promise<void> {
   const resumeForm = new FormData();
-  resumeForm.set('file', new Blob([await readFile(join(ROOT_DIRECTORY, 'e2e/fixtures/resume.pdf'))]), 'resume.pdf');
+  resumeForm.set('file', new Blob([await readFile(RESUME_PATH)]), 'resume.pdf');
   await candidate.api.put('/me/resume', resumeForm);
   await candidate.api.put('/me/profile', {
     name: 'Ananya Rao',

@@ -99,3 +99,8 @@ export async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
   await act(async () => void fireEvent.press(button));
 }
+
+export async function typeText(label: string, text: string) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => void fireEvent.changeText(input, text));
+}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { ColorName } from '@/theme';
 import { Chip } from './chip';
 import { Field, type FieldProps } from './field';
 import { Row } from './layout';
@@ -8,10 +9,18 @@ interface ChipFieldProps<Value> extends FieldProps {
   options: readonly Option<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
+  /** The idle fill. Use `background` inside a card or a sheet. */
+  background?: ColorName;
 }
 
 /** A choice among a few short options, all in view. */
-export function ChipField<Value>({ options, value, onChange, ...fieldProps }: ChipFieldProps<Value>): ReactElement {
+export function ChipField<Value>({
+  options,
+  value,
+  onChange,
+  background,
+  ...fieldProps
+}: ChipFieldProps<Value>): ReactElement {
   return (
     <Field {...fieldProps}>
       <Row wrap role="group" aria-label={fieldProps.label}>
@@ -19,6 +28,7 @@ export function ChipField<Value>({ options, value, onChange, ...fieldProps }: Ch
           <Chip
             key={option.label}
             label={option.label}
+            background={background}
             selected={option.value === value}
             onPress={() => onChange(option.value)}
           />

@@ -47,3 +47,8 @@ export function getMatchLabel(score: number): string {
   if (score >= 50) return 'Good match';
   return score >= MIN_PARTIAL_MATCH_SCORE ? 'Partial match' : 'Low match';
 }
+
+/** "11-50" → "11–50" */
+export function formatSizeBand(sizeBand: string): string {
+  return sizeBand.replace('-', '–');
+}

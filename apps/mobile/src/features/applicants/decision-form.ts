@@ -8,6 +8,7 @@ import {
   changeApplicationStatusBodyMessageMax as MAX_MESSAGE_LENGTH,
 } from '@/api/generated/limits/applications';
 import { ApiError } from '@/lib/errors';
+import { createTextSchema } from '@/lib/text-schema';
 import type { Decision, DecisionChange } from './decisions';
 
 const DEFAULT_INTERVIEW_HOUR = 11;
@@ -15,7 +16,7 @@ const DEFAULT_INTERVIEW_HOUR = 11;
 export const DECISION_SCHEMA = z
   .object({
     status: z.custom<Decision>(),
-    message: z.string().trim().max(MAX_MESSAGE_LENGTH, `Use at most ${MAX_MESSAGE_LENGTH} characters.`),
+    message: createTextSchema(MAX_MESSAGE_LENGTH),
     venueField: z.enum(['meetingUrl', 'location']),
     startsAt: z.string(),
     meetingUrl: z.string().trim(),

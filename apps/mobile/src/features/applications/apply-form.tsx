@@ -20,13 +20,14 @@ import { useRequestPushPermissionOnce } from '@/features/notifications/push-perm
 import { describeMissingFields } from '@/features/profile/missing-fields';
 import { useProfileQuery } from '@/features/profile/queries';
 import { playHaptic } from '@/lib/haptics';
+import { createTextSchema } from '@/lib/text-schema';
 import { useIsOffline } from '@/lib/use-is-offline';
 import { openPlans } from '@/navigation/navigation-ref';
 import { JobHeading } from './job-heading';
 import { SharedProfile } from './shared-profile';
 
 const APPLY_SCHEMA = z.object({
-  coverNote: z.string().trim().max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters.`),
+  coverNote: createTextSchema(MAX_NOTE_LENGTH),
 });
 
 /** Unsent cover notes by job id. */

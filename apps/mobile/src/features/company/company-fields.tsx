@@ -3,8 +3,8 @@ import { Controller } from 'react-hook-form';
 import { SizeBand } from '@/api/generated/api.schemas';
 import { ChipField } from '@/components/chip-field';
 import { FormTextField } from '@/components/text-field';
+import { formatSizeBand } from '@/lib/labels';
 import { LogoField } from './logo-field';
-import { formatSizeBand } from './size-band';
 import type { CompanyEditor } from './use-company-editor';
 
 const SIZE_OPTIONS = Object.values(SizeBand).map((value) => ({ value, label: formatSizeBand(value) }));

@@ -16,8 +16,8 @@ import { Text } from '@/components/text';
 import { formatReplyStatistics } from '@/features/discovery/company-signals';
 import { AccountLinks } from '@/features/profile/account-links';
 import { formatCount } from '@/lib/format-number';
+import { formatSizeBand } from '@/lib/labels';
 import { useOwnCompanyQuery } from './queries';
-import { formatSizeBand } from './size-band';
 
 function CompanyHero({ company: { name, logoUrl, sizeBand, website } }: { company: CompanyDto }): ReactElement {
   return (

@@ -1,17 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { mockApi } from '@test/mock-api';
 import { createCompany, createPickerAdapters } from '@test/profile-fixtures';
-import { createUser, getCurrentRoute, renderScreen } from '@test/render-app';
+import { createUser, getCurrentRoute, pressButton, renderScreen } from '@test/render-app';
 import { PermissionDeniedError } from '@/lib/errors';
 import { CompanyEditScreen } from './company-edit-screen';
 import { CompanyScreen } from './company-screen';
 import { CompanySetupScreen } from './company-setup-screen';
-
-async function press(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function renderRecruiterScreen(component, { company = createCompany(), pickerError = undefined } = {}) {
   mockApi.onGet('/me/company').reply(200, company);
@@ -26,7 +21,7 @@ describe('Company Setup', () => {
   it('needs a name and a size', async () => {
     await renderRecruiterScreen(CompanySetupScreen);
 
-    await press('Start hiring');
+    await pressButton('Start hiring');
 
     expect(await screen.findByText('Enter your company’s name.')).toBeOnTheScreen();
     expect(screen.getByText('Choose a size.')).toBeOnTheScreen();
@@ -38,8 +33,8 @@ describe('Company Setup', () => {
       pickerError: new PermissionDeniedError('Photo access was denied'),
     });
 
-    await press('Choose logo');
-    await press(/Open your phone’s settings/);
+    await pressButton('Choose logo');
+    await pressButton(/Open your phone’s settings/);
 
     expect(openSettings).toHaveBeenCalled();
   });
@@ -52,7 +47,7 @@ describe('Company Edit', () => {
       .onPut('/me/company')
       .reply(400, { code: 'validation_failed', fieldErrors: { website: 'Enter a web address.' } });
 
-    await press('Save changes');
+    await pressButton('Save changes');
 
     expect(await screen.findByText('Enter a web address.')).toBeOnTheScreen();
   });
@@ -62,9 +57,9 @@ describe('Company Edit', () => {
     mockApi
       .onPut('/me/company/logo')
       .reply(400, { code: 'validation_failed', fieldErrors: { file: 'We can’t read this file.' } });
-    await press('Choose logo');
+    await pressButton('Choose logo');
 
-    await press('Save changes');
+    await pressButton('Save changes');
 
     expect(await screen.findByText('We can’t read this file.')).toBeOnTheScreen();
     expect(getCurrentRoute().name).toBe('ScreenUnderTest');
@@ -73,9 +68,9 @@ describe('Company Edit', () => {
   it('deletes a removed logo on saving', async () => {
     await renderRecruiterScreen(CompanyEditScreen, { company: createCompany({ logoUrl: '/api/v1/logos/1.webp' }) });
     mockApi.onDelete('/me/company/logo').reply(200, createCompany());
-    await press('Remove logo');
+    await pressButton('Remove logo');
 
-    await press('Save changes');
+    await pressButton('Save changes');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
     expect(mockApi.history.delete).toHaveLength(1);

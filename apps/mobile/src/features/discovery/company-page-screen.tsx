@@ -12,6 +12,7 @@ import { SectionHeader } from '@/components/section-header';
 import { SkeletonCards } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { formatCount } from '@/lib/format-number';
+import { formatSizeBand } from '@/lib/labels';
 import type { ScreenProps } from '@/navigation/route-params';
 import { spacing } from '@/theme';
 import { CompanySignals } from './company-signals';
@@ -29,7 +30,7 @@ function CompanyCard({ company }: { company: CompanyDto }): ReactElement {
           <Text variant="title" role="heading">
             {name}
           </Text>
-          <Text color="textSecondary">{sizeBand.replace('-', '–')} people</Text>
+          <Text color="textSecondary">{formatSizeBand(sizeBand)} people</Text>
         </Column>
       </Row>
       <CompanySignals {...company} />

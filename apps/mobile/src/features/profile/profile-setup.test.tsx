@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { mockApi, setNetworkConnected } from '@test/mock-api';
 import { createPickerAdapters, createProfile } from '@test/profile-fixtures';
-import { renderScreen } from '@test/render-app';
+import { pressButton, renderScreen, typeText } from '@test/render-app';
 import { ProfileSetupScreen } from './setup/profile-setup-screen';
 
 const EMPTY_PROFILE = createProfile({
@@ -31,27 +31,18 @@ async function renderSetup(pickerOptions = {}) {
   await screen.findByLabelText('Full name');
 }
 
-async function press(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-async function type(label: string, text: string) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
-
 async function uploadResume(suggestions = {}) {
   mockApi
     .onPut('/me/resume')
     .reply(200, { fileName: 'cv.pdf', sizeBytes: 1024, suggestions: { ...SUGGESTIONS, ...suggestions } });
-  await press(/^(Upload|Replace) résumé$/);
+  await pressButton(/^(Upload|Replace) résumé$/);
   await screen.findByText('Filled in from your résumé');
 }
 
 async function openLastStep() {
-  await type('Full name', 'Asha');
-  await press('Continue');
-  await press('Continue');
+  await typeText('Full name', 'Asha');
+  await pressButton('Continue');
+  await pressButton('Continue');
   await screen.findByText('Step 3 of 3');
 }
 
@@ -64,7 +55,7 @@ function getSavedProfiles() {
 describe('résumé autofill', () => {
   it('fills blank fields and keeps typed ones', async () => {
     await renderSetup();
-    await type('Full name', 'प्रिया');
+    await typeText('Full name', 'प्रिया');
 
     await uploadResume();
 
@@ -76,7 +67,7 @@ describe('résumé autofill', () => {
   it('replaces what an earlier résumé filled in, but not a correction', async () => {
     await renderSetup();
     await uploadResume();
-    await type('Degree', 'B.Tech IT');
+    await typeText('Degree', 'B.Tech IT');
 
     await uploadResume({ degree: 'MBA', college: 'Deccan College' });
 
@@ -95,7 +86,7 @@ describe('résumé autofill', () => {
   it('refuses a file over 5 MB without sending it', async () => {
     await renderSetup({ size: 5 * 1024 * 1024 + 1 });
 
-    await press('Upload résumé');
+    await pressButton('Upload résumé');
 
     expect(await screen.findByText(/larger than 5 MB/)).toBeOnTheScreen();
     expect(mockApi.history.put).toEqual([]);
@@ -107,7 +98,7 @@ describe('résumé autofill', () => {
       .onPut('/me/resume')
       .reply(400, { code: 'validation_failed', fieldErrors: { file: 'This PDF has a password.' } });
 
-    await press('Upload résumé');
+    await pressButton('Upload résumé');
 
     expect(await screen.findByText('This PDF has a password.')).toBeOnTheScreen();
   });
@@ -117,7 +108,7 @@ describe('the steps', () => {
   it('need a name to continue', async () => {
     await renderSetup();
 
-    await press('Continue');
+    await pressButton('Continue');
 
     expect(await screen.findByText('Enter your name.')).toBeOnTheScreen();
     expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
@@ -126,12 +117,12 @@ describe('the steps', () => {
   it('save once at the end, with a skill that was typed but not added', async () => {
     await renderSetup();
     mockApi.onPut('/me/profile').reply(200, createProfile());
-    await type('Full name', 'Asha');
-    await press('Continue');
-    await type('Add a skill', 'Tally');
-    await press('Continue');
+    await typeText('Full name', 'Asha');
+    await pressButton('Continue');
+    await typeText('Add a skill', 'Tally');
+    await pressButton('Continue');
 
-    await press('See my matches');
+    await pressButton('See my matches');
 
     await waitFor(() =>
       expect(getSavedProfiles()).toMatchObject([{ name: 'Asha', skills: ['Tally'], searchable: false }]),
@@ -155,18 +146,20 @@ describe('the steps', () => {
       .reply(400, { code: 'validation_failed', fieldErrors: { name: 'Remove the unsupported character.' } });
     await openLastStep();
 
-    await press('See my matches');
+    await pressButton('See my matches');
 
     expect(await screen.findByText('Remove the unsupported character.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Asha');
   });
 
   it('go back one step with Android’s back button', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderSetup();
     await openLastStep();
 
     await act(async () => addListener.mock.lastCall[1]());
+    platform.restore();
 
     expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen();
   });

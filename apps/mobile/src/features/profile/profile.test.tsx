@@ -1,19 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { mockApi } from '@test/mock-api';
 import { createPickerAdapters, createProfile } from '@test/profile-fixtures';
-import { getCurrentRoute, renderScreen } from '@test/render-app';
+import { getCurrentRoute, pressButton, renderScreen, typeText } from '@test/render-app';
 import { ProfileEditScreen } from './profile-edit-screen';
 import { ProfileScreen } from './summary/profile-screen';
-
-async function press(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-async function type(label: string, text: string) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}
 
 describe('Profile Edit', () => {
   beforeEach(async () => {
@@ -23,9 +13,9 @@ describe('Profile Edit', () => {
 
   it('closes after saving', async () => {
     mockApi.onPut('/me/profile').reply(200, createProfile());
-    await type('Short bio', 'I build payment tools.');
+    await typeText('Short bio', 'I build payment tools.');
 
-    await press('Save changes');
+    await pressButton('Save changes');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
     expect(JSON.parse(mockApi.history.put[0].data).bio).toBe('I build payment tools.');
@@ -33,18 +23,18 @@ describe('Profile Edit', () => {
 
   it('keeps what was typed when saving fails', async () => {
     mockApi.onPut('/me/profile').reply(500);
-    await type('Short bio', 'I build payment tools.');
+    await typeText('Short bio', 'I build payment tools.');
 
-    await press('Save changes');
+    await pressButton('Save changes');
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Short bio')).toHaveDisplayValue('I build payment tools.');
   });
 
   it('asks before discarding changes', async () => {
-    await type('Degree', 'MCA');
+    await typeText('Degree', 'MCA');
 
-    await press('Back');
+    await pressButton('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -54,7 +44,7 @@ describe('Profile Edit', () => {
       .onPut('/me/resume')
       .reply(200, { fileName: 'cv.pdf', sizeBytes: 1024, suggestions: { skills: ['Java', 'Docker'] } });
 
-    await press('Replace résumé');
+    await pressButton('Replace résumé');
 
     expect(await screen.findByRole('button', { name: 'Add Docker' })).toBeOnTheScreen();
     expect(screen.getByText('2 of 20')).toBeOnTheScreen();
@@ -65,16 +55,16 @@ describe('Profile Edit', () => {
       .onPost('/skills/canonicalization', { skills: ['Java', 'SQL', 'ReactJS', 'react.js', 'Node JS'] })
       .reply(200, { items: ['Java', 'SQL', 'React', 'Node.js'] });
 
-    await type('Add a skill', 'ReactJS, react.js; Node JS');
+    await typeText('Add a skill', 'ReactJS, react.js; Node JS');
 
     expect(await screen.findByRole('button', { name: 'Remove Node.js' })).toBeOnTheScreen();
     expect(screen.getByText('4 of 20')).toBeOnTheScreen();
   });
 
   it('keeps every pasted skill and does not save more than 20', async () => {
-    await type('Add a skill', Array.from({ length: 20 }, (_, index) => `Skill ${index}`).join(', '));
+    await typeText('Add a skill', Array.from({ length: 20 }, (_, index) => `Skill ${index}`).join(', '));
 
-    await press('Save changes');
+    await pressButton('Save changes');
 
     expect(screen.getByText('You can list 20 skills. Remove 2.')).toBeOnTheScreen();
     expect(mockApi.history.put).toEqual([]);
@@ -82,9 +72,9 @@ describe('Profile Edit', () => {
 
   it('suggests the canonical city as the user types', async () => {
     mockApi.onGet('/cities/suggestions').reply(200, { items: ['Gurugram'] });
-    await type('City', 'gurg');
+    await typeText('City', 'gurg');
 
-    await press('Choose Gurugram');
+    await pressButton('Choose Gurugram');
 
     expect(screen.getByLabelText('City')).toHaveDisplayValue('Gurugram');
   });
@@ -106,7 +96,7 @@ describe('the Profile tab', () => {
     mockApi.onGet('/me/resume').reply(200, new ArrayBuffer(8));
     const { adapters } = await renderScreen(ProfileScreen);
 
-    await press('Open résumé');
+    await pressButton('Open résumé');
 
     await waitFor(() =>
       expect(adapters.fileViewer.open).toHaveBeenCalledWith(expect.objectContaining({ name: 'resume.pdf' })),
@@ -118,7 +108,7 @@ describe('the Profile tab', () => {
     await renderScreen(ProfileScreen);
     await screen.findByRole('button', { name: 'Try again' });
 
-    await press(/Settings/);
+    await pressButton(/Settings/);
 
     expect(getCurrentRoute().name).toBe('Settings');
   });

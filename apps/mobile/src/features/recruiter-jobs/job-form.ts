@@ -10,6 +10,7 @@ import {
 } from '@/api/generated/limits/jobs';
 import { formatNumber } from '@/lib/format-number';
 import { RUPEES_PER_LAKH } from '@/lib/format-salary';
+import { createTextSchema } from '@/lib/text-schema';
 
 /** Salaries stay text: the server reads them. */
 export const JOB_FORM_SCHEMA = z
@@ -20,7 +21,7 @@ export const JOB_FORM_SCHEMA = z
       .min(createJobBodyTitleMin, 'Add a job title.')
       .max(createJobBodyTitleMax, `Use at most ${createJobBodyTitleMax} characters.`),
     type: z.enum(JobType),
-    location: z.string().trim().max(createJobBodyLocationMax, `Use at most ${createJobBodyLocationMax} characters.`),
+    location: createTextSchema(createJobBodyLocationMax),
     remote: z.boolean(),
     description: z
       .string()

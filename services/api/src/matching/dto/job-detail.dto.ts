@@ -1,4 +1,4 @@
-import { ApiProperty } from '@nestjs/swagger';
+import { ApiProperty, OmitType } from '@nestjs/swagger';
 import { APPLICATION_STATUSES, type ApplicationStatus } from '../../common/enums.js';
 import { CompanyDto } from '../../companies/dto/company.dto.js';
 import { JobDto } from '../../jobs/dto/job.dto.js';
@@ -22,9 +22,9 @@ export class OwnApplicationDto {
   status: ApplicationStatus;
 }
 
-export class JobDetailDto extends JobDto {
+export class JobDetailDto extends OmitType(JobDto, ['company']) {
   @ApiProperty({ type: CompanyDto })
-  override company: CompanyDto;
+  company: CompanyDto;
 
   @ApiProperty({ type: JobMatchDto, nullable: true, description: 'Null for the recruiter.' })
   match: JobMatchDto | null;

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/button';
+import { ChipField } from '@/components/chip-field';
 import { Sheet } from '@/components/sheet';
 import { CityField } from '@/features/skills/city-field';
-import { ChoiceChips } from './choice-chips';
 
 const MAJOR_CITIES = [
   'Bengaluru',
@@ -40,7 +40,13 @@ export function CitySheet({ city = '', onChange, onClose }: CitySheetProps): Rea
       footer={<Button label="Show jobs" onPress={() => chooseCity(typedCity)} />}
     >
       <CityField label="City" placeholder="Any city" value={typedCity} onChange={setTypedCity} />
-      <ChoiceChips label="Popular" options={CITY_OPTIONS} value={typedCity} onChange={chooseCity} />
+      <ChipField
+        background="background"
+        label="Popular"
+        options={CITY_OPTIONS}
+        value={typedCity}
+        onChange={chooseCity}
+      />
     </Sheet>
   );
 }

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/button';
+import { ChipField } from '@/components/chip-field';
 import { Row } from '@/components/layout';
 import { SwitchRow } from '@/components/selection';
 import { Sheet } from '@/components/sheet';
 import { CityField } from '@/features/skills/city-field';
-import { ChoiceChips } from './choice-chips';
 import { SALARY_OPTIONS, SORT_OPTIONS, TYPE_OPTIONS, type FeedFilters, type FeedFiltersProps } from './feed-filters';
 
 export function FilterSheet({ filters, onChange, onClose }: FeedFiltersProps & { onClose: () => void }): ReactElement {
@@ -34,19 +34,22 @@ export function FilterSheet({ filters, onChange, onClose }: FeedFiltersProps & {
         value={draft.city ?? ''}
         onChange={(city) => updateDraft({ city })}
       />
-      <ChoiceChips
+      <ChipField
+        background="background"
         label="Sort by"
         options={SORT_OPTIONS}
         value={draft.sort}
         onChange={(sort) => updateDraft({ sort })}
       />
-      <ChoiceChips
+      <ChipField
+        background="background"
         label="Job type"
         options={TYPE_OPTIONS}
         value={draft.type}
         onChange={(type) => updateDraft({ type })}
       />
-      <ChoiceChips
+      <ChipField
+        background="background"
         label="Minimum pay"
         options={SALARY_OPTIONS}
         value={draft.minSalary}

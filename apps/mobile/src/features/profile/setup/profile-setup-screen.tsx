@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { getCurrentUserKey, useCurrentUser } from '@/api/current-user';
 import type { ProfileDto } from '@/api/generated/api.schemas';
 import { Button } from '@/components/button';
@@ -23,7 +23,7 @@ function setStepIndex(stepIndex: number): void {
 
 function useAndroidBackToPreviousStep(stepIndex: number): void {
   useEffect(() => {
-    if (stepIndex === 0) return undefined;
+    if (Platform.OS !== 'android' || stepIndex === 0) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       setStepIndex(stepIndex - 1);
       return true;

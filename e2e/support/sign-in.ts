@@ -1,0 +1,12 @@
+import { expect, type Page } from '@playwright/test';
+
+export async function requestLink(page: Page, email: string) {
+  await page.getByRole('textbox', { name: 'Email', exact: true }).fill(email);
+  await page.getByRole('button', { name: 'Email me a link' }).click();
+  await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
+}
+
+export async function followLink(page: Page, link: string) {
+  await page.goto(link);
+  await page.getByRole('link', { name: 'Open Firstrung' }).click();
+}
