@@ -586,7 +586,6 @@ export type JobDetailDtoApplicationQuota = QuotaDto | null;
 export interface JobDetailDto {
   id: string;
   title: string;
-  company: CompanyDto;
   location: string;
   remote: boolean;
   type: JobType;
@@ -609,6 +608,7 @@ export interface JobDetailDto {
   description: string;
   skills: string[];
   createdAt: string;
+  company: CompanyDto;
   /**
    * Null for the recruiter.
    * @nullable
@@ -741,6 +741,28 @@ export interface VerifyReceiptDto {
    * @maxLength 20000
    */
   receipt: string;
+}
+
+export interface NameListDto {
+  items: string[];
+}
+
+export interface SkillListDto {
+  /**
+   * An entry may be a pasted list.
+   * @minItems 0
+   * @maxItems 50
+   */
+  skills: string[];
+}
+
+export interface SkillTextDto {
+  /**
+   * Free text, such as a job's title and description.
+   * @minLength 0
+   * @maxLength 6000
+   */
+  text: string;
 }
 
 export type NotificationType = (typeof NotificationType)[keyof typeof NotificationType];
@@ -1787,28 +1809,6 @@ export interface LabCompletionDto {
   rank: number | null;
 }
 
-export interface NameListDto {
-  items: string[];
-}
-
-export interface SkillListDto {
-  /**
-   * An entry may be a pasted list.
-   * @minItems 0
-   * @maxItems 50
-   */
-  skills: string[];
-}
-
-export interface SkillTextDto {
-  /**
-   * Free text, such as a job's title and description.
-   * @minLength 0
-   * @maxLength 6000
-   */
-  text: string;
-}
-
 export type ErrorCode = (typeof ErrorCode)[keyof typeof ErrorCode];
 
 // eslint-disable-next-line @typescript-eslint/no-redeclare
@@ -1997,6 +1997,22 @@ export type ListSavedJobsParams = {
   limit?: number;
 };
 
+export type SuggestSkillsParams = {
+  /**
+   * @minLength 0
+   * @maxLength 100
+   */
+  prefix: string;
+};
+
+export type SuggestCitiesParams = {
+  /**
+   * @minLength 0
+   * @maxLength 100
+   */
+  prefix: string;
+};
+
 export type ListNotificationsParams = {
   /**
    * @minLength 0
@@ -2126,20 +2142,4 @@ export type ListHiddenCompaniesParams = {
    * @maximum 100
    */
   limit?: number;
-};
-
-export type SuggestSkillsParams = {
-  /**
-   * @minLength 0
-   * @maxLength 100
-   */
-  prefix: string;
-};
-
-export type SuggestCitiesParams = {
-  /**
-   * @minLength 0
-   * @maxLength 100
-   */
-  prefix: string;
 };

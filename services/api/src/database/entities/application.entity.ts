@@ -20,7 +20,8 @@ export interface ApplicationEvent {
 @Entity('applications')
 @Unique(['candidateId', 'jobId'])
 @Index(['jobId', 'status'])
-@Index(['jobId', 'createdAt'])
+// Covers the reply statistics, which then read no table rows.
+@Index('applications_reply_statistics', ['jobId', 'createdAt', 'firstReplyAt', 'status', 'updatedAt'])
 @EnumCheck('status', APPLICATION_STATUSES)
 export class Application {
   @PrimaryGeneratedColumn('uuid')
