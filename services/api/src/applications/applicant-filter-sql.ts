@@ -7,6 +7,7 @@ import type { SqlParameters } from '../common/sql-parameters.js';
 export type ApplicantSortKey = [number, number, string];
 
 const APPLIED_AT_SQL = `date_part('epoch', applications.created_at)`;
+const BEST_SCORE_SQL = '(SELECT max(best_score) FROM track_scores WHERE candidate_id = applications.candidate_id)';
 
 /** For each sort: the join that it needs and its two ascending keys. A missing value sorts last. */
 const SORT_CLAUSES: Record<ApplicantSort, { join: string; firstKey: string; secondKey: string }> = {
@@ -21,15 +22,16 @@ const SORT_CLAUSES: Record<ApplicantSort, { join: string; firstKey: string; seco
     secondKey: `date_part('epoch', COALESCE(rank_standings.reached_at, applications.created_at))`,
   },
   testScore: {
-    join: 'CROSS JOIN LATERAL (SELECT max(best_score) AS score FROM track_scores WHERE candidate_id = applications.candidate_id) best_test',
-    firstKey: 'COALESCE(-best_test.score, 1)',
+    join: '',
+    firstKey: `COALESCE(-${BEST_SCORE_SQL}, 1)`,
     secondKey: APPLIED_AT_SQL,
   },
   date: { join: '', firstKey: '0', secondKey: `-${APPLIED_AT_SQL}` },
 };
 
+// Filters are scalar subqueries, not EXISTS, which the planner may answer by scanning every candidate.
 function buildProfileConditionSql(condition: string): string {
-  return `EXISTS (SELECT FROM candidate_profiles WHERE user_id = applications.candidate_id AND ${condition})`;
+  return `(SELECT ${condition} FROM candidate_profiles WHERE user_id = applications.candidate_id)`;
 }
 
 /** Returns the condition on `applications` that selects a job's applicants. */
@@ -41,8 +43,7 @@ export function buildFilterSql(jobId: string, filter: BulkFilterDto, parameters:
     skill && buildProfileConditionSql(`${parameters.add(getSkillKey(skill))} = ANY (skill_keys)`),
     city && buildProfileConditionSql(`city_keys && ${parameters.add(getCityKeys(city))}`),
     gradYear && buildProfileConditionSql(`grad_year = ${parameters.add(gradYear)}`),
-    minTestScore &&
-      `EXISTS (SELECT FROM track_scores WHERE candidate_id = applications.candidate_id AND best_score >= ${parameters.add(minTestScore)})`,
+    minTestScore && `${BEST_SCORE_SQL} >= ${parameters.add(minTestScore)}`,
     excludedStatuses && `applications.status <> ALL (${parameters.add(excludedStatuses)})`,
     excludedIds && `applications.id <> ALL (${parameters.add(excludedIds)})`,
     appliedUntil && `applications.created_at <= ${parameters.add(new Date(appliedUntil))}`,
