@@ -21,6 +21,16 @@ export function lockOwnAttempt(manager: EntityManager, candidateId: string, id: 
   return getOwnAttempt(manager, candidateId, id, { mode: 'pessimistic_write' });
 }
 
+/** Applies `changes` to the row and to `attempt`. */
+export async function updateAttempt(
+  manager: EntityManager,
+  attempt: TestAttempt,
+  changes: Partial<TestAttempt>,
+): Promise<void> {
+  await manager.update(TestAttempt, attempt.id, changes);
+  Object.assign(attempt, changes);
+}
+
 export async function loadAttemptQuestions(manager: EntityManager, attempt: TestAttempt): Promise<AttemptQuestion[]> {
   const versions = await manager.query<AttemptQuestion[]>(
     `SELECT topic, text, code, options, correct, explanation FROM question_versions

@@ -9,7 +9,7 @@ import { TestAttempt } from '../database/entities/index.js';
 import { assertWithinPlanLimit } from '../plans/plan-limits.js';
 import { QuotasService } from '../plans/quotas.service.js';
 import { UsersService } from '../users/users.service.js';
-import { getOwnAttempt, loadAttemptQuestions, lockOwnAttempt } from './attempt-store.js';
+import { getOwnAttempt, loadAttemptQuestions, lockOwnAttempt, updateAttempt } from './attempt-store.js';
 import type { ServerTimeDto, TestAttemptDto } from './dto/test-attempt.dto.js';
 import { generateOptionOrder, type SelectableQuestion, selectQuestions } from './question-selection.js';
 import { acceptsAnswers, type Answers, DURATION_MINUTES, getAnswersDueAt, mergeAnswers } from './test-rules.js';
@@ -57,7 +57,7 @@ export class TestAttemptsService {
       if (!acceptsAnswers(attempt, receivedAt)) {
         throw new ApiError('test_closed', `Test attempt "${attemptId}" is submitted or past its grace period`);
       }
-      await manager.update(TestAttempt, attemptId, { answers: mergeAnswers(attempt.answers, answers) });
+      await updateAttempt(manager, attempt, { answers: mergeAnswers(attempt.answers, answers) });
     });
     return { serverTime: this.clock.now() };
   }

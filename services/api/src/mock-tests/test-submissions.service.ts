@@ -3,13 +3,19 @@ import { min, subSeconds } from 'date-fns';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { ApiError } from '../common/errors/api-error.js';
-import { TestAttempt } from '../database/entities/index.js';
+import type { TestAttempt } from '../database/entities/index.js';
 import { RankingsService } from '../rankings/rankings.service.js';
 import { ReferralsService } from '../referrals/referrals.service.js';
 import { TaskQueue } from '../tasks/task-queue.js';
 import { TaskWorker } from '../tasks/task-worker.js';
 import { UsersService } from '../users/users.service.js';
-import { type AttemptQuestion, getOwnAttempt, loadAttemptQuestions, lockOwnAttempt } from './attempt-store.js';
+import {
+  type AttemptQuestion,
+  getOwnAttempt,
+  loadAttemptQuestions,
+  lockOwnAttempt,
+  updateAttempt,
+} from './attempt-store.js';
 import type { TestReviewDto } from './dto/test-review.dto.js';
 import { computeScore, createReview } from './test-review.js';
 import {
@@ -76,27 +82,22 @@ export class TestSubmissionsService implements OnModuleInit {
     for (const attempt of attempts) await this.submitAttempt(attempt.candidateId, attempt.id);
   }
 
-  /** Stores the result of `attempt` and its effects, and sets the result's fields on `attempt`. */
   private async scoreAttempt(
     manager: EntityManager,
     attempt: TestAttempt,
     questions: AttemptQuestion[],
   ): Promise<void> {
-    const { id, candidateId, answers, submittedAt } = attempt;
+    const { candidateId, answers, submittedAt } = attempt;
     const score = computeScore(questions, answers);
-    await manager.update(TestAttempt, id, { answers, score, submittedAt });
-
     const previousBestScore = await this.updateTrackScore(manager, attempt, score);
-    if (previousBestScore === null || score > previousBestScore) {
-      const key = `recompute-candidate-matches:${candidateId}`;
-      await this.taskQueue.enqueue(manager, 'recompute-candidate-matches', { candidateId }, { key });
-    }
+    await updateAttempt(manager, attempt, { answers, submittedAt, score, previousBestScore });
+    // Matches, referrals and ranks depend only on the best score.
+    if (previousBestScore !== null && score <= previousBestScore) return;
 
-    if (previousBestScore === null) await this.referralsService.qualifyReferral(manager, candidateId);
-
-    const outcome = { previousBestScore, ...(await this.rankingsService.refreshPoints(manager, candidateId)) };
-    await manager.update(TestAttempt, id, outcome);
-    Object.assign(attempt, outcome, { score });
+    const key = `recompute-candidate-matches:${candidateId}`;
+    await this.taskQueue.enqueue(manager, 'recompute-candidate-matches', { candidateId }, { key });
+    await this.referralsService.qualifyReferral(manager, candidateId);
+    await updateAttempt(manager, attempt, await this.rankingsService.refreshPoints(manager, candidateId));
   }
 
   /** Returns the previous best score, or null for the first attempt on the track. */
@@ -117,7 +118,6 @@ export class TestSubmissionsService implements OnModuleInit {
   private async recordLateAnswers(manager: EntityManager, attempt: TestAttempt, answers: Answers): Promise<void> {
     const lateAnswers = findUnsavedAnswers(attempt.answers, answers);
     if (!lateAnswers || !isTimedOut(attempt) || attempt.lateAnswers) return;
-    attempt.lateAnswers = lateAnswers;
-    await manager.update(TestAttempt, attempt.id, { lateAnswers });
+    await updateAttempt(manager, attempt, { lateAnswers });
   }
 }

@@ -47,7 +47,7 @@ export class TestAttempt {
   @Column('integer', { nullable: true })
   previousRank: number | null;
 
-  /** The overall rank just after this submission. */
+  /** The overall rank just after this submission, if it set a best score. */
   @Column('integer', { nullable: true })
   rank: number | null;
 

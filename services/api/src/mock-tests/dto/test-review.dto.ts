@@ -38,7 +38,11 @@ export class TestReviewDto extends TestResultDto {
   @ApiProperty({ type: Number, nullable: true, description: 'Null for the first attempt on the track.' })
   previousBestScore: number | null;
 
-  @ApiProperty({ type: Number, nullable: true, description: 'The overall rank just after the submission.' })
+  @ApiProperty({
+    type: Number,
+    nullable: true,
+    description: 'The overall rank just after a submission that set a best score.',
+  })
   rank: number | null;
 
   @ApiProperty()
