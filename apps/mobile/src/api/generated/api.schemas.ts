@@ -1682,7 +1682,7 @@ export interface TestReviewDto {
    */
   previousBestScore: number | null;
   /**
-   * The overall rank just after the submission.
+   * The overall rank just after a submission that set a best score.
    * @nullable
    */
   rank: number | null;
