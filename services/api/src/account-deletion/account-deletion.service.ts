@@ -33,9 +33,15 @@ export class AccountDeletionService {
       const { email, role } = await manager.findOneByOrFail(User, { id: userId });
       if (email) await this.loginRequestsService.deleteRequestsForEmail(manager, email);
       await this.sessionsService.revokeUserSessions(manager, userId);
-      await this.usersService.markDeleted(manager, userId);
       await this.taskQueue.enqueue(manager, 'purge-account', { userId });
-      return role === 'recruiter' ? this.removeRecruiter(manager, userId) : this.removeCandidate(manager, userId);
+      const statusChanges =
+        role === 'recruiter'
+          ? await this.removeRecruiter(manager, userId)
+          : await this.removeCandidate(manager, userId);
+      // Last, because changing the unique email blocks inserts that refer to the user. A status change or an
+      // application makes such an insert while it holds rows that the steps above wait for.
+      await this.usersService.markDeleted(manager, userId);
+      return statusChanges;
     });
     this.realtime.disconnectUser(userId);
     this.statusChangesService.emitStatusChanges(changes);

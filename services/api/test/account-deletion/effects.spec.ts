@@ -52,6 +52,19 @@ describe('before any task runs, a deleted account', () => {
   });
 });
 
+it('deletes candidates while their recruiters shortlist them', async () => {
+  const applicants = await Promise.all(Array.from({ length: 10 }, () => createJobWithApplicant(server)));
+
+  const responses = await Promise.all(
+    applicants.flatMap(({ recruiter, candidate, application }) => [
+      candidate.client.delete('/me').expect(204),
+      recruiter.client.put(`/applications/${application.id}/status`).send({ status: 'shortlisted' }),
+    ]),
+  );
+
+  expect(responses.filter(({ serverError }) => serverError)).toEqual([]);
+});
+
 describe('after the purge', () => {
   it("an applicant still reads the timeline and notice of a deleted recruiter's job", async () => {
     const { recruiter, candidate, application } = await createJobWithApplicant(server);

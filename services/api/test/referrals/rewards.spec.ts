@@ -147,7 +147,9 @@ describe('qualifying a referral', () => {
 
 describe('the rewards command', () => {
   it('changes the reward of later referrals only', async ({ onTestFinished }) => {
-    onTestFinished(async () => void (await runConsole(server, 'rewards', 'set', '100')));
+    onTestFinished(async () => {
+      await runConsole(server, 'rewards', 'set', '100');
+    });
     const referrer = await createCandidate(server);
     await completeBothSteps(await createReferee(referrer));
 
