@@ -24,14 +24,27 @@ export interface DevServerOptions {
 }
 
 /** Migrates the database and starts the API with its stand-ins and dev routes. */
-export async function startDevServer({ environment, leadingMiddleware, includeDemo }: DevServerOptions): Promise<INestApplication> {
+export async function startDevServer({
+  environment,
+  leadingMiddleware,
+  includeDemo,
+}: DevServerOptions): Promise<INestApplication> {
   const config = parseConfig({ ...DEV_ENVIRONMENT, ...environment });
   await runMigrations(config.DATABASE_URL);
 
   const clock = new AdjustableClock();
   const pushGateway = new SocketPushGateway();
-  const dependencies: Dependencies = { ...createDependencies(config), clock, pushGateway, storeReceiptVerifiers: [new SandboxReceiptVerifier()] };
-  const app = await createHttpApp(DevModule.register(dependencies), new JsonLogger(config.LOG_LEVEL), leadingMiddleware);
+  const dependencies: Dependencies = {
+    ...createDependencies(config),
+    clock,
+    pushGateway,
+    storeReceiptVerifiers: [new SandboxReceiptVerifier()],
+  };
+  const app = await createHttpApp(
+    DevModule.register(dependencies),
+    new JsonLogger(config.LOG_LEVEL),
+    leadingMiddleware,
+  );
   // The browser preview runs on another origin. Phones need no CORS, so production has none.
   app.enableCors({ exposedHeaders: ['Content-Disposition', 'Date'], maxAge: 3600 });
   pushGateway.acceptConnections(app.getHttpServer());
@@ -40,6 +53,6 @@ export async function startDevServer({ environment, leadingMiddleware, includeDe
   if (includeDemo) await seedDemo(app, clock);
 
   await listenOnPort(app, config.PORT, 'PORT');
-  await app.get(TaskWorker).start();
+  app.get(TaskWorker).start();
   return app;
 }

@@ -7,15 +7,17 @@ import { loadEnvironment } from './config/environment.js';
 import { createDependencies } from './dependencies.js';
 import { createHttpApp } from './http-app.js';
 import { OpenJobsService } from './matching/feed/open-jobs.service.js';
+import { startMetricsServer } from './metrics/metrics-server.js';
 import { TaskWorker } from './tasks/task-worker.js';
 
 await runEntryPoint(async () => {
   const config = parseConfig(loadEnvironment());
   const logger = new JsonLogger(config.LOG_LEVEL);
   const app = await createHttpApp(AppModule.register(createDependencies(config)), logger);
-  app.enableShutdownHooks();
+  app.enableShutdownHooks(undefined, { useProcessExit: true });
+  if (config.METRICS_PORT) await startMetricsServer(app, config.METRICS_PORT, config.METRICS_HOST);
   await app.get(OpenJobsService).preloadIndex();
   await listenOnPort(app, config.PORT, 'PORT');
-  await app.get(TaskWorker).start();
+  app.get(TaskWorker).start();
   logger.info(`Listening on port ${config.PORT}`);
 });

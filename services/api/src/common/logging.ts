@@ -1,6 +1,8 @@
 import type { LoggerService } from '@nestjs/common';
 import type { RequestHandler } from 'express';
 import { type Logger, pino } from 'pino';
+import { observeRequests } from './request-observer.js';
+import { StartupError } from './startup-error.js';
 
 /** Writes JSON lines. Errors contribute only their stack: other properties can hold query parameters. */
 export class JsonLogger implements LoggerService {
@@ -19,6 +21,8 @@ export class JsonLogger implements LoggerService {
   }
 
   error(message: unknown): void {
+    // Nest logs the error of a provider before it rethrows it, and the entry point prints this kind itself.
+    if (message instanceof StartupError) return;
     this.output.error({ stack: message instanceof Error ? message.stack : undefined }, String(message));
   }
 
@@ -26,16 +30,9 @@ export class JsonLogger implements LoggerService {
     this.output.info(message);
   }
 
-  /** Logs the route pattern of each request, never its URL, headers or body, which hold tokens and personal data. */
   createRequestMiddleware(): RequestHandler {
-    return (request, response, next) => {
-      const startTime = performance.now();
-      response.once('finish', () => {
-        const route: { path: string } | undefined = request.route;
-        const durationMs = Math.round(performance.now() - startTime);
-        this.output.info({ method: request.method, route: route?.path, status: response.statusCode, durationMs }, 'request');
-      });
-      next();
-    };
+    return observeRequests((summary) =>
+      this.output.info({ ...summary, durationMs: Math.round(summary.durationMs) }, 'request'),
+    );
   }
 }

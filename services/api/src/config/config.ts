@@ -23,7 +23,10 @@ const configSchema = z.object({
   SECRET_KEY: secretSchema,
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   TIME_ZONE: z.string().refine(isTimeZone, 'Expected an IANA time zone').default('Asia/Kolkata'),
+  USER_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(120_000),
   LOG_LEVEL: logLevelSchema,
+  METRICS_PORT: portSchema.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
 
   LAB_PUBLIC_URL: z.url({ protocol: /^https?$/ }),
   LAB_SECRET_KEY: secretSchema,
@@ -42,7 +45,12 @@ const configSchema = z.object({
   RECRUITER_PREMIUM_PRICE: priceSchema.default(1499),
   RECRUITER_PRO_PRICE: priceSchema.default(3999),
 
-  STORAGE_DIRECTORY: z.string(),
+  STORAGE_DIRECTORY: z.string().optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: httpUrlSchema.optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
 });
 
 export type Config = z.infer<typeof configSchema>;

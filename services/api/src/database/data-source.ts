@@ -4,14 +4,19 @@ import * as entities from './entities/index.js';
 import { MIGRATIONS } from './migrations/index.js';
 import { SnakeCaseNamingStrategy } from './naming-strategy.js';
 
-export const CONNECT_TIMEOUT_MS = 10_000;
+/** Options of every `pg` pool. Keepalive probes end a connection whose server vanished without closing it. */
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
 export function createDataSource(url: string, poolSize: number): DataSource {
   return new DataSource({
     type: 'postgres',
     url,
     poolSize,
-    connectTimeoutMS: CONNECT_TIMEOUT_MS,
+    extra: CONNECTION_OPTIONS,
     entities: Object.values(entities),
     migrations: MIGRATIONS,
     namingStrategy: new SnakeCaseNamingStrategy(),

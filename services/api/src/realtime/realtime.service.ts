@@ -5,7 +5,7 @@ import type { Pool } from 'pg';
 import { Server, type Socket } from 'socket.io';
 import type { SessionUser } from '../common/access.js';
 import { type Config, InjectConfig } from '../config/config.js';
-import { createPool } from '../database/create-pool.js';
+import { createAdapterPool } from './adapter-pool.js';
 import type { RealtimeEvents } from './realtime-events.js';
 
 type FindSessionUser = (sessionToken: string) => Promise<SessionUser | undefined>;
@@ -21,7 +21,7 @@ export class RealtimeService implements BeforeApplicationShutdown, OnApplication
   private readonly pool: Pool;
 
   constructor(@InjectConfig() config: Config) {
-    this.pool = createPool(config.DATABASE_URL, 4);
+    this.pool = createAdapterPool(config.DATABASE_URL, () => this.closeTransports());
     this.server.adapter(createAdapter(this.pool, { errorHandler: (error) => this.logger.warn(error.message) }));
   }
 
@@ -43,6 +43,10 @@ export class RealtimeService implements BeforeApplicationShutdown, OnApplication
     this.server.in(`user:${userId}`).disconnectSockets(true);
   }
 
+  getSocketCount(): number {
+    return this.server.of('/').sockets.size;
+  }
+
   beforeApplicationShutdown(): void {
     // Closing the transports, unlike disconnecting the sockets, makes clients reconnect to another replica.
     this.server.engine?.close();
@@ -56,6 +60,11 @@ export class RealtimeService implements BeforeApplicationShutdown, OnApplication
     // and the pool would wait for it forever.
     const retryTimer = setInterval(() => void adapter.close(), CLOSE_RETRY_INTERVAL_MS);
     await this.pool.end().finally(() => clearInterval(retryTimer));
+  }
+
+  /** Makes clients that may have missed an event or a revocation reconnect, which authenticates and refetches. */
+  private closeTransports(): void {
+    for (const socket of this.server.of('/').sockets.values()) socket.conn.close();
   }
 
   /** Returns the error with which to refuse the connection, if any. */

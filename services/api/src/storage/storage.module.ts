@@ -1,13 +1,9 @@
 import { Global, Module, type OnModuleInit } from '@nestjs/common';
 import { Disk } from 'flydrive';
-import { FSDriver } from 'flydrive/drivers/fs';
-import { CONFIG, type Config } from '../config/config.js';
+import { CONFIG } from '../config/config.js';
 import { TaskWorker } from '../tasks/task-worker.js';
+import { createDisk } from './create-disk.js';
 import { StoredFilesService } from './stored-files.service.js';
-
-function createDisk(config: Config): Disk {
-  return new Disk(new FSDriver({ location: config.STORAGE_DIRECTORY, visibility: 'private' }));
-}
 
 @Global()
 @Module({

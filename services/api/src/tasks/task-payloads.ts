@@ -5,6 +5,7 @@ export interface TaskPayloads {
   'send-login-email': { loginRequestId: string };
   'delete-expired-credentials': NoPayload;
   'delete-expired-rate-limits': NoPayload;
+  'unlock-abandoned-tasks': NoPayload;
 
   'delete-files': { keys: string[] };
   'recompute-ranks': NoPayload;

@@ -3,6 +3,7 @@ import type { Response } from 'express';
 import { ApiError } from './api-error.js';
 import type { ErrorCode } from './error-codes.js';
 import type { ErrorDto } from './error.dto.js';
+import { describeOutage, isOutage } from './outage.js';
 
 const CODES_BY_STATUS: Record<number, ErrorCode> = { 404: 'not_found', 413: 'payload_too_large' };
 
@@ -15,8 +16,9 @@ function getHttpStatus(error: Error): number {
 function toApiError(error: Error): ApiError {
   if (error instanceof ApiError) return error;
   const status = getHttpStatus(error);
-  if (status >= 500) return new ApiError('internal_error', 'The server could not complete the request');
-  return new ApiError(CODES_BY_STATUS[status] ?? 'invalid_request', error.message);
+  if (status < 500) return new ApiError(CODES_BY_STATUS[status] ?? 'invalid_request', error.message);
+  if (isOutage(error)) return new ApiError('service_unavailable', 'The database or the file storage does not answer');
+  return new ApiError('internal_error', 'The server could not complete the request');
 }
 
 @Catch()
@@ -26,7 +28,8 @@ export class ErrorFilter implements ExceptionFilter {
   catch(exception: unknown, host: ArgumentsHost): void {
     const error = exception instanceof Error ? exception : new Error(String(exception));
     const { statusCode, code, message, details } = toApiError(error);
-    if (statusCode >= 500) this.logger.error(error);
+    if (code === 'service_unavailable') this.logger.warn(describeOutage(error));
+    if (code === 'internal_error') this.logger.error(error);
 
     const response = host.switchToHttp().getResponse<Response>();
     if (response.headersSent) {
