@@ -29,8 +29,14 @@ export function createPageDto<Item>(itemClass: Type<Item>): Type<Page<Item>> {
   return PageDto;
 }
 
-/** The sort key of a list ordered by time, then id. PostgreSQL has no year 0, which ISO 8601 allows. */
-export const timeAndIdCursorSchema = z.tuple([z.iso.datetime().refine((time) => !time.startsWith('0000')), z.guid()]);
+/** The sort key of a list ordered by time, then id. ISO 8601 allows year 0 and any precision; PostgreSQL does not. */
+export const timeAndIdCursorSchema = z.tuple([
+  z.iso
+    .datetime()
+    .max(40)
+    .refine((time) => !time.startsWith('0000')),
+  z.guid(),
+]);
 
 export function encodeCursor(sortKey: unknown): string {
   return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
