@@ -39,10 +39,11 @@ test('a candidate who skips skills is asked for them on Home, and adds them', as
 
 test('a replaced résumé opens under its own name', async ({ page, server }) => {
   const name = 'प्रिया résumé.pdf';
-  await openApp(page, await createCandidate(server), '/profile/edit');
+  await openApp(page, await createCandidate(server), '/profile');
+  await page.getByRole('button', { name: 'Edit profile' }).click();
   await chooseFile(page, 'Replace résumé', { name, mimeType: 'application/pdf', buffer: await readFile(RESUME_PATH) });
-  await expect(page.getByRole('button', { name: 'Add Spring Boot' })).toBeVisible();
-  await page.goto('/profile');
+  await expect(page.getByText('Also in your résumé')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),

@@ -29,7 +29,7 @@ test('Acceptance check 1: a new email signs in, completes a candidate profile an
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(page.getByRole('button', { name: 'Remove Spring Boot' })).toBeVisible();
   await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByLabel('Short bio').fill('I built a canteen ordering app.');
+  await page.getByRole('textbox', { name: 'Short bio' }).fill('I built a canteen ordering app.');
   await page.getByRole('button', { name: 'See my matches' }).click();
 
   await expect(page.getByRole('heading', { name: 'Best matches' })).toBeVisible();

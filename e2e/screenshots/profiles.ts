@@ -103,7 +103,7 @@ test('Company Setup, Company and Company Edit', async ({ page, server }) => {
     user,
     path: '/company',
     requestUrl,
-    loaded: page.getByText('What candidates see'),
+    loaded: page.getByText('Earn candidates’ trust'),
   });
   await captureStates(page, 'company/edit', {
     user,

@@ -6,32 +6,28 @@ import { Button } from '@/components/button';
 import { HeroCard } from '@/components/card';
 import { IconText } from '@/components/icon-text';
 import { IconTile } from '@/components/icon-tile';
-import { Column, Row } from '@/components/layout';
+import { Column } from '@/components/layout';
 import { ListCard, ListRow } from '@/components/list-row';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { SectionHeader } from '@/components/section-header';
 import { SkeletonCards } from '@/components/skeleton';
-import { Text } from '@/components/text';
 import { formatReplyStatistics } from '@/features/discovery/company-signals';
 import { AccountLinks } from '@/features/profile/account-links';
+import { HERO_PICTURE_SIZE, HeroHeading } from '@/features/profile/hero-heading';
 import { formatCount } from '@/lib/format-number';
 import { formatSizeBand } from '@/lib/labels';
+import { radii, spacing } from '@/theme';
 import { useOwnCompanyQuery } from './queries';
 
 function CompanyHero({ company: { name, logoUrl, sizeBand, website } }: { company: CompanyDto }): ReactElement {
   return (
     <HeroCard>
-      <Row gap="md">
-        {logoUrl ? (
-          <CompanyAvatar name={name} logoUrl={logoUrl} size={60} />
-        ) : (
-          <IconTile icon="business-outline" size={60} />
-        )}
-        <Text variant="title" color="onHero" role="heading" flex>
-          {name}
-        </Text>
-      </Row>
+      <HeroHeading
+        name={name}
+        pictureRadius={radii.card - spacing.xxs}
+        picture={<CompanyAvatar name={name} logoUrl={logoUrl} size={HERO_PICTURE_SIZE} />}
+      />
       <Column gap="xs">
         <IconText icon="people-outline" variant="body" color="onHero" iconColor="brandMint">
           {formatSizeBand(sizeBand)} people
@@ -98,7 +94,7 @@ export function CompanyScreen(): ReactElement {
         {(company) => (
           <>
             <CompanyHero company={company} />
-            <SectionHeader title="What candidates see" />
+            <SectionHeader title="Earn candidates’ trust" />
             <TrustSignals company={company} />
           </>
         )}

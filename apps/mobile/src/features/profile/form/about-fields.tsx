@@ -54,8 +54,23 @@ export function AboutFields({ editor: { form, profile, autofill } }: { editor: P
         autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={() => setFocus('degree')}
+        onSubmitEditing={() => setFocus('city')}
         trailing={renderAutofillMark('name')}
+      />
+      <Controller
+        control={control}
+        name="city"
+        render={({ field, fieldState }) => (
+          <CityField
+            {...field}
+            label="City"
+            placeholder="Where you live"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('degree')}
+            error={fieldState.error?.message}
+          />
+        )}
       />
       <FormTextField
         control={control}
@@ -78,9 +93,8 @@ export function AboutFields({ editor: { form, profile, autofill } }: { editor: P
         placeholder="College or university"
         autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('city')}
+        returnKeyType="done"
+
         trailing={renderAutofillMark('college')}
       />
       <Controller
@@ -92,19 +106,6 @@ export function AboutFields({ editor: { form, profile, autofill } }: { editor: P
             options={profile.gradYearOptions.map((year) => ({ value: year, label: String(year) }))}
             value={field.value}
             onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
-      <Controller
-        control={control}
-        name="city"
-        render={({ field, fieldState }) => (
-          <CityField
-            {...field}
-            label="City"
-            placeholder="Where you live"
-            returnKeyType="done"
             error={fieldState.error?.message}
           />
         )}

@@ -59,7 +59,7 @@ function MissingResume({ onUpload }: { onUpload: () => void }): ReactElement {
         <Column flex gap="xxs">
           <Text variant="subheading">Add your résumé</Text>
           <Text variant="caption" color="textSecondary">
-            PDF, up to {MAX_RESUME_MEGABYTES} MB. Recruiters see it only when you apply.
+            PDF, up to {MAX_RESUME_MEGABYTES} MB. Shared only when you apply.
           </Text>
         </Column>
       </Row>

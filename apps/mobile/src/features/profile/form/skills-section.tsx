@@ -71,7 +71,7 @@ export function SkillsSection({ editor: { form, autofill, skillsFieldRef } }: { 
           <Text variant="caption" color="textSecondary">
             {isFromResume
               ? 'Found in your résumé. Remove any that don’t fit.'
-              : 'Tools, languages and subjects that you can work with.'}
+              : 'Tools, languages and subjects you know.'}
           </Text>
         </Column>
         <SkillsField

@@ -64,7 +64,7 @@ export const SETUP_STEPS: SetupStep[] = [
     name: 'About you',
     title: 'Start with you',
     message: 'Upload your résumé and we’ll fill in what we can.',
-    fields: ['name', 'degree', 'college', 'gradYear', 'city'],
+    fields: ['name', 'city', 'degree', 'college', 'gradYear'],
     Content: AboutStep,
   },
   {

@@ -37,4 +37,4 @@ export function StepIndicator({ names, currentIndex }: { names: string[]; curren
   );
 }
 
-const styles = StyleSheet.create({ indicator: { paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({ indicator: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs } });

@@ -10,13 +10,14 @@ import { Text } from '@/components/text';
 import { useRankSummary } from '@/features/leaderboard/queries';
 import { formatNumber } from '@/lib/format-number';
 import { joinDetails } from '@/lib/labels';
-import type { ColorName } from '@/theme';
+import { type ColorName, radii } from '@/theme';
+import { HERO_PICTURE_SIZE, HeroHeading } from '../hero-heading';
 
 const NO_VALUE = '–';
 
 function Statistic({ label, value, color }: { label: string; value?: string; color: ColorName }): ReactElement {
   return (
-    <Column flex accessible aria-label={`${label}: ${value ?? 'none yet'}`}>
+    <Column flex accessible aria-label={`${label}: ${value ?? 'not loaded'}`}>
       <Text variant="heading" color={value ? color : 'onHeroSecondary'}>
         {value ?? NO_VALUE}
       </Text>
@@ -30,21 +31,16 @@ function Statistic({ label, value, color }: { label: string; value?: string; col
 export function ProfileHero({ profile }: { profile: ProfileDto }): ReactElement {
   const { name, degree, college, gradYear, city, completionPercent } = profile;
   const { plan } = useCurrentUser();
-  const standing = useRankSummary().data?.standing ?? undefined;
+  const rankSummary = useRankSummary().data;
+  const standing = rankSummary?.standing;
   const details = joinDetails(gradYear !== null && `Class of ${gradYear}`, city);
 
   return (
     <HeroCard>
-      <Row gap="md">
-        <Avatar name={name} size={60} />
-        <Column flex gap="xxs" align="flex-start">
-          <Text variant="title" color="onHero" role="heading">
-            {name}
-          </Text>
-          {details ? <Text color="onHeroSecondary">{details}</Text> : null}
-          {plan === 'pro' && <ProBadge />}
-        </Column>
-      </Row>
+      <HeroHeading name={name} picture={<Avatar name={name} size={HERO_PICTURE_SIZE} />} pictureRadius={radii.pill}>
+        {details ? <Text color="onHeroSecondary">{details}</Text> : null}
+        {plan === 'pro' && <ProBadge />}
+      </HeroHeading>
       {degree || college ? (
         <Column gap="xs">
           {degree ? (
@@ -61,8 +57,12 @@ export function ProfileHero({ profile }: { profile: ProfileDto }): ReactElement 
       ) : null}
       <Divider color="heroRaised" />
       <Row align="flex-start">
-        <Statistic label="Rank" value={standing && `#${formatNumber(standing.rank)}`} color="accent" />
-        <Statistic label="Rank points" value={standing && formatNumber(standing.points)} color="accent" />
+        <Statistic
+          label="Rank"
+          value={rankSummary && (standing ? `#${formatNumber(standing.rank)}` : 'Unranked')}
+          color="accent"
+        />
+        <Statistic label="Rank points" value={rankSummary && formatNumber(standing?.points ?? 0)} color="accent" />
         <Statistic label="Complete" value={`${completionPercent}%`} color="brandMint" />
       </Row>
     </HeroCard>

@@ -74,7 +74,7 @@ export function TestScoresCard(): ReactElement {
           prompt={{
             icon: 'timer-outline',
             title: 'Take a mock test',
-            subtitle: 'Get ranked, and show recruiters your score',
+            subtitle: 'Prove a skill and get ranked',
           }}
           onPress={() => openTab('Learn')}
         />
