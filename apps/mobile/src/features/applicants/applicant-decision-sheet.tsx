@@ -5,23 +5,20 @@ import { getCurrentInterview } from '@/features/applications/interview';
 import { getApplicantName } from './applicant-filters';
 import { DecisionSheet, type DecisionWording } from './decision-sheet';
 import type { Decision, DecisionChange } from './decisions';
+import { updateCachedApplicant } from './queries';
 
-type Wording = Omit<DecisionWording, 'subtitle'> & { confirmation: string };
-
-const WORDINGS: Record<Decision | 'reschedule', Wording> = {
+const WORDINGS: Record<Decision | 'reschedule', DecisionWording> = {
   shortlisted: {
     title: 'Add to your shortlist',
     confirmLabel: 'Shortlist and notify',
-    confirmation: 'Added to your shortlist',
   },
-  interview: { title: 'Invite to an interview', confirmLabel: 'Send invitation', confirmation: 'Invitation sent' },
+  interview: { title: 'Invite to an interview', confirmLabel: 'Send invitation' },
   reschedule: {
     title: 'Reschedule the interview',
     confirmLabel: 'Send new details',
-    confirmation: 'Interview rescheduled',
   },
-  offered: { title: 'Make an offer?', confirmLabel: 'Send offer', confirmation: 'Offer sent' },
-  rejected: { title: 'Reject this applicant?', confirmLabel: 'Reject and notify', confirmation: 'Applicant rejected' },
+  offered: { title: 'Make an offer?', confirmLabel: 'Send offer' },
+  rejected: { title: 'Reject this applicant?', confirmLabel: 'Reject and notify' },
 };
 
 interface ApplicantDecisionSheetProps {
@@ -31,14 +28,15 @@ interface ApplicantDecisionSheetProps {
 }
 
 export function ApplicantDecisionSheet({ applicant, decisions, onClose }: ApplicantDecisionSheetProps): ReactElement {
-  function getWording(decision: Decision): Wording {
+  function getWording(decision: Decision): DecisionWording {
     return WORDINGS[decision === 'interview' && applicant.status === 'interview' ? 'reschedule' : decision];
   }
 
-  async function changeStatus(change: DecisionChange): Promise<string> {
-    const { confirmation } = getWording(change.status);
-    await changeApplicationStatus(applicant.id, change);
-    return confirmation;
+  // The screen itself confirms the change, because a toast would cover the Next button.
+  async function changeStatus(change: DecisionChange): Promise<void> {
+    const { status, nextStatuses } = await changeApplicationStatus(applicant.id, change);
+    const history = [...applicant.history, { ...change, at: new Date().toISOString() }];
+    updateCachedApplicant(applicant.id, { status, nextStatuses, history });
   }
 
   return (

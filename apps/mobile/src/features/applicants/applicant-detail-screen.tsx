@@ -43,6 +43,8 @@ function StatusNotice({ applicant: { status, history }, onDecide }: ApplicantPro
   if (interview) return <InterviewCard interview={interview} secondAction={reschedule} />;
   if (status === 'interview')
     return <Callout icon="calendar-outline" title="Set the interview’s time" onPress={reschedule.onPress} />;
+  if (status === 'shortlisted')
+    return <Callout icon="checkmark-circle-outline" tone="violet" title="On your shortlist" />;
   if (status === 'offered') return <Callout icon="ribbon-outline" tone="success" title="You made an offer" />;
   if (status === 'rejected')
     return <Callout icon="close-circle-outline" tone="danger" title="You rejected this application" />;

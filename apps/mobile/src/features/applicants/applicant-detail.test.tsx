@@ -37,6 +37,17 @@ it('offers only the statuses that the server allows', async () => {
   expect(screen.queryByRole('tab', { name: 'Shortlist' })).toBeNull();
 });
 
+it('shows the new status without waiting for a refetch', async () => {
+  await renderApplicant();
+  mockApi.onPut(STATUS_URL).reply(200, { status: 'shortlisted', nextStatuses: ['interview', 'offered', 'rejected'] });
+  mockApi.onGet('/applications/application-1/applicant').reply(() => new Promise(() => undefined));
+
+  await press('Move to Shortlisted');
+  await press('Shortlist and notify');
+
+  expect(await screen.findByText('On your shortlist')).toBeOnTheScreen();
+});
+
 it('refreshes a stale screen after a 409', async () => {
   await renderApplicant();
   mockApi.onPut(STATUS_URL).reply(409, { code: 'invalid_status_transition' });

@@ -9,6 +9,7 @@ import { Text } from '@/components/text';
 import { countApplications, PROGRESS_STATUSES } from '@/features/applications/statuses';
 import { formatCount, formatNumber } from '@/lib/format-number';
 import { joinDetails } from '@/lib/labels';
+import { showToast } from '@/lib/toast';
 import { createStyles, spacing } from '@/theme';
 import { APPLICANT_STATUS_LABELS } from './applicant-filters';
 import { DecisionSheet, type DecisionWording } from './decision-sheet';
@@ -61,13 +62,11 @@ export function BulkActions({ jobId, target, selectedCounts, onClear }: BulkActi
   const forwardDecisions = getForwardDecisions(nextStatuses);
   const openSheet = (decisions: Decision[]): void => setRequest({ decisions, target, selectedCounts });
 
-  async function changeStatuses(change: DecisionChange): Promise<string> {
+  async function changeStatuses(change: DecisionChange): Promise<void> {
     const { changedCount, skippedCount } = await changeApplicantStatuses(jobId, { ...change, ...request?.target });
     onClear();
-    return joinDetails(
-      `${formatCount(changedCount, 'applicant')} ${RESULT_LABELS[change.status]}`,
-      skippedCount > 0 && `${formatNumber(skippedCount)} skipped`,
-    );
+    const changed = `${formatCount(changedCount, 'applicant')} ${RESULT_LABELS[change.status]}`;
+    showToast(joinDetails(changed, skippedCount > 0 && `${formatNumber(skippedCount)} skipped`));
   }
 
   return (

@@ -14,7 +14,6 @@ import { FormTextField } from '@/components/text-field';
 import { DISCARD_CONFIRMATION } from '@/components/use-discard-guard';
 import { hasErrorCode } from '@/lib/errors';
 import { playHaptic } from '@/lib/haptics';
-import { showToast } from '@/lib/toast';
 import {
   createDecisionValues,
   createStatusChange,
@@ -47,8 +46,7 @@ interface DecisionSheetProps {
   getWording: (decision: Decision) => DecisionWording;
   /** The interview to reschedule. */
   interview?: InterviewDto;
-  /** Sends the change, and resolves to the sentence that confirms it. */
-  onSubmit: (change: DecisionChange) => Promise<string>;
+  onSubmit: (change: DecisionChange) => Promise<void>;
   onClose: () => void;
 }
 
@@ -72,10 +70,9 @@ export function DecisionSheet({
 
   const change = useFormMutation(form, {
     mutationFn: (request: DecisionChange) => onSubmit(request).catch(rethrowWithFormFields),
-    onSuccess(confirmation) {
+    onSuccess() {
       onClose();
       playHaptic('success');
-      showToast(confirmation);
     },
     onError(error) {
       if (hasErrorCode(error, 'invalid_status_transition') && !hasInput) onClose();

@@ -6,8 +6,7 @@ import { createUserStore } from '@/api/user-storage';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { TextField } from '@/components/text-field';
-import { showToast } from '@/lib/toast';
-import { setCachedNote } from './queries';
+import { updateCachedApplicant } from './queries';
 
 /** Unsaved notes by application id. They outlive the screen, so moving to the next applicant loses nothing. */
 const useNoteDrafts = createUserStore<Record<string, string | undefined>>('applicant-note-drafts', {});
@@ -15,14 +14,14 @@ const useNoteDrafts = createUserStore<Record<string, string | undefined>>('appli
 export function PrivateNote({ applicationId, savedNote }: { applicationId: string; savedNote: string }): ReactElement {
   const note = useNoteDrafts((drafts) => drafts[applicationId]) ?? savedNote;
   const hasChanges = note.trim() !== savedNote;
+  const savedHint = savedNote ? 'Saved. Only you can see this.' : 'Only you can see this.';
   const isTooLong = note.trim().length > MAX_NOTE_LENGTH;
 
   const save = useMutation({
     mutationFn: (text: string) => saveApplicantNote(applicationId, { note: text }),
     onSuccess(saved, sentText) {
-      setCachedNote(applicationId, saved.note);
+      updateCachedApplicant(applicationId, saved);
       if (useNoteDrafts.getState()[applicationId] === sentText) useNoteDrafts.setState({ [applicationId]: undefined });
-      showToast('Note saved');
     },
     meta: { skipsInvalidation: true },
   });
@@ -33,7 +32,7 @@ export function PrivateNote({ applicationId, savedNote }: { applicationId: strin
         label="Private note"
         multiline
         placeholder="What to ask, or what stood out"
-        hint={hasChanges ? 'Not saved yet. Kept on this phone.' : 'Only you can see this.'}
+        hint={hasChanges ? 'Not saved yet. Kept on this phone.' : savedHint}
         error={isTooLong ? `Use at most ${MAX_NOTE_LENGTH} characters.` : undefined}
         characterLimit={MAX_NOTE_LENGTH}
         value={note}

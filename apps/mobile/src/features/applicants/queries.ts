@@ -34,9 +34,9 @@ export function useApplicantQuery(applicationId: string): UseQueryResult<Applica
   });
 }
 
-export function setCachedNote(applicationId: string, note: string): void {
+export function updateCachedApplicant(applicationId: string, changes: Partial<ApplicantDetailDto>): void {
   queryClient.setQueryData<ApplicantDetailDto>(
     ['applicant', applicationId],
-    (applicant) => applicant && { ...applicant, note },
+    (applicant) => applicant && { ...applicant, ...changes },
   );
 }

@@ -7,7 +7,7 @@ import { ApplicationEvents } from './application-events';
 import { ApplicationsScreen } from './applications-screen';
 
 const findStatus = (label: string) => screen.findByRole('img', { name: `Status: ${label}` });
-const advanceTime = (milliseconds: number) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+const advanceTime = (milliseconds: number) => act(async () => jest.advanceTimersByTime(milliseconds));
 
 function mockList(application = createApplication()) {
   mockApi

@@ -94,7 +94,7 @@ export function ApplyForm({ job, jobQuery, onSent }: ApplyFormProps): ReactEleme
         <Callout
           icon="person-circle-outline"
           title="Finish your profile to apply"
-          message={`Still missing: ${describeMissingFields(missingFields)}`}
+          message={`Add your ${describeMissingFields(missingFields)}.`}
           onPress={editProfile}
         />
       )}

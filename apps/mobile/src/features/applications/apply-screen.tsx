@@ -54,7 +54,7 @@ export function ApplyScreen({ route }: ScreenProps<'Apply'>): ReactElement {
             muted
             icon="lock-closed-outline"
             title="This job has closed"
-            message={`${company.name} is no longer taking applications for it.`}
+            message={`${company.name} is no longer taking applications.`}
             action={{ label: 'See more jobs', onPress: () => openTab('Home') }}
           />
         )}

@@ -62,7 +62,7 @@ it('shows the limit beside a cover note that is too long, and sends nothing', as
 it('names what an incomplete profile lacks, and leads to the editor', async () => {
   await renderApply({ profile: { missingFields: ['college', 'resume'] } });
 
-  expect(await screen.findByText('Still missing: college, résumé')).toBeOnTheScreen();
+  expect(await screen.findByText('Add your college and résumé.')).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('button', { name: 'Finish my profile' }));
 
   expect(getCurrentRoute().name).toBe('ProfileEdit');
