@@ -1,6 +1,5 @@
 import {
   type InfiniteData,
-  keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
@@ -28,6 +27,7 @@ import {
 import { extractSkills } from '@/api/generated/skills';
 import { usePollingInterval } from '@/api/socket';
 import { useRequestPushPermissionOnce } from '@/features/notifications/push-permission';
+import { SUGGESTION_OPTIONS } from '@/features/skills/queries';
 import { formatCount } from '@/lib/format-number';
 import { playHaptic } from '@/lib/haptics';
 import { CURSOR_PAGING } from '@/lib/page';
@@ -36,8 +36,6 @@ import { showToast } from '@/lib/toast';
 export type OwnJobsQuery = UseInfiniteQueryResult<InfiniteData<OwnJobPageDto>>;
 
 const TYPING_DELAY_MS = 500;
-// The editor works without these hints, so their failure needs no message.
-const HINT_OPTIONS = { placeholderData: keepPreviousData, meta: { isMemoryOnly: true, isSilent: true } };
 
 export function useOwnJobsQuery(state: JobState): OwnJobsQuery {
   return useInfiniteQuery({
@@ -62,7 +60,7 @@ export function useSalaryPreviewQuery(type: JobType, minText: string, maxText: s
   const [salaryMin] = useDebounce(minText, TYPING_DELAY_MS);
   const [salaryMax] = useDebounce(maxText, TYPING_DELAY_MS);
   return useQuery({
-    ...HINT_OPTIONS,
+    ...SUGGESTION_OPTIONS,
     queryKey: ['salary-preview', type, salaryMin, salaryMax],
     queryFn: () =>
       salaryMin || salaryMax ? previewSalary({ type, salaryMin, salaryMax }) : { salaryMin: null, salaryMax: null },
@@ -73,7 +71,7 @@ export function useSalaryPreviewQuery(type: JobType, minText: string, maxText: s
 export function useMentionedSkills(jobText: string): string[] {
   const [text] = useDebounce(jobText.trim(), TYPING_DELAY_MS);
   const { data } = useQuery({
-    ...HINT_OPTIONS,
+    ...SUGGESTION_OPTIONS,
     queryKey: ['suggestions', 'mentioned', text],
     queryFn: () => (text ? extractSkills({ text }) : { items: [] }),
     gcTime: 0,

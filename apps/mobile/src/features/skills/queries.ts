@@ -6,7 +6,7 @@ import { canonicalizeSkills, suggestCities, suggestRelatedSkills, suggestSkills 
 const SUGGESTION_DELAY_MS = 150;
 const SUGGESTION_REQUESTS = { skills: suggestSkills, cities: suggestCities };
 // A field works without its suggestions, so their failure needs no message.
-const SUGGESTION_OPTIONS = { placeholderData: keepPreviousData, meta: { isMemoryOnly: true, isSilent: true } };
+export const SUGGESTION_OPTIONS = { placeholderData: keepPreviousData, meta: { isMemoryOnly: true, isSilent: true } };
 
 /** Returns canonical names for the typed `text`. */
 export function useSuggestions(kind: keyof typeof SUGGESTION_REQUESTS, text: string): string[] {
