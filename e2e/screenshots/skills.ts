@@ -91,7 +91,7 @@ test('review', async ({ page, server }) => {
     requestUrl: '**/api/v1/test-attempts/*/review',
     loaded: page.getByText('New best!'),
   });
-  await page.getByRole('button', { name: 'Next mistake' }).click();
+  await page.getByRole('button', { name: 'See mistakes' }).click();
   await capture(page, 'skills/review-mistake');
   await page.getByRole('button', { name: 'All answers' }).click();
   await capture(page, 'skills/review-all');

@@ -21,12 +21,16 @@ function LoadedReview({ review, query }: { review: TestReviewDto; query: QuerySt
   const mistakeIndexes = allIndexes.filter((index) => questions[index].answer !== questions[index].correct);
   const hasMistakes = mistakeIndexes.length > 0;
   const [showsAll, setShowsAll] = useState(!hasMistakes);
+  // The first mistake starts below the visible area, so the first press scrolls to it instead of skipping it.
+  const [hasOpenedAnswers, setHasOpenedAnswers] = useState(false);
   const [mistakePosition, setMistakePosition] = useState(0);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const answersOffset = useRef(0);
-  const hasNextMistake = !showsAll && mistakePosition < mistakeIndexes.length - 1;
+  const followingPosition = hasOpenedAnswers ? mistakePosition + 1 : 0;
+  const hasFollowingMistake = !showsAll && followingPosition < mistakeIndexes.length;
 
   function showAnswers(nextShowsAll: boolean, nextMistakePosition: number): void {
+    setHasOpenedAnswers(true);
     setShowsAll(nextShowsAll);
     setMistakePosition(nextMistakePosition);
     // The scroll range grows only once the new answers are laid out.
@@ -49,8 +53,12 @@ function LoadedReview({ review, query }: { review: TestReviewDto; query: QuerySt
               onPress={() => showAnswers(!showsAll, 0)}
             />
           )}
-          {hasNextMistake ? (
-            <Button flex label="Next mistake" onPress={() => showAnswers(false, mistakePosition + 1)} />
+          {hasFollowingMistake ? (
+            <Button
+              flex
+              label={hasOpenedAnswers ? 'Next mistake' : 'See mistakes'}
+              onPress={() => showAnswers(false, followingPosition)}
+            />
           ) : (
             <Button flex label="Done" onPress={navigation.goBack} />
           )}

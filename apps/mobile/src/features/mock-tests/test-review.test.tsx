@@ -34,6 +34,7 @@ async function renderReview(answers, overrides = {}) {
 
 it('steps through wrong and missing answers only', async () => {
   await renderReview([0, 2, 0, null]);
+  fireEvent.press(screen.getByRole('button', { name: 'See mistakes' }));
   expect(screen.getByText(/^Explanation/)).toHaveTextContent('Explanation 2');
 
   fireEvent.press(screen.getByRole('button', { name: 'Next mistake' }));
