@@ -42,14 +42,12 @@ export class LoginRequestsService {
 
     const token = generateToken();
     const code = generateCode(LOGIN_CODE_LENGTH);
-    await manager.update(LoginRequest, request.id, {
-      tokenHash: hashToken(token),
-      codeHash: this.hashCode(code),
-      expiresAt: addMinutes(this.clock.now(), LOGIN_LIFETIME_MINUTES),
-    });
+    await manager.update(LoginRequest, request.id, { tokenHash: hashToken(token), codeHash: this.hashCode(code) });
     const linkUrl = `${this.config.PUBLIC_URL}/api/v1/auth/open?token=${token}`;
     await this.mailer.sendMail(renderLoginEmail(request.email, linkUrl, code));
-    await manager.update(LoginRequest, request.id, { sent: true });
+    // Only now, because a failed attempt must not shorten the delivery window.
+    const expiresAt = addMinutes(this.clock.now(), LOGIN_LIFETIME_MINUTES);
+    await manager.update(LoginRequest, request.id, { sent: true, expiresAt });
   }
 
   /** Returns the email address that `token` proves. */

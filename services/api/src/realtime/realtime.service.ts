@@ -1,28 +1,24 @@
 import type { Server as HttpServer } from 'node:http';
 import { type BeforeApplicationShutdown, Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
-import { createAdapter } from '@socket.io/postgres-adapter';
-import type { Pool } from 'pg';
 import { Server, type Socket } from 'socket.io';
 import type { SessionUser } from '../common/access.js';
 import { type Config, InjectConfig } from '../config/config.js';
-import { createAdapterPool } from './adapter-pool.js';
+import { PostgresFanOut } from './postgres-fan-out.js';
 import type { RealtimeEvents } from './realtime-events.js';
 
 type FindSessionUser = (sessionToken: string) => Promise<SessionUser | undefined>;
 
 // Clients send nothing but the handshake.
 const MAX_CLIENT_MESSAGE_BYTES = 1024;
-const CLOSE_RETRY_INTERVAL_MS = 500;
 
 @Injectable()
 export class RealtimeService implements BeforeApplicationShutdown, OnApplicationShutdown {
   private readonly logger = new Logger(RealtimeService.name);
   private readonly server = new Server({ serveClient: false, maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES });
-  private readonly pool: Pool;
+  private readonly fanOut: PostgresFanOut;
 
   constructor(@InjectConfig() config: Config) {
-    this.pool = createAdapterPool(config.DATABASE_URL, () => this.closeTransports());
-    this.server.adapter(createAdapter(this.pool, { errorHandler: (error) => this.logger.warn(error.message) }));
+    this.fanOut = new PostgresFanOut(this.server, config.DATABASE_URL);
   }
 
   acceptConnections(httpServer: HttpServer, findSessionUser: FindSessionUser): void {
@@ -53,18 +49,8 @@ export class RealtimeService implements BeforeApplicationShutdown, OnApplication
   }
 
   /** Runs after the last request and task, whose events must still reach the other replicas. */
-  async onApplicationShutdown(): Promise<void> {
-    const { adapter } = this.server.of('/');
-    await adapter.close();
-    // close() does not release a LISTEN connection that is still being set up, as after a short console command,
-    // and the pool would wait for it forever.
-    const retryTimer = setInterval(() => void adapter.close(), CLOSE_RETRY_INTERVAL_MS);
-    await this.pool.end().finally(() => clearInterval(retryTimer));
-  }
-
-  /** Makes clients that may have missed an event or a revocation reconnect, which authenticates and refetches. */
-  private closeTransports(): void {
-    for (const socket of this.server.of('/').sockets.values()) socket.conn.close();
+  onApplicationShutdown(): Promise<void> {
+    return this.fanOut.close();
   }
 
   /** Returns the error with which to refuse the connection, if any. */

@@ -1,6 +1,6 @@
-import sharp from 'sharp';
 import { ASSESSMENT_ITEMS } from '../../src/assessments/assessment-content.js';
 import { buildInterview } from '../factories/applications.js';
+import { createLogo } from '../factories/images.js';
 import { createJob } from '../factories/jobs.js';
 import { takeTest } from '../factories/mock-tests.js';
 import { registerDevice } from '../factories/notifications.js';
@@ -101,9 +101,7 @@ export async function createActiveRecruiter(server: TestServer, name: string, ap
     .put('/me/company')
     .send({ name, website: `${name}.example.com`, sizeBand: '11-50' })
     .expect(200);
-  const logo = await sharp({ create: { width: 200, height: 200, channels: 3, background: 'teal' } })
-    .png()
-    .toBuffer();
+  const logo = await createLogo();
   await client.put('/me/company/logo').attach('file', logo, `${name}.png`).expect(200);
 
   const description = `Build payment APIs with a small team. Questions go to ${recruiter.email}.`;

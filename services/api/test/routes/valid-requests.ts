@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
 import { ASSESSMENT_ITEMS } from '../../src/assessments/assessment-content.js';
 import { QUESTION_COUNT } from '../../src/mock-tests/test-rules.js';
 import { buildInterview, createApplication } from '../factories/applications.js';
+import { createLogo } from '../factories/images.js';
 import { createJob } from '../factories/jobs.js';
 import { startTest, submitTest } from '../factories/mock-tests.js';
 import { createNotifications } from '../factories/notifications.js';
@@ -32,12 +32,6 @@ type InputBuilders = Record<string, (fixture: Fixture) => ValidInput | Promise<V
 
 function selectResource({ id }: { id: string }, body?: object): ValidInput {
   return { path: { id }, body };
-}
-
-function createLogo() {
-  return sharp({ create: { width: 64, height: 64, channels: 3, background: 'teal' } })
-    .png()
-    .toBuffer();
 }
 
 async function requestEmailedToken(server: TestServer, path: string, email: string) {

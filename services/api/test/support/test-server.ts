@@ -23,6 +23,11 @@ export interface TestServerOptions {
   dependencies?: Partial<Dependencies>;
 }
 
+export function createApiClient(origin: string, sessionToken?: string) {
+  const client = supertest.agent(`${origin}/${API_PREFIX}`);
+  return sessionToken ? client.auth(sessionToken, { type: 'bearer' }) : client;
+}
+
 /** The production application on its own database, with an adjustable clock and recorded mail. */
 export class TestServer {
   readonly clock = new AdjustableClock();
@@ -58,14 +63,15 @@ export class TestServer {
   }
 
   createClient(sessionToken?: string) {
-    const client = supertest.agent(`${this.origin}/${API_PREFIX}`);
-    return sessionToken ? client.auth(sessionToken, { type: 'bearer' }) : client;
+    return createApiClient(this.origin, sessionToken);
   }
 
   /** Runs the queued tasks that are due, and throws if one failed. No worker runs in the background. */
   async runTasks() {
     await this.app.get(TaskWorker).runDueTasks();
-    const [failedTask] = await this.manager.query('SELECT task_identifier, last_error FROM graphile_worker.jobs WHERE last_error IS NOT NULL');
+    const [failedTask] = await this.manager.query(
+      'SELECT task_identifier, last_error FROM graphile_worker.jobs WHERE last_error IS NOT NULL',
+    );
     if (failedTask) throw new Error(`Task "${failedTask.task_identifier}" failed: ${failedTask.last_error}`);
   }
 }
