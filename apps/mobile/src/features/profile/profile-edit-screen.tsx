@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import type { ProfileDto } from '@/api/generated/api.schemas';
 import { Button } from '@/components/button';
 import { getVisibleData, QueryView } from '@/components/query-view';
@@ -15,6 +15,8 @@ const TITLE = 'Edit profile';
 
 function ProfileEditForm({ profile }: { profile: ProfileDto }): ReactElement {
   const editor = useProfileEditor(profile);
+  // Home's "Add skills" opens this screen, so an empty skills section comes first.
+  const [startsWithSkills] = useState(profile.skills.length === 0);
   const { isDirty, errors, isSubmitted } = editor.form.formState;
   useCloseAfterSave({ hasChanges: isDirty, isSaved: editor.isSaved, savedMessage: 'Profile saved' });
 
@@ -34,9 +36,10 @@ function ProfileEditForm({ profile }: { profile: ProfileDto }): ReactElement {
         />
       }
     >
+      {startsWithSkills && <SkillsSection editor={editor} />}
       <ResumeCard resume={profile.resume} upload={editor.resumeUpload} />
       <AboutFields editor={editor} />
-      <SkillsSection editor={editor} />
+      {!startsWithSkills && <SkillsSection editor={editor} />}
       <BioFields editor={editor} />
     </Screen>
   );

@@ -17,7 +17,7 @@ const NO_VALUE = '–';
 
 function Statistic({ label, value, color }: { label: string; value?: string; color: ColorName }): ReactElement {
   return (
-    <Column flex accessible aria-label={`${label}: ${value ?? 'not loaded'}`}>
+    <Column style={{ flexGrow: 1 }} accessible aria-label={`${label}: ${value ?? 'not loaded'}`}>
       <Text variant="heading" color={value ? color : 'onHeroSecondary'}>
         {value ?? NO_VALUE}
       </Text>
@@ -56,7 +56,7 @@ export function ProfileHero({ profile }: { profile: ProfileDto }): ReactElement 
         </Column>
       ) : null}
       <Divider color="heroRaised" />
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <Statistic
           label="Rank"
           value={rankSummary && (standing ? `#${formatNumber(standing.rank)}` : 'Unranked')}
