@@ -39,7 +39,9 @@ export async function createDatabase(name: DatabaseName, templateName?: Database
     if (error instanceof StartupError) throw error;
     const { code, message } = error as Error & { code?: string };
     if (code !== DUPLICATE_DATABASE_CODE) {
-      throw new StartupError(`Cannot create database "${name}" (${message}). Set DATABASE_URL to a role with CREATEDB.`);
+      throw new StartupError(
+        `Cannot create database "${name}" (${message}). Set DATABASE_URL to a role with CREATEDB.`,
+      );
     }
   }
   return getDatabaseUrl(name);

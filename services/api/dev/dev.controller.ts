@@ -50,6 +50,11 @@ export class DevController {
   @Post('plan')
   @HttpCode(204)
   async grantPlan(@CurrentUser() user: SessionUser, @Body() { plan }: GrantPlanDto): Promise<void> {
-    await this.dataSource.manager.insert(Entitlement, { userId: user.id, plan, source: 'dev', createdAt: this.clock.now() });
+    await this.dataSource.manager.insert(Entitlement, {
+      userId: user.id,
+      plan,
+      source: 'dev',
+      createdAt: this.clock.now(),
+    });
   }
 }

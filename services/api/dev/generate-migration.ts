@@ -17,11 +17,16 @@ await runEntryPoint(async () => {
     await runMigrations(databaseUrl);
     const typeormPath = createRequire(import.meta.url).resolve('typeorm/cli.js');
     const dataSourcePath = resolvePackagePath('.build', 'dev', 'cli-data-source.js');
-    const target = argument === '--check' ? ['Drift', '--check'] : [resolvePackagePath('src/database/migrations', argument)];
-    const { status } = spawnSync(process.execPath, [typeormPath, 'migration:generate', ...target, '-d', dataSourcePath], {
-      env: { ...process.env, DATABASE_URL: databaseUrl },
-      stdio: 'inherit',
-    });
+    const target =
+      argument === '--check' ? ['Drift', '--check'] : [resolvePackagePath('src/database/migrations', argument)];
+    const { status } = spawnSync(
+      process.execPath,
+      [typeormPath, 'migration:generate', ...target, '-d', dataSourcePath],
+      {
+        env: { ...process.env, DATABASE_URL: databaseUrl },
+        stdio: 'inherit',
+      },
+    );
     process.exitCode = status ?? 1;
   } finally {
     await dropDatabase(databaseName);

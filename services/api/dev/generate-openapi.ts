@@ -15,7 +15,9 @@ const app = await NestFactory.create(rootModule, { preview: true, logger: ['erro
 
 const description = new DocumentBuilder()
   .setTitle('Firstrung API')
-  .setDescription('A route requires a session unless its x-access is "public". Any other x-access names the required role.')
+  .setDescription(
+    'A route requires a session unless its x-access is "public". Any other x-access names the required role.',
+  )
   .setVersion('1')
   .addServer(`/${API_PREFIX}`)
   .addBearerAuth()

@@ -23,7 +23,17 @@ export async function startMailInbox(preferredWebPort?: number): Promise<MailInb
   const smtpPort = await getPort();
   const webPort = await getPort({ port: preferredWebPort });
   const executablePath = createRequire(import.meta.url).resolve('maildev/bin/maildev');
-  const options = ['--silent', '--ip', '127.0.0.1', '--smtp', String(smtpPort), '--web', String(webPort), '--hide-extensions', 'STARTTLS'];
+  const options = [
+    '--silent',
+    '--ip',
+    '127.0.0.1',
+    '--smtp',
+    String(smtpPort),
+    '--web',
+    String(webPort),
+    '--hide-extensions',
+    'STARTTLS',
+  ];
   const child = spawn(process.execPath, [executablePath, ...options], { stdio: 'ignore' });
   process.once('exit', () => child.kill());
 

@@ -22,7 +22,9 @@ export function createDependencies(config: Config): Dependencies {
     config,
     clock: new SystemClock(),
     mailer: new SmtpMailer(config),
-    pushGateway: config.PUSH_GATEWAY_URL ? new GorushGateway(config.PUSH_GATEWAY_URL, config.IOS_BUNDLE_ID) : new DisabledPushGateway(),
+    pushGateway: config.PUSH_GATEWAY_URL
+      ? new GorushGateway(config.PUSH_GATEWAY_URL, config.IOS_BUNDLE_ID)
+      : new DisabledPushGateway(),
     storeReceiptVerifiers: [],
   };
 }

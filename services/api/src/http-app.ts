@@ -14,8 +14,16 @@ export const API_PREFIX = 'api/v1';
 const MAX_BODY_SIZE = '100kb';
 
 /** Builds the HTTP and Socket.IO server around `rootModule`. `leadingMiddleware` runs before everything else. */
-export async function createHttpApp(rootModule: DynamicModule, logger: JsonLogger, leadingMiddleware: RequestHandler[] = []): Promise<NestExpressApplication> {
-  const app = await NestFactory.create<NestExpressApplication>(rootModule, { logger, abortOnError: false, bodyParser: false });
+export async function createHttpApp(
+  rootModule: DynamicModule,
+  logger: JsonLogger,
+  leadingMiddleware: RequestHandler[] = [],
+): Promise<NestExpressApplication> {
+  const app = await NestFactory.create<NestExpressApplication>(rootModule, {
+    logger,
+    abortOnError: false,
+    bodyParser: false,
+  });
   app.set('trust proxy', app.get<Config>(CONFIG).TRUSTED_PROXY_COUNT);
   app.set('etag', false);
   app.use(

@@ -20,17 +20,29 @@ it('refuses malformed JSON', async () => {
 });
 
 it('refuses a JSON array as a body', async () => {
-  await server.createClient().post('/auth/link').send([{ email: 'asha@example.com' }]).expect(400);
+  await server
+    .createClient()
+    .post('/auth/link')
+    .send([{ email: 'asha@example.com' }])
+    .expect(400);
 });
 
 it('refuses a body over 100 KB', async () => {
-  const { body } = await server.createClient().post('/auth/link').send({ email: 'a'.repeat(110_000) }).expect(413);
+  const { body } = await server
+    .createClient()
+    .post('/auth/link')
+    .send({ email: 'a'.repeat(110_000) })
+    .expect(413);
 
   expect(body.code).toBe('payload_too_large');
 });
 
 it('names an unknown field', async () => {
-  const { body } = await server.createClient().post('/auth/link').send({ email: 'asha@example.com', emial: '' }).expect(400);
+  const { body } = await server
+    .createClient()
+    .post('/auth/link')
+    .send({ email: 'asha@example.com', emial: '' })
+    .expect(400);
 
   expect(body.fieldErrors).toHaveProperty('emial');
 });

@@ -14,7 +14,13 @@ import { SessionsService } from './sessions.service.js';
 @Module({
   imports: [ReferralsModule, UsersModule],
   controllers: [AuthController, MeController],
-  providers: [AuthService, LoginRequestsService, MeService, SessionsService, { provide: APP_GUARD, useClass: SessionGuard }],
+  providers: [
+    AuthService,
+    LoginRequestsService,
+    MeService,
+    SessionsService,
+    { provide: APP_GUARD, useClass: SessionGuard },
+  ],
   exports: [AuthService, LoginRequestsService, SessionsService],
 })
 export class AuthModule implements OnModuleInit {
@@ -25,7 +31,9 @@ export class AuthModule implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.taskWorker.registerHandler('send-login-email', ({ loginRequestId }) => this.loginRequestsService.sendLoginEmail(loginRequestId));
+    this.taskWorker.registerHandler('send-login-email', ({ loginRequestId }) =>
+      this.loginRequestsService.sendLoginEmail(loginRequestId),
+    );
     this.taskWorker.registerCronHandler('delete-expired-credentials', '5 * * * *', async () => {
       await this.loginRequestsService.deleteExpiredRequests();
       await this.sessionsService.deleteExpiredSessions();

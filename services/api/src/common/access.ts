@@ -32,5 +32,6 @@ export function RequireRole(role: Role): MethodDecorator & ClassDecorator {
 }
 
 export const CurrentUser = createParamDecorator(
-  (_data: unknown, context: ExecutionContext): SessionUser => context.switchToHttp().getRequest<SessionRequest>().sessionUser,
+  (_data: unknown, context: ExecutionContext): SessionUser =>
+    context.switchToHttp().getRequest<SessionRequest>().sessionUser,
 );

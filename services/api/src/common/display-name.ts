@@ -7,7 +7,10 @@ export function formatPublicName(fullName: string): string {
   const words = fullName.split(/\s+/).filter(Boolean);
   if (words.length === 0) return ANONYMOUS_NAME;
 
-  const firstNameIndex = Math.max(0, words.findIndex((word) => !INITIALS_PATTERN.test(word)));
+  const firstNameIndex = Math.max(
+    0,
+    words.findIndex((word) => !INITIALS_PATTERN.test(word)),
+  );
   const lastName = words.toSpliced(firstNameIndex, 1).at(-1);
   if (!lastName) return words[firstNameIndex];
 

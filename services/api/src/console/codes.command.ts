@@ -23,7 +23,10 @@ class IssueCodesCommand extends CommandRunner {
   }
 
   async run(_arguments: string[], { plan, days, count = 1, role, label = '' }: IssueOptions): Promise<void> {
-    const codes = await this.activationCodesService.issueCodes({ plan, durationDays: days, role: role ?? null, label }, count);
+    const codes = await this.activationCodesService.issueCodes(
+      { plan, durationDays: days, role: role ?? null, label },
+      count,
+    );
     console.log(codes.join('\n'));
   }
 
@@ -63,10 +66,16 @@ class ListCodesCommand extends CommandRunner {
     const batches = await this.activationCodesService.listBatches();
     if (batches.length === 0) console.log('No codes have been issued.');
     for (const { label, plan, durationDays, role, redeemedCount, issuedCount } of batches) {
-      console.log(`${label || '(no label)'}: ${plan}, ${durationDays} days, ${role ?? 'any role'}, ${redeemedCount} of ${issuedCount} redeemed`);
+      console.log(
+        `${label || '(no label)'}: ${plan}, ${durationDays} days, ${role ?? 'any role'}, ${redeemedCount} of ${issuedCount} redeemed`,
+      );
     }
   }
 }
 
-@Command({ name: 'codes', description: 'Manage plan activation codes.', subCommands: [IssueCodesCommand, ListCodesCommand] })
+@Command({
+  name: 'codes',
+  description: 'Manage plan activation codes.',
+  subCommands: [IssueCodesCommand, ListCodesCommand],
+})
 export class CodesCommand extends CommandGroup {}

@@ -15,5 +15,9 @@ export class ImportContentCommand extends CommandRunner {
   }
 }
 
-@Command({ name: 'content', description: 'Manage the content that ships with the server.', subCommands: [ImportContentCommand] })
+@Command({
+  name: 'content',
+  description: 'Manage the content that ships with the server.',
+  subCommands: [ImportContentCommand],
+})
 export class ContentCommand extends CommandGroup {}

@@ -21,7 +21,11 @@ class ShowRewardCommand extends CommandRunner {
   }
 }
 
-@SubCommand({ name: 'set', arguments: '<points>', description: 'Set the points for referrals that qualify from now on.' })
+@SubCommand({
+  name: 'set',
+  arguments: '<points>',
+  description: 'Set the points for referrals that qualify from now on.',
+})
 class SetRewardCommand extends CommandRunner {
   constructor(
     private readonly dataSource: DataSource,
@@ -37,5 +41,9 @@ class SetRewardCommand extends CommandRunner {
   }
 }
 
-@Command({ name: 'rewards', description: 'Manage the referral reward.', subCommands: [ShowRewardCommand, SetRewardCommand] })
+@Command({
+  name: 'rewards',
+  description: 'Manage the referral reward.',
+  subCommands: [ShowRewardCommand, SetRewardCommand],
+})
 export class RewardsCommand extends CommandGroup {}

@@ -9,7 +9,11 @@ export class SmtpMailer extends Mailer {
 
   constructor(private readonly config: Config) {
     super();
-    this.transporter = createTransport({ url: config.SMTP_URL, connectionTimeout: SMTP_TIMEOUT_MS, socketTimeout: SMTP_TIMEOUT_MS });
+    this.transporter = createTransport({
+      url: config.SMTP_URL,
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    });
   }
 
   async sendMail(message: MailMessage): Promise<void> {

@@ -40,11 +40,16 @@ export class InboxService {
 
   async emitCreatedEvents(notificationIds: string[]): Promise<void> {
     const notifications = await this.dataSource.manager.findBy(Notification, { id: In(notificationIds) });
-    for (const { id, userId, type } of notifications) this.realtime.emitToUser(userId, 'notification:created', { id, type });
+    for (const { id, userId, type } of notifications)
+      this.realtime.emitToUser(userId, 'notification:created', { id, type });
   }
 
   async markRead(userId: string, id: string): Promise<void> {
-    const { affected } = await this.dataSource.manager.update(Notification, { id, userId }, { readAt: this.clock.now() });
+    const { affected } = await this.dataSource.manager.update(
+      Notification,
+      { id, userId },
+      { readAt: this.clock.now() },
+    );
     if (affected === 0) throw new NotFoundError('Notification', id);
   }
 

@@ -54,7 +54,12 @@ export class EntitlementsService {
   }
 
   /** Returns false if the user has already claimed the receipt, and throws if another account has. */
-  private async claimReceipt(manager: EntityManager, userId: string, source: string, receiptId: string): Promise<boolean> {
+  private async claimReceipt(
+    manager: EntityManager,
+    userId: string,
+    source: string,
+    receiptId: string,
+  ): Promise<boolean> {
     const insertedRows = await manager.query<unknown[]>(
       'INSERT INTO redeemed_receipts (source, receipt_id, user_id) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING RETURNING 1',
       [source, receiptId, userId],
@@ -65,7 +70,12 @@ export class EntitlementsService {
   }
 
   /** No paid day is lost: the purchase starts after equal and higher plans end, and postpones lower ones. */
-  private async grantPurchase(manager: EntityManager, userId: string, source: string, { plan, durationDays }: Purchase): Promise<void> {
+  private async grantPurchase(
+    manager: EntityManager,
+    userId: string,
+    source: string,
+    { plan, durationDays }: Purchase,
+  ): Promise<void> {
     const now = this.clock.now();
     let startsAt = now;
     for (const { id, plan: heldPlan, expiresAt } of await this.findActiveEntitlements(manager, userId)) {
@@ -73,7 +83,13 @@ export class EntitlementsService {
       if (PLANS.indexOf(heldPlan) >= PLANS.indexOf(plan)) startsAt = max([startsAt, expiresAt]);
       else await manager.update(Entitlement, id, { expiresAt: addDays(expiresAt, durationDays) });
     }
-    await manager.insert(Entitlement, { userId, plan, source, expiresAt: addDays(startsAt, durationDays), createdAt: now });
+    await manager.insert(Entitlement, {
+      userId,
+      plan,
+      source,
+      expiresAt: addDays(startsAt, durationDays),
+      createdAt: now,
+    });
   }
 
   /** Latest expiry first. */

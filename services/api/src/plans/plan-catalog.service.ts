@@ -35,12 +35,18 @@ export class PlanCatalogService {
       const limit = PLAN_LIMITS[name][plan];
       return { name, value: limit === Infinity ? null : limit };
     });
-    return { plan, monthlyPrice: this.monthlyPrices[role][plan], limits, highlighted: role === 'candidate' && plan === HIGHLIGHTED_PLAN };
+    return {
+      plan,
+      monthlyPrice: this.monthlyPrices[role][plan],
+      limits,
+      highlighted: role === 'candidate' && plan === HIGHLIGHTED_PLAN,
+    };
   }
 
   private async getUsage(user: SessionUser): Promise<PlanUsageDto[]> {
     const { manager } = this.dataSource;
-    if (user.role === 'recruiter') return [{ name: 'openJobs', ...(await this.quotasService.getOpenJobQuota(manager, user)) }];
+    if (user.role === 'recruiter')
+      return [{ name: 'openJobs', ...(await this.quotasService.getOpenJobQuota(manager, user)) }];
 
     const applicationQuota = await this.quotasService.getApplicationQuota(manager, user);
     const testQuotas = Object.values(await this.quotasService.getTestQuotas(manager, user));

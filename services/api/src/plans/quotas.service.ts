@@ -34,7 +34,10 @@ export class QuotasService {
 
   async getTestQuotas(manager: EntityManager, candidate: PlanHolder): Promise<Record<Track, QuotaDto>> {
     const day = getCalendarDay(this.clock.now(), this.config.TIME_ZONE);
-    const attempts = await manager.query<{ track: Track }[]>('SELECT track FROM test_attempts WHERE candidate_id = $1 AND started_at >= $2', [candidate.id, day.start]);
+    const attempts = await manager.query<{ track: Track }[]>(
+      'SELECT track FROM test_attempts WHERE candidate_id = $1 AND started_at >= $2',
+      [candidate.id, day.start],
+    );
     const entries = TRACKS.map((track) => {
       const used = attempts.filter((attempt) => attempt.track === track).length;
       return [track, createQuota(PLAN_LIMITS.testAttempts[candidate.plan], used, day.end)];

@@ -31,7 +31,8 @@ export class ReferralsService {
 
     const mailbox = getMailbox(referee.email);
     if (getMailbox(referrer.email) === mailbox) throw new ValidationError({ referralCode: OWN_CODE_MESSAGE });
-    if (referrer.role !== 'candidate' || referrer.suspendedAt) throw new ValidationError({ referralCode: UNKNOWN_CODE_MESSAGE });
+    if (referrer.role !== 'candidate' || referrer.suspendedAt)
+      throw new ValidationError({ referralCode: UNKNOWN_CODE_MESSAGE });
 
     await manager.insert(Referral, {
       referrerId: referrer.id,
@@ -57,9 +58,15 @@ export class ReferralsService {
     if (!referral || !(await this.claimMailbox(manager, referral.mailboxHash))) return;
 
     const points = await this.rewardSettingsService.getReferralPoints(manager);
-    await manager.update(Referral, referral.id, { state: 'qualified', rewardPoints: points, qualifiedAt: this.clock.now() });
+    await manager.update(Referral, referral.id, {
+      state: 'qualified',
+      rewardPoints: points,
+      qualifiedAt: this.clock.now(),
+    });
     await this.usersService.addPoints(manager, referral.referrerId, points);
-    await this.notificationsService.createNotifications(manager, [{ userId: referral.referrerId, type: 'referral_qualified', points }]);
+    await this.notificationsService.createNotifications(manager, [
+      { userId: referral.referrerId, type: 'referral_qualified', points },
+    ]);
   }
 
   /** Returns true once for each mailbox. The primary key decides between concurrent transactions. */

@@ -14,7 +14,12 @@ export interface EnqueueOptions {
 @Injectable()
 export class TaskQueue {
   /** Adds a task in the transaction of `manager`, so the task exists exactly when that transaction commits. */
-  async enqueue<Name extends TaskName>(manager: EntityManager, name: Name, payload: TaskPayloads[Name], options: EnqueueOptions = {}): Promise<void> {
+  async enqueue<Name extends TaskName>(
+    manager: EntityManager,
+    name: Name,
+    payload: TaskPayloads[Name],
+    options: EnqueueOptions = {},
+  ): Promise<void> {
     await manager.query(
       `SELECT 1 FROM graphile_worker.add_job($1, $2, job_key => $3, run_at => now() + make_interval(secs => $4), priority => $5)`,
       [name, JSON.stringify(payload), options.key ?? null, options.delaySeconds ?? 0, options.priority ?? 0],

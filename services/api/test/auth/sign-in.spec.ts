@@ -85,11 +85,14 @@ describe('login link', () => {
     expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
   });
 
-  it.each(['asha', 'asha@example', 'a\u0000@example.com', '\ud800@example.com', 42])('names the field for email %j', async (email) => {
-    const { body } = await requestLink(email).expect(400);
+  it.each(['asha', 'asha@example', 'a\u0000@example.com', '\ud800@example.com', 42])(
+    'names the field for email %j',
+    async (email) => {
+      const { body } = await requestLink(email).expect(400);
 
-    expect(body.fieldErrors).toHaveProperty('email');
-  });
+      expect(body.fieldErrors).toHaveProperty('email');
+    },
+  );
 });
 
 describe('login code', () => {

@@ -4,7 +4,9 @@ import type { TestServer } from '../support/test-server.js';
 /** Inserts a job, open by default, without checking the plan limit. */
 export function createJob(server: TestServer, recruiter: { companyId: string }, fields: Partial<Job> = {}) {
   return server.manager.transaction(async (manager) => {
-    const [[{ revision }]] = await manager.query('UPDATE job_revision_counter SET revision = revision + 1 RETURNING revision');
+    const [[{ revision }]] = await manager.query(
+      'UPDATE job_revision_counter SET revision = revision + 1 RETURNING revision',
+    );
     const job = manager.create(Job, {
       companyId: recruiter.companyId,
       title: 'Junior Backend Engineer',

@@ -17,17 +17,29 @@ export function generateEmail() {
 }
 
 /** Creates a signed-in user. Without `role`, the user has not passed Role Choice. */
-export async function createUser(server: TestServer, { email = generateEmail(), plan = 'free', role }: UserOptions & { role?: Role } = {}) {
+export async function createUser(
+  server: TestServer,
+  { email = generateEmail(), plan = 'free', role }: UserOptions & { role?: Role } = {},
+) {
   const { sessionToken, user } = await server.app.get(AuthService).startSession(email);
   if (role) await server.manager.update(User, user.id, { role });
   if (plan !== 'free') {
     await server.manager.insert(Entitlement, { userId: user.id, plan, source: 'test', createdAt: server.clock.now() });
   }
-  return { id: user.id, email, referralCode: user.referralCode, sessionToken, client: server.createClient(sessionToken) };
+  return {
+    id: user.id,
+    email,
+    referralCode: user.referralCode,
+    sessionToken,
+    client: server.createClient(sessionToken),
+  };
 }
 
 /** Creates a candidate with a complete profile and a stored résumé. */
-export async function createCandidate(server: TestServer, { email, plan, ...profile }: UserOptions & Partial<CandidateProfile> = {}) {
+export async function createCandidate(
+  server: TestServer,
+  { email, plan, ...profile }: UserOptions & Partial<CandidateProfile> = {},
+) {
   const user = await createUser(server, { email, plan, role: 'candidate' });
   const { skills = ['Java', 'SQL'], city = 'Bengaluru' } = profile;
   const resumeKey = `resumes/${randomUUID()}.pdf`;
@@ -53,9 +65,19 @@ export async function createCandidate(server: TestServer, { email, plan, ...prof
 }
 
 /** Creates a recruiter with a company. */
-export async function createRecruiter(server: TestServer, { email, plan, ...company }: UserOptions & Partial<Company> = {}) {
+export async function createRecruiter(
+  server: TestServer,
+  { email, plan, ...company }: UserOptions & Partial<Company> = {},
+) {
   const user = await createUser(server, { email, plan, role: 'recruiter' });
   const companyId = randomUUID();
-  await server.manager.insert(Company, { id: companyId, ownerId: user.id, name: 'Paylekha', sizeBand: '11-50', createdAt: server.clock.now(), ...company });
+  await server.manager.insert(Company, {
+    id: companyId,
+    ownerId: user.id,
+    name: 'Paylekha',
+    sizeBand: '11-50',
+    createdAt: server.clock.now(),
+    ...company,
+  });
   return { ...user, companyId };
 }

@@ -7,8 +7,15 @@ export function waitForEvent(socket: Socket, eventName: string) {
 
 /** Connects a socket that closes when the test ends. Rejects if the server refuses it. */
 export async function connectSocket(origin: string, sessionToken: string) {
-  const socket = io(origin, { auth: { token: sessionToken }, transports: ['websocket'], reconnection: false, forceNew: true });
+  const socket = io(origin, {
+    auth: { token: sessionToken },
+    transports: ['websocket'],
+    reconnection: false,
+    forceNew: true,
+  });
   onTestFinished(() => void socket.close());
-  await new Promise((resolve, reject) => socket.once('connect', () => resolve(undefined)).once('connect_error', reject));
+  await new Promise((resolve, reject) =>
+    socket.once('connect', () => resolve(undefined)).once('connect_error', reject),
+  );
   return socket;
 }

@@ -1,5 +1,10 @@
 import { ApiProperty } from '@nestjs/swagger';
-import { APPLICATION_STATUSES, type ApplicationStatus, NOTIFICATION_TYPES, type NotificationType } from '../../common/enums.js';
+import {
+  APPLICATION_STATUSES,
+  type ApplicationStatus,
+  NOTIFICATION_TYPES,
+  type NotificationType,
+} from '../../common/enums.js';
 import { createPageDto } from '../../common/pagination.js';
 
 export class NotificationDto {

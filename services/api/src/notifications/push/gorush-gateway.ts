@@ -5,7 +5,8 @@ import { type PushFailure, PushGateway, type PushMessage } from './push-gateway.
 const REQUEST_TIMEOUT_MS = 30_000;
 const PLATFORM_NUMBERS: Record<DevicePlatform, number> = { ios: 1, android: 2 };
 /** gorush relays the reason from APNs and the error text from FCM. */
-const INVALID_TOKEN_PATTERN = /BadDeviceToken|ExpiredToken|Unregistered|NotRegistered|InvalidRegistration|entity was not found|not a valid FCM registration token/i;
+const INVALID_TOKEN_PATTERN =
+  /BadDeviceToken|ExpiredToken|Unregistered|NotRegistered|InvalidRegistration|entity was not found|not a valid FCM registration token/i;
 
 /** gorush fills `logs` only when its `core.sync` setting is true. */
 const responseSchema = z.object({
@@ -25,15 +26,22 @@ export class GorushGateway extends PushGateway {
     const response = await fetch(`${this.baseUrl}/api/push`, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ notifications: messages.map((message, index) => this.toGorushNotification(message, index)) }),
+      body: JSON.stringify({
+        notifications: messages.map((message, index) => this.toGorushNotification(message, index)),
+      }),
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
-    if (!response.ok) throw new Error(`POST /api/push of ${messages.length} messages returned status ${response.status}`);
+    if (!response.ok)
+      throw new Error(`POST /api/push of ${messages.length} messages returned status ${response.status}`);
 
     const { logs } = responseSchema.parse(await response.json());
     return logs
       .filter(({ type }) => type === 'failed-push')
-      .map(({ notif_id: index, error }) => ({ message: messages[index], error, isTokenInvalid: INVALID_TOKEN_PATTERN.test(error) }));
+      .map(({ notif_id: index, error }) => ({
+        message: messages[index],
+        error,
+        isTokenInvalid: INVALID_TOKEN_PATTERN.test(error),
+      }));
   }
 
   private toGorushNotification({ token, platform, title, body, data }: PushMessage, index: number): object {

@@ -25,7 +25,9 @@ export class PushSettingsService {
   async getSettings(user: SessionUser): Promise<PushSettingsDto> {
     const mutedRows = await this.dataSource.manager.findBy(MutedPushCategory, { userId: user.id });
     const categories = user.role ? PUSH_CATEGORIES_BY_ROLE[user.role] : [];
-    return { items: categories.map((category) => ({ category, enabled: !mutedRows.some((row) => row.category === category) })) };
+    return {
+      items: categories.map((category) => ({ category, enabled: !mutedRows.some((row) => row.category === category) })),
+    };
   }
 
   async updateSetting(user: SessionUser, { category, enabled }: PushSettingDto): Promise<PushSettingsDto> {

@@ -17,7 +17,10 @@ export class PlanOfferDto {
   @ApiProperty({ description: 'Whole rupees a month.' })
   monthlyPrice: number;
 
-  @ApiProperty({ type: [PlanLimitDto], description: "The limits of the user's role, in the same order for every plan." })
+  @ApiProperty({
+    type: [PlanLimitDto],
+    description: "The limits of the user's role, in the same order for every plan.",
+  })
   limits: PlanLimitDto[];
 
   @ApiProperty({ description: "Whether the plan highlights a candidate's profile." })
@@ -33,6 +36,9 @@ export class PlanCatalogDto {
   @ApiProperty({ type: [PlanOfferDto], description: 'From the lowest plan to the highest.' })
   offers: PlanOfferDto[];
 
-  @ApiProperty({ type: [PlanUsageDto], description: 'For test attempts, the usage of the track with the most attempts today.' })
+  @ApiProperty({
+    type: [PlanUsageDto],
+    description: 'For test attempts, the usage of the track with the most attempts today.',
+  })
   usage: PlanUsageDto[];
 }

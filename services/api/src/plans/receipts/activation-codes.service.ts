@@ -28,9 +28,14 @@ export class ActivationCodesService implements ReceiptVerifier {
 
   /** Returns the new codes. Only their hashes are stored, so they cannot be shown again. */
   async issueCodes(terms: CodeTerms, count: number): Promise<string[]> {
-    const codes = Array.from({ length: count }, () => Array.from({ length: CODE_GROUP_COUNT }, () => generateCode(CODE_GROUP_LENGTH)).join('-'));
+    const codes = Array.from({ length: count }, () =>
+      Array.from({ length: CODE_GROUP_COUNT }, () => generateCode(CODE_GROUP_LENGTH)).join('-'),
+    );
     const createdAt = this.clock.now();
-    await this.dataSource.manager.insert(ActivationCode, codes.map((code) => ({ ...terms, codeHash: this.hashCode(code), createdAt })));
+    await this.dataSource.manager.insert(
+      ActivationCode,
+      codes.map((code) => ({ ...terms, codeHash: this.hashCode(code), createdAt })),
+    );
     return codes;
   }
 
@@ -46,7 +51,9 @@ export class ActivationCodesService implements ReceiptVerifier {
 
   async verifyReceipt(typedCode: string): Promise<Purchase | undefined> {
     const code = await this.dataSource.manager.findOneBy(ActivationCode, { codeHash: this.hashCode(typedCode) });
-    return code ? { receiptId: code.codeHash, plan: code.plan, durationDays: code.durationDays, role: code.role } : undefined;
+    return code
+      ? { receiptId: code.codeHash, plan: code.plan, durationDays: code.durationDays, role: code.role }
+      : undefined;
   }
 
   private hashCode(code: string): string {

@@ -26,7 +26,11 @@ export class ReferralDto {
   @ApiProperty()
   id: string;
 
-  @ApiProperty({ type: String, nullable: true, description: 'First name and last initial. Null until the referee saves a name.' })
+  @ApiProperty({
+    type: String,
+    nullable: true,
+    description: 'First name and last initial. Null until the referee saves a name.',
+  })
   name: string | null;
 
   @ApiProperty({ enum: REFERRAL_STATES, enumName: 'ReferralState' })
@@ -35,7 +39,12 @@ export class ReferralDto {
   @ApiProperty({ enum: REFERRAL_STEPS, enumName: 'ReferralStep', isArray: true })
   remainingSteps: ReferralStep[];
 
-  @ApiProperty({ enum: INELIGIBILITY_REASONS, enumName: 'IneligibilityReason', nullable: true, description: 'Why a pending referral can never qualify.' })
+  @ApiProperty({
+    enum: INELIGIBILITY_REASONS,
+    enumName: 'IneligibilityReason',
+    nullable: true,
+    description: 'Why a pending referral can never qualify.',
+  })
   ineligibilityReason: IneligibilityReason | null;
 
   @ApiProperty()

@@ -59,7 +59,9 @@ export function JobContent({ job }: { job: JobDetailDto }): ReactElement {
   const { company } = job;
   return (
     <>
-      <JobHeaderCard job={job}><CompanySignals {...company} /></JobHeaderCard>
+      <JobHeaderCard job={job}>
+        <CompanySignals {...company} />
+      </JobHeaderCard>
       {job.match && <MatchCard {...job.match} />}
       <SectionHeader title="About the role" />
       <Text selectable color="textSecondary" style={{ paddingHorizontal: spacing.xs, paddingBottom: spacing.xs }}>
