@@ -43,10 +43,10 @@ export class LoginRequestsService {
     const token = generateToken();
     const code = generateCode(LOGIN_CODE_LENGTH);
     await manager.update(LoginRequest, request.id, { tokenHash: hashToken(token), codeHash: this.hashCode(code) });
+    const expiresAt = addMinutes(this.clock.now(), LOGIN_LIFETIME_MINUTES);
     const linkUrl = `${this.config.PUBLIC_URL}/api/v1/auth/open?token=${token}`;
     await this.mailer.sendMail(renderLoginEmail(request.email, linkUrl, code));
-    // Only now, because a failed attempt must not shorten the delivery window.
-    const expiresAt = addMinutes(this.clock.now(), LOGIN_LIFETIME_MINUTES);
+    // expiresAt is written only after the send, so that a failed attempt does not shorten the delivery window.
     await manager.update(LoginRequest, request.id, { sent: true, expiresAt });
   }
 
