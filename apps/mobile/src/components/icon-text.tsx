@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { typography, type ColorName } from '@/theme';
+import { useWindowDimensions, View } from 'react-native';
+import { MAX_FONT_SCALE, typography, type ColorName } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Text, type TextProps } from './text';
@@ -21,6 +21,7 @@ export function IconText({
   ...props
 }: IconTextProps): ReactElement {
   const { fontSize, lineHeight } = typography[variant];
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <Row
       gap={variant === 'body' ? 'sm' : 'xs'}
@@ -28,7 +29,7 @@ export function IconText({
       justify={centered ? 'center' : undefined}
       style={{ flexShrink: 1 }}
     >
-      <View style={{ minHeight: lineHeight, justifyContent: 'center' }}>
+      <View style={{ minHeight: lineHeight * fontScale, justifyContent: 'center' }}>
         <Icon name={icon} size={fontSize + 3} color={iconColor} />
       </View>
       <Text variant={variant} color={color} {...props} />

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import { View, type FlexStyle, type ViewProps } from 'react-native';
-import { spacing, useTheme, type ColorName, type SpacingName } from '@/theme';
+import { spacing, useIsTextLarge, useTheme, type ColorName, type SpacingName } from '@/theme';
 
 export interface LayoutProps extends ViewProps {
   gap?: SpacingName;
@@ -32,6 +32,22 @@ export function Row({
       style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
       {...props}
     />
+  );
+}
+
+/** A `Row` that stacks its children when text is large. */
+export function AdaptiveRow({ gap = 'sm', align, justify, children, ...props }: LayoutProps): ReactElement {
+  if (!useIsTextLarge())
+    return (
+      <Row gap={gap} align={align} justify={justify} {...props}>
+        {children}
+      </Row>
+    );
+  // A row per child keeps `flex` horizontal: in a column of automatic height it would collapse the child.
+  return (
+    <Column gap={gap} {...props}>
+      {Children.map(children, (child) => child && <Row>{child}</Row>)}
+    </Column>
   );
 }
 

@@ -1,9 +1,9 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, useTheme, type ColorName } from '@/theme';
+import { radii, spacing, useIsTextLarge, useTheme, type ColorName } from '@/theme';
 import { Card } from './card';
 import { Icon } from './icon';
-import { Column, Divider } from './layout';
+import { Column, Divider, Row } from './layout';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -14,6 +14,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   leading?: ReactNode;
   /** Defaults to a chevron when the row has `onPress`; `null` removes it. */
   trailing?: ReactNode;
+  /** A button or tag after the text. It moves below the text when text is large. */
+  action?: ReactNode;
 }
 
 export function ListRow({
@@ -22,10 +24,12 @@ export function ListRow({
   subtitle,
   leading,
   onPress,
-  trailing = onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />,
+  action,
+  trailing = onPress && !action && <Icon name="chevron-forward" size={18} color="textSecondary" />,
   style,
   ...props
 }: ListRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
       {leading}
@@ -40,7 +44,9 @@ export function ListRow({
         ) : (
           subtitle
         )}
+        {isTextLarge && action ? <Row>{action}</Row> : null}
       </Column>
+      {!isTextLarge && action}
       {trailing}
     </>
   );

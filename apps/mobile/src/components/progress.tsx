@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { durations, radii, spacing, useEasedValue, useTheme, type ColorName } from '@/theme';
+import { durations, radii, spacing, useEasedValue, useIsTextLarge, useTheme, type ColorName } from '@/theme';
 import { Row } from './layout';
 import { Text } from './text';
 
@@ -47,9 +47,11 @@ interface ScoreBarProps extends ProgressBarProps {
 
 /** A row of label, bar and value. */
 export function ScoreBar({ valueText, labelWidth = '35%', ...props }: ScoreBarProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
-    <Row gap="md">
-      <Text variant="label" style={{ width: labelWidth }}>
+    <Row gap="md" wrap={isTextLarge} style={styles.scoreRow}>
+      {' '}
+      <Text variant="label" style={{ width: isTextLarge ? '100%' : labelWidth }}>
         {props.label}
       </Text>
       <View style={styles.flex}>
@@ -96,6 +98,7 @@ export function SegmentedProgress({ segments, label, groupSize }: SegmentedProgr
 const styles = StyleSheet.create({
   bar: { height: 6, borderRadius: radii.pill },
   flex: { flex: 1 },
+  scoreRow: { rowGap: 0 },
   scoreValue: { minWidth: 28, flexShrink: 0 },
   segments: { flexDirection: 'row' },
   groupStart: { marginLeft: spacing.xs },

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 import { Button } from './button';
-import { Column, Row } from './layout';
+import { AdaptiveRow, Column } from './layout';
 import { Text } from './text';
 
 interface SectionHeaderProps {
@@ -14,7 +14,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, trailing, action }: SectionHeaderProps): ReactElement {
   return (
-    <Row style={styles.section}>
+    <AdaptiveRow style={styles.section}>
       <Text variant="heading" role="heading" flex>
         {title}
       </Text>
@@ -26,7 +26,7 @@ export function SectionHeader({ title, trailing, action }: SectionHeaderProps): 
         trailing
       )}
       {action && <Button variant="link" style={styles.action} {...action} />}
-    </Row>
+    </AdaptiveRow>
   );
 }
 

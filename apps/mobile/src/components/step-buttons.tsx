@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { useIsTextLarge } from '@/theme';
 import { Button, type ButtonProps } from './button';
+import { IconButton } from './icon-button';
 import { Row } from './layout';
 
 interface StepButtonsProps {
@@ -19,16 +21,21 @@ export function StepButtons({
   isNextDisabled,
   finishButton,
 }: StepButtonsProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
+  const previousProps = {
+    icon: 'arrow-back',
+    label: 'Previous',
+    disabled: index === 0,
+    onPress: () => onIndexChange(index - 1),
+  } as const;
   return (
     <Row>
-      <Button
-        flex
-        variant="secondary"
-        icon="arrow-back"
-        label="Previous"
-        disabled={index === 0}
-        onPress={() => onIndexChange(index - 1)}
-      />
+      {' '}
+      {isTextLarge ? (
+        <IconButton background="primarySoft" color="primary" {...previousProps} />
+      ) : (
+        <Button flex variant="secondary" {...previousProps} />
+      )}
       {index < stepCount - 1 ? (
         <Button
           flex

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
-import { MAX_FONT_SCALE, typography, useTheme, type ColorName, type TextVariant } from '@/theme';
+import { MAX_FONT_SCALE, MAX_FONT_SCALES, typography, useTheme, type ColorName, type TextVariant } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -14,7 +14,7 @@ export function Text({ variant = 'body', color = 'text', align, flex, style, ...
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -4,3 +4,4 @@ export * from './motion';
 export * from './palette';
 export * from './theme';
 export * from './typography';
+export * from './use-is-text-large';

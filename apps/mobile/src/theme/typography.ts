@@ -27,3 +27,6 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Large styles grow less, as in both systems' own type scales, so that a long word still fits on a line. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.5, heading: 1.75 };
