@@ -6,7 +6,7 @@ import { loadEnvironment, parseEnvironment } from '../src/config/environment.js'
 import { connectDatabase } from '../src/database/data-source.js';
 
 /** Only these names are ever created or dropped, so demo and test data cannot reach a real database. */
-export type DatabaseName = 'firstrung_dev' | 'firstrung_bench' | `firstrung_test_${string}`;
+export type DatabaseName = 'firstrung_dev' | `firstrung_bench${string}` | `firstrung_test_${string}`;
 
 const DEFAULT_SERVER_URL = 'postgres://postgres:postgres@localhost:5432';
 const DUPLICATE_DATABASE_CODE = '42P04';

@@ -10,7 +10,7 @@ export function renderResumePdf({
   college,
   gradYear,
   skills,
-}: CandidateProfile): Promise<Buffer> {
+}: Pick<CandidateProfile, 'name' | 'city' | 'bio' | 'degree' | 'college' | 'gradYear' | 'skills'>): Promise<Buffer> {
   const document = new PDFDocument({ size: 'A4', margin: 56 });
   document.font('Helvetica-Bold').fontSize(24).text(name).font('Helvetica').fontSize(11).text(city);
   const sections = { Summary: bio, Education: `${degree}, ${gradYear}\n${college}`, Skills: skills.join(', ') };

@@ -2,6 +2,7 @@ import { Injectable, type StreamableFile } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { NotFoundError } from '../common/errors/api-error.js';
+import { queryPrepared } from '../database/query-prepared.js';
 import { ResumesService } from '../profiles/resumes.service.js';
 import { getSkillKey } from '../skills/skill-vocabulary.js';
 import { buildCandidateProfileSql, CONTACT_SHARED_SQL } from './applicant-candidate-sql.js';
@@ -65,7 +66,8 @@ export class ApplicantDetailService {
   }
 
   async downloadResume(recruiterId: string, applicationId: string): Promise<StreamableFile> {
-    const [application] = await this.dataSource.query<{ candidateId: string }[]>(
+    const [application] = await queryPrepared<{ candidateId: string }>(
+      this.dataSource.manager,
       `SELECT applications.candidate_id AS "candidateId" FROM applications, jobs
        WHERE ${OWNED_APPLICATION_SQL} AND ${CONTACT_SHARED_SQL} AND applications.candidate_id IS NOT NULL`,
       [applicationId, recruiterId],
@@ -75,7 +77,8 @@ export class ApplicantDetailService {
   }
 
   private async getApplicant(recruiterId: string, applicationId: string): Promise<ApplicantDetailDto> {
-    const [row] = await this.dataSource.query<ApplicantRow[]>(
+    const [row] = await queryPrepared<ApplicantRow>(
+      this.dataSource.manager,
       `SELECT applications.id, applications.status, applications.history, applications.cover_note AS "coverNote",
          COALESCE(applications.recruiter_note, '') AS note,
          jobs.id AS "jobId", jobs.title AS "jobTitle", jobs.skills AS "jobSkills",

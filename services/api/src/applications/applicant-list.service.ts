@@ -5,6 +5,7 @@ import { Clock } from '../common/clock.js';
 import { NotFoundError, ValidationError } from '../common/errors/api-error.js';
 import { createPage, decodeCursor } from '../common/pagination.js';
 import { type Config, InjectConfig } from '../config/config.js';
+import { queryPrepared } from '../database/query-prepared.js';
 import { buildCandidateProfileSql, buildCandidateSummarySql } from './applicant-candidate-sql.js';
 import { type ApplicantCsvRow, formatApplicantsCsv } from './applicant-csv.js';
 import {
@@ -56,13 +57,14 @@ export class ApplicantListService {
       : 'true';
 
     // The candidate's details, rank above all, are computed after the LIMIT: for one page, not for every applicant.
-    const [row] = await this.dataSource.query<ApplicantListRow[]>(
-      `SELECT jobs.title AS "jobTitle", jobs.skills AS "jobSkills",
-         ARRAY(
+    const [row] = await queryPrepared<ApplicantListRow>(
+      this.dataSource.manager,
+      `SELECT jobs.title AS "jobTitle", to_json(jobs.skills) AS "jobSkills",
+         to_json(ARRAY(
            SELECT json_build_object('status', status, 'count', count(*)) FROM applications
            WHERE ${buildFilterSql(jobId, { ...query, status: undefined }, parameters)} GROUP BY status
-         ) AS "statusCounts",
-         ARRAY(
+         )) AS "statusCounts",
+         to_json(ARRAY(
            SELECT json_build_object(
              'id', id, 'status', status, 'createdAt', created_at, 'matchScore', ${MATCH_SCORE_SQL},
              'candidate', ${buildCandidateSummarySql(parameters.add(listedAt))},
@@ -74,7 +76,7 @@ export class ApplicantListService {
              WHERE ${cursorCondition} ORDER BY ${APPLICANT_ORDER_SQL} LIMIT ${parameters.add(query.limit + 1)}
            ) applications
            ORDER BY ${APPLICANT_ORDER_SQL}
-         ) AS applicants
+         )) AS applicants
        FROM jobs WHERE jobs.id = ${parameters.add(jobId)} AND ${buildOwnedJobSql(parameters.add(recruiterId))}`,
       parameters.values,
     );

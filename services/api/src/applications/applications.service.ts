@@ -6,10 +6,11 @@ import type { SessionUser } from '../common/access.js';
 import { Clock } from '../common/clock.js';
 import { ApiError, NotFoundError } from '../common/errors/api-error.js';
 import { createPage, decodeCursor } from '../common/pagination.js';
-import { MatchingService } from '../matching/matching.service.js';
+import { queryPrepared } from '../database/query-prepared.js';
+import { buildMatchInputsSql, MatchingService, type MatchInputs } from '../matching/matching.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { assertWithinPlanLimit } from '../plans/plan-limits.js';
-import { QuotasService } from '../plans/quotas.service.js';
+import { buildApplicationCountSql, QuotasService } from '../plans/quotas.service.js';
 import { UsersService } from '../users/users.service.js';
 import {
   APPLICATION_JOB_COLUMNS_SQL,
@@ -23,8 +24,9 @@ import type { StatusCountDto } from './dto/status-change.dto.js';
 import { StatusChangesService } from './status-changes.service.js';
 import { createStatusEvent } from './status-event.js';
 
-interface ApplyTargetRow extends ApplicationJobRow {
+interface ApplyTargetRow extends ApplicationJobRow, MatchInputs {
   recruiterId: string;
+  applicationCount: number;
   profileComplete: boolean;
   alreadyApplied: boolean;
 }
@@ -53,15 +55,15 @@ export class ApplicationsService {
     const job = await this.dataSource.transaction(async (manager) => {
       await this.usersService.lockUser(manager, candidate.id);
       const target = await this.lockApplyTarget(manager, candidate.id, jobId);
-      const quota = await this.quotasService.getApplicationQuota(manager, candidate);
-      assertWithinPlanLimit('applications', candidate.plan, quota.used);
+      assertWithinPlanLimit('applications', candidate.plan, target.applicationCount);
 
-      await manager.query(
+      await queryPrepared(
+        manager,
         `INSERT INTO applications (id, job_id, candidate_id, cover_note, status, history, created_at, updated_at)
          VALUES ($1, $2, $3, $4, $5, $6, $7, $7)`,
         [id, jobId, candidate.id, coverNote, event.status, JSON.stringify([event]), now],
       );
-      await this.matchingService.storeMatches(manager, [id]);
+      await this.matchingService.storeMatchesFromInputs(manager, [{ ...target, id }]);
       await this.notificationsService.createNotifications(manager, [
         { type: 'new_applicants', userId: target.recruiterId, jobId },
       ]);
@@ -90,9 +92,11 @@ export class ApplicationsService {
     { status, cursor, limit }: ApplicationsQueryDto,
   ): Promise<ApplicationPageDto> {
     const [cursorUpdatedAt, cursorId] = decodeCursor(cursor, SORT_KEY_SCHEMA) ?? [null, null];
-    const [{ statusCounts, rows }] = await this.dataSource.query<
-      { statusCounts: StatusCountDto[]; rows: ApplicationRow[] | null }[]
-    >(
+    const [{ statusCounts, rows }] = await queryPrepared<{
+      statusCounts: StatusCountDto[];
+      rows: ApplicationRow[] | null;
+    }>(
+      this.dataSource.manager,
       `SELECT
          to_json(ARRAY(
            SELECT json_build_object('status', status, 'count', count(*)) FROM applications WHERE candidate_id = $1 GROUP BY status
@@ -111,7 +115,8 @@ export class ApplicationsService {
   }
 
   async getApplication(candidateId: string, applicationId: string): Promise<ApplicationDto> {
-    const [row] = await this.dataSource.query<ApplicationRow[]>(
+    const [row] = await queryPrepared<ApplicationRow>(
+      this.dataSource.manager,
       `${SELECT_APPLICATIONS_SQL} WHERE applications.id = $1 AND applications.candidate_id = $2`,
       [applicationId, candidateId],
     );
@@ -121,14 +126,16 @@ export class ApplicationsService {
 
   /** Throws unless the candidate can apply. The shared lock keeps the job open and unedited until the commit. */
   private async lockApplyTarget(manager: EntityManager, candidateId: string, jobId: string): Promise<ApplyTargetRow> {
-    const [target] = await manager.query<ApplyTargetRow[]>(
-      `SELECT ${APPLICATION_JOB_COLUMNS_SQL}, companies.owner_id AS "recruiterId",
+    const [target] = await queryPrepared<ApplyTargetRow>(
+      manager,
+      `SELECT ${APPLICATION_JOB_COLUMNS_SQL}, companies.owner_id AS "recruiterId", ${buildMatchInputsSql('$2')},
+         ${buildApplicationCountSql('$2', '$3')} AS "applicationCount",
          EXISTS (SELECT FROM candidate_profiles WHERE user_id = $2 AND complete) AS "profileComplete",
          EXISTS (SELECT FROM applications WHERE candidate_id = $2 AND job_id = $1) AS "alreadyApplied"
        FROM jobs JOIN companies ON companies.id = jobs.company_id
        WHERE jobs.id = $1 AND jobs.state <> 'draft' AND jobs.deleted_at IS NULL
        FOR SHARE OF jobs`,
-      [jobId, candidateId],
+      [jobId, candidateId, this.quotasService.getApplicationPeriod().start],
     );
     if (!target) throw new NotFoundError('Job', jobId);
     if (target.alreadyApplied)

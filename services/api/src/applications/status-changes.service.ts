@@ -5,6 +5,7 @@ import { Clock } from '../common/clock.js';
 import type { ApplicationStatus } from '../common/enums.js';
 import { ApiError, NotFoundError } from '../common/errors/api-error.js';
 import type { ApplicationEvent } from '../database/entities/application.entity.js';
+import { queryPrepared } from '../database/query-prepared.js';
 import { type NewNotification, NotificationsService } from '../notifications/notifications.service.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
 import type { ApplicationStatusDto, ChangeStatusDto } from './dto/status-change.dto.js';
@@ -119,7 +120,8 @@ export class StatusChangesService {
     const event = createStatusEvent({ status: 'withdrawn' }, this.clock.now());
     const statuses = getPreviousStatuses('candidate', 'withdrawn');
     const changes = await this.appendEvent(manager, { column: 'candidate_id', ids: [candidateId], statuses }, event);
-    await manager.query(
+    await queryPrepared(
+      manager,
       `WITH anonymized AS (
          UPDATE applications SET candidate_id = NULL, cover_note = NULL, recruiter_note = NULL, history = ${HISTORY_WITHOUT_TEXT_SQL}
          WHERE candidate_id = $1 RETURNING id
@@ -132,7 +134,8 @@ export class StatusChangesService {
 
   /** Erases the recruiter's notes, messages and interview details from the applications to `jobIds`. */
   async eraseRecruiterText(manager: EntityManager, jobIds: string[]): Promise<void> {
-    await manager.query(
+    await queryPrepared(
+      manager,
       `UPDATE applications SET recruiter_note = NULL, history = ${HISTORY_WITHOUT_TEXT_SQL} WHERE job_id = ANY($1)`,
       [jobIds],
     );
@@ -153,7 +156,8 @@ export class StatusChangesService {
     userId: string,
     applicationId: string,
   ): Promise<ApplicationStatus> {
-    const [application] = await manager.query<{ status: ApplicationStatus }[]>(
+    const [application] = await queryPrepared<{ status: ApplicationStatus }>(
+      manager,
       `SELECT applications.status FROM applications
        JOIN jobs ON jobs.id = applications.job_id
        WHERE applications.id = $1 AND (applications.candidate_id = $2 OR ${buildOwnedJobSql('$2')})
@@ -170,7 +174,8 @@ export class StatusChangesService {
     event: ApplicationEvent,
   ): Promise<StatusChange[]> {
     // Rows are locked in id order, so that overlapping bulk changes wait for each other instead of deadlocking.
-    const rows = await manager.query<Omit<StatusChange, 'status' | 'at'>[]>(
+    const rows = await queryPrepared<Omit<StatusChange, 'status' | 'at'>>(
+      manager,
       `WITH changed AS (
          UPDATE applications
          SET status = $3, history = history || $4::jsonb, updated_at = $5, first_reply_at = COALESCE(first_reply_at, $6)
@@ -199,7 +204,8 @@ export class StatusChangesService {
     jobId: string,
     rejections: StatusChange[],
   ): Promise<NewNotification[]> {
-    const offers = await manager.query<Pick<StatusChange, 'applicationId' | 'candidateId'>[]>(
+    const offers = await queryPrepared<Pick<StatusChange, 'applicationId' | 'candidateId'>>(
+      manager,
       `SELECT id AS "applicationId", candidate_id AS "candidateId" FROM applications
        WHERE job_id = $1 AND status = 'offered' AND candidate_id IS NOT NULL`,
       [jobId],

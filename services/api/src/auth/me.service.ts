@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../common/clock.js';
+import { queryPrepared } from '../database/query-prepared.js';
 import { ReferralsService } from '../referrals/referrals.service.js';
 import { buildPlanSql } from '../users/user-plan.js';
 import { UsersService } from '../users/users.service.js';
@@ -16,7 +17,8 @@ export class MeService {
   ) {}
 
   async getUser(userId: string): Promise<UserDto> {
-    const [user] = await this.dataSource.query<Omit<UserDto, 'onboarded'>[]>(
+    const [user] = await queryPrepared<Omit<UserDto, 'onboarded'>>(
+      this.dataSource.manager,
       `SELECT users.id, email, role, referral_code AS "referralCode", points, users.created_at AS "createdAt",
          ${buildPlanSql('users.id', '$2')} AS plan,
          COALESCE(NULLIF(candidate_profiles.name, ''), companies.name) AS "displayName"

@@ -5,6 +5,7 @@ import type { SessionUser } from '../common/access.js';
 import { Clock } from '../common/clock.js';
 import { generateToken, hashToken } from '../common/tokens.js';
 import { Session } from '../database/entities/index.js';
+import { queryPrepared } from '../database/query-prepared.js';
 import { buildPlanSql } from '../users/user-plan.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
 
@@ -27,7 +28,8 @@ export class SessionsService {
 
   async findSessionUser(sessionToken: string): Promise<SessionUser | undefined> {
     const now = this.clock.now();
-    const [row] = await this.dataSource.query<(SessionUser & { lastUsedAt: Date })[]>(
+    const [row] = await queryPrepared<SessionUser & { lastUsedAt: Date }>(
+      this.dataSource.manager,
       `SELECT users.id, sessions.id AS "sessionId", users.role, sessions.last_used_at AS "lastUsedAt",
          ${buildPlanSql('users.id', '$2')} AS plan
        FROM sessions JOIN users ON users.id = sessions.user_id

@@ -31,16 +31,16 @@ export function buildFilterSql(
 }
 
 function buildCompanyJobIdsSql(table: 'invitations' | 'applications', companyId: string): string {
-  return `ARRAY(
+  return `to_json(ARRAY(
     SELECT job_id FROM ${table}
     WHERE candidate_id = profile.user_id AND (SELECT company_id FROM jobs WHERE id = job_id) = ${companyId}
-  )`;
+  ))`;
 }
 
 /** Selects a `CandidateRow`. It has no email, résumé or bio: a bio is free text that often holds contact details. */
 export function buildCandidateColumnsSql(companyId: string, now: string): string {
   return `profile.user_id AS id, profile.name, profile.degree, profile.college, profile.grad_year AS "gradYear",
-    profile.city, profile.skills, ${buildRankSql('profile.user_id')} AS rank,
+    profile.city, to_json(profile.skills) AS skills, ${buildRankSql('profile.user_id')} AS rank,
     ${buildPlanSql('profile.user_id', now)} = '${HIGHLIGHTED_PLAN}' AS highlighted,
     to_json(ARRAY(
       SELECT json_build_object('track', track, 'bestScore', best_score) FROM track_scores

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { Clock } from '../common/clock.js';
 import { createPage, decodeCursor, timeAndIdCursorSchema } from '../common/pagination.js';
 import { SqlParameters } from '../common/sql-parameters.js';
+import { queryPrepared } from '../database/query-prepared.js';
 import { buildCompanyIdSql } from '../jobs/job-ownership-sql.js';
 import { STANDING_ORDER_SQL } from '../rankings/rank-sql.js';
 import { buildCandidateColumnsSql, buildFilterSql, type CandidateRow } from './candidate-sql.js';
@@ -53,7 +54,8 @@ export class RankSearchService {
       const tieBreakers = cursor.tieBreakers.map((value) => parameters.add(value)).join(', ');
       afterCursor = `points <= ${points} AND (points < ${points} OR (reached_at, candidate_id) > (${tieBreakers}))`;
     }
-    return this.dataSource.query(
+    return queryPrepared(
+      this.dataSource.manager,
       `SELECT ${buildCandidateColumnsSql(companyId, parameters.add(this.clock.now()))}, points, reached_at AS "reachedAt"
        FROM rank_standings JOIN candidate_profiles profile ON profile.user_id = candidate_id
        WHERE track = 'overall' AND ${afterCursor} AND ${buildFilterSql(companyId, query, parameters)}
@@ -66,7 +68,8 @@ export class RankSearchService {
     const parameters = new SqlParameters();
     const companyId = buildCompanyIdSql(parameters.add(recruiterId));
     const afterCursor = afterId ? `profile.user_id > ${parameters.add(afterId)}` : 'true';
-    return this.dataSource.query(
+    return queryPrepared(
+      this.dataSource.manager,
       `SELECT ${buildCandidateColumnsSql(companyId, parameters.add(this.clock.now()))}
        FROM candidate_profiles profile
        WHERE ${afterCursor} AND ${buildFilterSql(companyId, query, parameters)}

@@ -7,15 +7,28 @@ export interface Period {
   end: Date;
 }
 
-export function getCalendarDay(instant: Date, timeZone: string): Period {
-  const start = startOfDay(new TZDate(instant, timeZone));
-  return { start: new Date(start), end: new Date(addDays(start, 1)) };
+type FindPeriod = (instant: Date, timeZone: string) => Period;
+
+/** Zoned date arithmetic takes a large part of a short request, and nearly every call falls in the previous result. */
+function reuseLatestPeriod(findPeriod: FindPeriod): FindPeriod {
+  const periodsByTimeZone = new Map<string, Period>();
+  return (instant, timeZone) => {
+    const latest = periodsByTimeZone.get(timeZone);
+    const period = latest && latest.start <= instant && instant < latest.end ? latest : findPeriod(instant, timeZone);
+    periodsByTimeZone.set(timeZone, period);
+    return period;
+  };
 }
 
-export function getCalendarMonth(instant: Date, timeZone: string): Period {
+export const getCalendarDay: FindPeriod = reuseLatestPeriod((instant, timeZone) => {
+  const start = startOfDay(new TZDate(instant, timeZone));
+  return { start: new Date(start), end: new Date(addDays(start, 1)) };
+});
+
+export const getCalendarMonth: FindPeriod = reuseLatestPeriod((instant, timeZone) => {
   const start = startOfMonth(new TZDate(instant, timeZone));
   return { start: new Date(start), end: new Date(addMonths(start, 1)) };
-}
+});
 
 /** Returns the date of `instant` in `timeZone` as YYYY-MM-DD. */
 export function formatCalendarDate(instant: Date, timeZone: string): string {

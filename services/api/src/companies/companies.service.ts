@@ -3,6 +3,7 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { NotFoundError } from '../common/errors/api-error.js';
 import { Company } from '../database/entities/index.js';
+import { queryPrepared } from '../database/query-prepared.js';
 import { TaskQueue } from '../tasks/task-queue.js';
 import { UsersService } from '../users/users.service.js';
 import { buildCompanyRowSql, type CompanyRow, toCompanyDto } from './company-rows.js';
@@ -49,7 +50,8 @@ export class CompaniesService {
   }
 
   private async getCompanyBy(column: 'id' | 'owner_id', id: string): Promise<CompanyDto> {
-    const [row] = await this.dataSource.query<{ company: CompanyRow }[]>(
+    const [row] = await queryPrepared<{ company: CompanyRow }>(
+      this.dataSource.manager,
       `SELECT ${buildCompanyRowSql('$2')} AS company FROM companies WHERE companies.${column} = $1`,
       [id, this.clock.now()],
     );

@@ -16,7 +16,8 @@ export function createDataSource(url: string, poolSize: number): DataSource {
     type: 'postgres',
     url,
     poolSize,
-    extra: CONNECTION_OPTIONS,
+    // Statements with many subqueries pass the planner's cost threshold for JIT, which then takes longer than they run.
+    extra: { ...CONNECTION_OPTIONS, options: '-c jit=off' },
     entities: Object.values(entities),
     migrations: MIGRATIONS,
     namingStrategy: new SnakeCaseNamingStrategy(),

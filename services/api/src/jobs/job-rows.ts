@@ -8,7 +8,7 @@ export const JOB_SUMMARY_COLUMNS = `
   companies.id AS "companyId", companies.name AS "companyName", companies.logo_key AS "companyLogoKey"`;
 
 /** Selects a `JobRow` from `jobs JOIN companies`. */
-export const JOB_COLUMNS = `${JOB_SUMMARY_COLUMNS}, jobs.description, jobs.skills, jobs.created_at AS "createdAt"`;
+export const JOB_COLUMNS = `${JOB_SUMMARY_COLUMNS}, jobs.description, to_json(jobs.skills) AS skills, jobs.created_at AS "createdAt"`;
 
 interface CompanyColumns {
   companyId: string;

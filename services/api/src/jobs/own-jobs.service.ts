@@ -6,6 +6,7 @@ import type { JobState } from '../common/enums.js';
 import { NotFoundError } from '../common/errors/api-error.js';
 import { createPage, decodeCursor, timeAndIdCursorSchema } from '../common/pagination.js';
 import { getReplyCutoff, UNANSWERED_STATUSES } from '../common/reply-period.js';
+import { queryPrepared } from '../database/query-prepared.js';
 import { PLAN_LIMITS } from '../plans/plan-limits.js';
 import { createQuota } from '../plans/quotas.service.js';
 import type { OwnJobsQueryDto } from './dto/job-input.dto.js';
@@ -59,7 +60,8 @@ export class OwnJobsService {
   ) {}
 
   async getJob(recruiterId: string, jobId: string): Promise<OwnJobDto> {
-    const [row] = await this.dataSource.query<JobRow<OwnJobDto>[]>(
+    const [row] = await queryPrepared<JobRow<OwnJobDto>>(
+      this.dataSource.manager,
       `SELECT ${SUMMARY_COLUMNS_SQL}, jobs.description FROM jobs ${COUNTS_JOIN_SQL}
        WHERE ${buildOwnedJobSql('$1')} AND jobs.id = $3`,
       [recruiterId, getReplyCutoff(this.clock.now()), jobId],
@@ -72,7 +74,8 @@ export class OwnJobsService {
   async listJobs(recruiter: SessionUser, { state, cursor, limit }: OwnJobsQueryDto): Promise<OwnJobPageDto> {
     const [cursorTime, cursorId] = decodeCursor(cursor, timeAndIdCursorSchema) ?? [];
     const replyCutoff = getReplyCutoff(this.clock.now());
-    const rows = await this.dataSource.query<JobRow<OwnJobSummaryDto>[]>(
+    const rows = await queryPrepared<JobRow<OwnJobSummaryDto>>(
+      this.dataSource.manager,
       `SELECT ${SUMMARY_COLUMNS_SQL} FROM (
          SELECT *, COALESCE(published_at, created_at) AS listed_at FROM jobs
          WHERE ${buildOwnedJobSql('$1')} AND ($3::text IS NULL OR state = $3)
@@ -82,7 +85,8 @@ export class OwnJobsService {
        ORDER BY jobs.listed_at DESC, jobs.id DESC`,
       [recruiter.id, replyCutoff, state, cursorTime, cursorId, limit + 1],
     );
-    const totals = await this.dataSource.query<StateTotals[]>(
+    const totals = await queryPrepared<StateTotals>(
+      this.dataSource.manager,
       `SELECT state, count(*)::int AS "jobCount",
          sum((SELECT count(*) FROM applications WHERE job_id = jobs.id AND ${IS_WAITING_SQL}))::int AS "waitingCount"
        FROM jobs WHERE ${buildOwnedJobSql('$1')} GROUP BY state`,

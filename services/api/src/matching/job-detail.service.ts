@@ -4,8 +4,9 @@ import type { SessionUser } from '../common/access.js';
 import { Clock } from '../common/clock.js';
 import { NotFoundError } from '../common/errors/api-error.js';
 import { buildCompanyRowSql, type CompanyRow, toCompanyDto } from '../companies/company-rows.js';
+import { queryPrepared } from '../database/query-prepared.js';
 import { JOB_COLUMNS, type JobRow, mapJob } from '../jobs/job-rows.js';
-import { QuotasService } from '../plans/quotas.service.js';
+import { buildApplicationCountSql, createApplicationQuota, QuotasService } from '../plans/quotas.service.js';
 import { getSkillKey } from '../skills/skill-vocabulary.js';
 import { IS_APPLIED_SQL, IS_PUBLISHED_SQL, IS_SAVED_SQL } from './candidate-job-sql.js';
 import type { JobDetailDto, JobMatchDto, OwnApplicationDto } from './dto/job-detail.dto.js';
@@ -21,6 +22,7 @@ interface JobDetailRow extends JobRow {
 interface CandidateJobRow extends JobDetailRow {
   candidate: MatchCandidate;
   saved: boolean;
+  applicationCount: number;
   application: OwnApplicationDto | null;
   trainingWeeks: SkillTrainingWeekRow[];
 }
@@ -39,7 +41,8 @@ export class JobDetailService {
   }
 
   private async getOwnJob(recruiterId: string, jobId: string): Promise<JobDetailDto> {
-    const [row] = await this.dataSource.query<JobDetailRow[]>(
+    const [row] = await queryPrepared<JobDetailRow>(
+      this.dataSource.manager,
       `SELECT ${JOB_COLUMNS}, ${buildCompanyRowSql('$3')} AS company
        FROM jobs JOIN companies ON companies.id = jobs.company_id
        WHERE companies.owner_id = $1 AND jobs.id = $2 AND jobs.deleted_at IS NULL`,
@@ -57,19 +60,18 @@ export class JobDetailService {
   }
 
   private async getJobForCandidate(user: SessionUser, jobId: string): Promise<JobDetailDto> {
-    const [[row], applicationQuota] = await Promise.all([
-      this.dataSource.query<CandidateJobRow[]>(
-        `SELECT ${JOB_COLUMNS}, ${buildMatchCandidateSql('$1')} AS candidate, ${IS_SAVED_SQL} AS saved,
-           ${buildCompanyRowSql('$3')} AS company,
-           (SELECT json_build_object('id', id, 'status', status) FROM applications
-            WHERE candidate_id = $1 AND job_id = jobs.id) AS application,
-           (SELECT COALESCE(json_agg(weeks), '[]') FROM (${buildTrainingWeeksSql('jobs.skills')}) weeks) AS "trainingWeeks"
-         FROM jobs JOIN companies ON companies.id = jobs.company_id
-         WHERE jobs.id = $2 AND (${IS_PUBLISHED_SQL} OR ${IS_APPLIED_SQL})`,
-        [user.id, jobId, this.clock.now()],
-      ),
-      this.quotasService.getApplicationQuota(this.dataSource.manager, user),
-    ]);
+    const quotaPeriod = this.quotasService.getApplicationPeriod();
+    const [row] = await queryPrepared<CandidateJobRow>(
+      this.dataSource.manager,
+      `SELECT ${JOB_COLUMNS}, ${buildMatchCandidateSql('$1')} AS candidate, ${IS_SAVED_SQL} AS saved,
+         ${buildCompanyRowSql('$3')} AS company, ${buildApplicationCountSql('$1', '$4')} AS "applicationCount",
+         (SELECT json_build_object('id', id, 'status', status) FROM applications
+          WHERE candidate_id = $1 AND job_id = jobs.id) AS application,
+         (SELECT COALESCE(json_agg(weeks), '[]') FROM (${buildTrainingWeeksSql('jobs.skills')}) weeks) AS "trainingWeeks"
+       FROM jobs JOIN companies ON companies.id = jobs.company_id
+       WHERE jobs.id = $2 AND (${IS_PUBLISHED_SQL} OR ${IS_APPLIED_SQL})`,
+      [user.id, jobId, this.clock.now(), quotaPeriod.start],
+    );
     if (!row) throw new NotFoundError('Job', jobId);
     return {
       ...mapJob(row),
@@ -77,7 +79,7 @@ export class JobDetailService {
       match: this.getMatch(row),
       saved: row.saved,
       application: row.application,
-      applicationQuota,
+      applicationQuota: createApplicationQuota(user.plan, row.applicationCount, quotaPeriod),
     };
   }
 

@@ -1,6 +1,8 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { DataSource, type FindOptionsWhere, In, MoreThan } from 'typeorm';
-import { Application, Match, MatchVersion } from '../database/entities/index.js';
+import { DataSource } from 'typeorm';
+import { MatchVersion } from '../database/entities/index.js';
+import { NIL_UUID } from '../database/nil-uuid.js';
+import { queryPrepared } from '../database/query-prepared.js';
 import { ProfileKeysService } from '../skills/profile-keys.service.js';
 import { computeVocabularyHash } from '../skills/vocabulary-files.js';
 import { TaskWorker } from '../tasks/task-worker.js';
@@ -21,9 +23,11 @@ export class MatchRecomputationService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.taskWorker.registerHandler('recompute-job-matches', ({ jobId }) => this.recomputeMatches({ jobId }));
+    this.taskWorker.registerHandler('recompute-job-matches', ({ jobId }) =>
+      this.recomputeMatches('job_id = $1', [jobId]),
+    );
     this.taskWorker.registerHandler('recompute-candidate-matches', ({ candidateId }) =>
-      this.recomputeMatches({ candidateId }),
+      this.recomputeMatches('candidate_id = $1', [candidateId]),
     );
     this.taskWorker.registerCronHandler('recompute-outdated-matches', '*/10 * * * *', () =>
       this.recomputeOutdatedMatches(),
@@ -37,34 +41,33 @@ export class MatchRecomputationService implements OnModuleInit {
     // Without a stored version the database is new, and every match is current.
     if (stored) {
       await this.profileKeysService.refreshProfileKeys();
-      await this.recomputeMatches({});
+      await this.recomputeMatches('true', []);
     }
     await manager.upsert(MatchVersion, { id: 1, version: CURRENT_VERSION }, ['id']);
   }
 
-  private async recomputeMatches(where: FindOptionsWhere<Application>): Promise<void> {
+  /** `condition` selects rows of `applications`, and `values` are its parameters. */
+  private async recomputeMatches(condition: string, values: string[]): Promise<void> {
     let applicationIds: string[] = [];
     do {
-      const lastId = applicationIds.at(-1);
-      const applications = await this.dataSource.manager.find(Application, {
-        select: { id: true },
-        where: lastId ? { ...where, id: MoreThan(lastId) } : where,
-        order: { id: 'ASC' },
-        take: BATCH_SIZE,
-      });
+      const applications = await queryPrepared<{ id: string }>(
+        this.dataSource.manager,
+        `SELECT id FROM applications WHERE ${condition} AND id > $${values.length + 1} ORDER BY id LIMIT ${BATCH_SIZE}`,
+        [...values, applicationIds.at(-1) ?? NIL_UUID],
+      );
       applicationIds = applications.map((application) => application.id);
-      await this.recomputeBatch(applicationIds);
+      if (applicationIds.length > 0) await this.recomputeBatch(applicationIds);
     } while (applicationIds.length === BATCH_SIZE);
   }
 
   private async recomputeBatch(applicationIds: string[]): Promise<void> {
     await this.dataSource.transaction(async (manager) => {
       // Locked before the inputs are read; otherwise a slower task could overwrite a newer score with an older one.
-      await manager.find(Match, {
-        where: { applicationId: In(applicationIds) },
-        order: { applicationId: 'ASC' },
-        lock: { mode: 'pessimistic_write' },
-      });
+      await queryPrepared(
+        manager,
+        'SELECT FROM matches WHERE application_id = ANY($1) ORDER BY application_id FOR UPDATE',
+        [applicationIds],
+      );
       await this.matchingService.storeMatches(manager, applicationIds);
     });
   }

@@ -1,15 +1,22 @@
 import { Injectable, Logger } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
-import { Match } from '../database/entities/index.js';
+import { queryPrepared } from '../database/query-prepared.js';
 import { buildMatchCandidateSql } from './match-candidate-sql.js';
 import type { JobTable } from './scoring/job-table.js';
 import type { MatchCandidate, MatchJob } from './scoring/match-inputs.js';
 import { createJobTable, type MatchResult, MatchScorer } from './scoring/match-scorer.js';
 
-interface ApplicationInputs extends MatchJob {
-  applicationId: string;
+export interface MatchInputs {
+  job: MatchJob;
   candidate: MatchCandidate;
+}
+
+/** Selects `MatchInputs` in a query that reads `jobs`. `candidateId` is an SQL expression. */
+export function buildMatchInputsSql(candidateId: string): string {
+  return `json_build_object(
+      'title', jobs.title, 'description', jobs.description, 'location', jobs.location, 'remote', jobs.remote, 'skills', jobs.skills
+    ) AS job, ${buildMatchCandidateSql(candidateId)} AS candidate`;
 }
 
 @Injectable()
@@ -36,18 +43,28 @@ export class MatchingService {
 
   /** Computes the `Match` rows of the applications from the current job and profile, and inserts or replaces them. */
   async storeMatches(manager: EntityManager, applicationIds: string[]): Promise<void> {
-    const applications = await manager.query<ApplicationInputs[]>(
-      `SELECT applications.id AS "applicationId", jobs.title, jobs.description, jobs.location, jobs.remote, jobs.skills,
-         ${buildMatchCandidateSql('applications.candidate_id')} AS candidate
+    const applications = await queryPrepared<MatchInputs & { id: string }>(
+      manager,
+      `SELECT applications.id, ${buildMatchInputsSql('applications.candidate_id')}
        FROM applications JOIN jobs ON jobs.id = applications.job_id
        WHERE applications.id = ANY($1) AND applications.candidate_id IS NOT NULL`,
       [applicationIds],
     );
-    const computedAt = this.clock.now();
-    const matches = applications.map(({ applicationId, candidate, ...job }) => {
+    await this.storeMatchesFromInputs(manager, applications);
+  }
+
+  /** Does the same for a caller that has read the inputs of each application `id` in this transaction. */
+  async storeMatchesFromInputs(manager: EntityManager, applications: (MatchInputs & { id: string })[]): Promise<void> {
+    const matches = applications.map(({ id, candidate, job }) => {
       const [{ score, recruiterReason }] = this.scoreJobs(candidate, [job]);
-      return { applicationId, score, reason: recruiterReason, computedAt };
+      return { id, score, reason: recruiterReason };
     });
-    await manager.upsert(Match, matches, ['applicationId']);
+    await queryPrepared(
+      manager,
+      `INSERT INTO matches (application_id, score, reason, computed_at)
+       SELECT input.*, $2 FROM json_to_recordset($1) AS input (id uuid, score int, reason text)
+       ON CONFLICT (application_id) DO UPDATE SET score = excluded.score, reason = excluded.reason, computed_at = excluded.computed_at`,
+      [JSON.stringify(matches), this.clock.now()],
+    );
   }
 }

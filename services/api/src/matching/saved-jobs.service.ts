@@ -5,6 +5,7 @@ import { Clock } from '../common/clock.js';
 import { NotFoundError } from '../common/errors/api-error.js';
 import { createPage, decodeCursor, type PageQueryDto } from '../common/pagination.js';
 import { SavedJob } from '../database/entities/index.js';
+import { queryPrepared } from '../database/query-prepared.js';
 import { JOB_COLUMNS, type JobRow, mapJobSummary } from '../jobs/job-rows.js';
 import { IS_APPLIED_SQL, IS_PUBLISHED_SQL } from './candidate-job-sql.js';
 import type { SavedJobPageDto } from './dto/match.dto.js';
@@ -31,7 +32,8 @@ export class SavedJobsService {
   /** Lists the most recently saved job first. A closed job stays in the list. */
   async listSavedJobs(candidateId: string, { cursor, limit }: PageQueryDto): Promise<SavedJobPageDto> {
     const [afterSavedAt, afterJobId] = decodeCursor(cursor, CURSOR_SCHEMA) ?? [null, null];
-    const rows = await this.dataSource.query<SavedJobRow[]>(
+    const rows = await queryPrepared<SavedJobRow>(
+      this.dataSource.manager,
       `SELECT ${JOB_COLUMNS}, saved.created_at AS "savedAt", ${IS_APPLIED_SQL} AS applied,
          ${buildMatchCandidateSql('$1')} AS candidate
        FROM saved_jobs saved JOIN jobs ON jobs.id = saved.job_id JOIN companies ON companies.id = jobs.company_id
@@ -53,9 +55,11 @@ export class SavedJobsService {
   }
 
   async saveJob(candidateId: string, jobId: string): Promise<void> {
-    const [job] = await this.dataSource.query<unknown[]>(`SELECT id FROM jobs WHERE id = $1 AND ${IS_PUBLISHED_SQL}`, [
-      jobId,
-    ]);
+    const [job] = await queryPrepared<unknown>(
+      this.dataSource.manager,
+      `SELECT id FROM jobs WHERE id = $1 AND ${IS_PUBLISHED_SQL}`,
+      [jobId],
+    );
     if (!job) throw new NotFoundError('Job', jobId);
     const savedJob = { candidateId, jobId, createdAt: this.clock.now() };
     await this.dataSource.createQueryBuilder().insert().into(SavedJob).values(savedJob).orIgnore().execute();

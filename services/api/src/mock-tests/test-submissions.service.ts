@@ -4,6 +4,7 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { ApiError } from '../common/errors/api-error.js';
 import type { TestAttempt } from '../database/entities/index.js';
+import { queryPrepared } from '../database/query-prepared.js';
 import { RankingsService } from '../rankings/rankings.service.js';
 import { ReferralsService } from '../referrals/referrals.service.js';
 import { TaskQueue } from '../tasks/task-queue.js';
@@ -73,7 +74,8 @@ export class TestSubmissionsService implements OnModuleInit {
 
   /** Submits the attempts whose grace period has ended: those of `candidateId`, or everyone's. */
   async submitOverdueAttempts(candidateId?: string): Promise<void> {
-    const attempts = await this.dataSource.query<Pick<TestAttempt, 'id' | 'candidateId'>[]>(
+    const attempts = await queryPrepared<Pick<TestAttempt, 'id' | 'candidateId'>>(
+      this.dataSource.manager,
       `SELECT test_attempts.id, candidate_id AS "candidateId"
        FROM test_attempts JOIN users ON users.id = candidate_id AND users.deleted_at IS NULL
        WHERE submitted_at IS NULL AND deadline < $1 AND ($2::uuid IS NULL OR candidate_id = $2)`,
@@ -103,7 +105,8 @@ export class TestSubmissionsService implements OnModuleInit {
   /** Returns the previous best score, or null for the first attempt on the track. */
   private async updateTrackScore(manager: EntityManager, attempt: TestAttempt, score: number): Promise<number | null> {
     // The SELECT reads the snapshot from before the INSERT.
-    const [previous] = await manager.query<{ bestScore: number }[]>(
+    const [previous] = await queryPrepared<{ bestScore: number }>(
+      manager,
       `WITH stored AS (
          INSERT INTO track_scores (candidate_id, track, best_score, first_score, attempt_count) VALUES ($1, $2, $3, $3, 1)
          ON CONFLICT (candidate_id, track) DO UPDATE

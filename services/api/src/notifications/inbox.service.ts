@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource, In, IsNull } from 'typeorm';
+import { DataSource, IsNull } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { NotFoundError } from '../common/errors/api-error.js';
 import { createPage, decodeCursor, type PageQueryDto, timeAndIdCursorSchema } from '../common/pagination.js';
 import { Notification } from '../database/entities/index.js';
+import { queryPrepared } from '../database/query-prepared.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
 import type { NotificationDto, NotificationPageDto, UnreadCountDto } from './dto/notification.dto.js';
 import { NOTIFICATION_ROWS_SQL, type NotificationRow } from './notification-rows.js';
@@ -24,7 +25,8 @@ export class InboxService {
 
   async listNotifications(userId: string, { cursor, limit }: PageQueryDto): Promise<NotificationPageDto> {
     const [lastCreatedAt, lastId] = decodeCursor(cursor, timeAndIdCursorSchema) ?? [];
-    const rows = await this.dataSource.query<NotificationRow[]>(
+    const rows = await queryPrepared<NotificationRow>(
+      this.dataSource.manager,
       `${NOTIFICATION_ROWS_SQL}
        WHERE notifications.user_id = $1
          AND ($2::timestamptz IS NULL OR (notifications.created_at, notifications.id) < ($2, $3::uuid))
@@ -39,7 +41,11 @@ export class InboxService {
   }
 
   async emitCreatedEvents(notificationIds: string[]): Promise<void> {
-    const notifications = await this.dataSource.manager.findBy(Notification, { id: In(notificationIds) });
+    const notifications = await queryPrepared<Pick<Notification, 'id' | 'userId' | 'type'>>(
+      this.dataSource.manager,
+      'SELECT id, user_id AS "userId", type FROM notifications WHERE id = ANY($1)',
+      [notificationIds],
+    );
     for (const { id, userId, type } of notifications)
       this.realtime.emitToUser(userId, 'notification:created', { id, type });
   }

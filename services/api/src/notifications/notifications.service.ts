@@ -3,6 +3,7 @@ import { subMinutes } from 'date-fns';
 import type { EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import type { ApplicationStatus } from '../common/enums.js';
+import { queryPrepared } from '../database/query-prepared.js';
 import { TaskQueue } from '../tasks/task-queue.js';
 
 /** `userId` is the recipient. */
@@ -27,7 +28,8 @@ export class NotificationsService {
   async createNotifications(manager: EntityManager, notifications: NewNotification[]): Promise<void> {
     if (notifications.length === 0) return;
     const now = this.clock.now();
-    const rows = await manager.query<{ id: string }[]>(
+    const rows = await queryPrepared<{ id: string }>(
+      manager,
       `INSERT INTO notifications (user_id, type, application_id, job_id, status, points, created_at)
        SELECT input.*, $2 FROM jsonb_to_recordset($1)
          AS input("userId" uuid, type text, "applicationId" uuid, "jobId" uuid, status text, points int)

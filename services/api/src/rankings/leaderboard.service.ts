@@ -5,6 +5,7 @@ import { Clock } from '../common/clock.js';
 import { formatPublicName } from '../common/display-name.js';
 import type { Plan, RankTrack } from '../common/enums.js';
 import { type Config, InjectConfig } from '../config/config.js';
+import { queryPrepared } from '../database/query-prepared.js';
 import { buildPlanSql, HIGHLIGHTED_PLAN } from '../users/user-plan.js';
 import type { LeaderboardDto, RankHistoryEntryDto, RankSummaryDto, StandingDto } from './dto/rankings.dto.js';
 import { RANK_HISTORY_DAYS } from './nightly-rank.service.js';
@@ -29,7 +30,8 @@ export class LeaderboardService {
   ) {}
 
   async getLeaderboard(userId: string, track: RankTrack): Promise<LeaderboardDto> {
-    const leaders = await this.dataSource.query<LeaderRow[]>(
+    const leaders = await queryPrepared<LeaderRow>(
+      this.dataSource.manager,
       `SELECT (SELECT name FROM candidate_profiles WHERE user_id = candidate_id) AS name, points,
          ${buildPlanSql('candidate_id', '$3')} AS plan, candidate_id = $1 AS "isOwn"
        FROM rank_standings WHERE track = $2 ORDER BY ${STANDING_ORDER_SQL} LIMIT ${LEADERBOARD_SIZE}`,
@@ -49,12 +51,14 @@ export class LeaderboardService {
     const today = formatCalendarDate(this.clock.now(), this.config.TIME_ZONE);
     const [standing, snapshots, earnedPoints] = await Promise.all([
       this.findStanding(candidateId, rankTrack),
-      this.dataSource.query<RankHistoryEntryDto[]>(
+      queryPrepared<RankHistoryEntryDto>(
+        this.dataSource.manager,
         `SELECT to_char(date, 'YYYY-MM-DD') AS date, rank, points FROM rank_entries
          WHERE candidate_id = $1 AND track = $2 AND date < $3 AND date > $3::date - $4::int ORDER BY rank_entries.date`,
         [candidateId, rankTrack, today, RANK_HISTORY_DAYS],
       ),
-      this.dataSource.query<EarnedPoints[]>(
+      queryPrepared<EarnedPoints>(
+        this.dataSource.manager,
         `SELECT track, source, points FROM (${EARNED_POINTS_SQL}) AS earned WHERE candidate_id = $1`,
         [candidateId],
       ),
@@ -70,7 +74,8 @@ export class LeaderboardService {
   }
 
   private async findStanding(candidateId: string, track: RankTrack): Promise<StandingDto | null> {
-    const [standing] = await this.dataSource.query<StandingDto[]>(
+    const [standing] = await queryPrepared<StandingDto>(
+      this.dataSource.manager,
       `SELECT ${buildRankSql('$1', '$2')} AS rank, points FROM rank_standings WHERE candidate_id = $1 AND track = $2`,
       [candidateId, track],
     );

@@ -6,7 +6,7 @@ import { type Config, InjectConfig } from '../config/config.js';
 import { RankEntry, User } from '../database/entities/index.js';
 import { TaskWorker } from '../tasks/task-worker.js';
 import { EXPECTED_STANDINGS_SQL } from './rank-points.js';
-import { buildPointCountUpdateSql, STANDING_ORDER_SQL } from './rank-sql.js';
+import { buildPointCountDeltasSql, buildPointCountUpdateSql, STANDING_ORDER_SQL } from './rank-sql.js';
 import { RankingsService } from './rankings.service.js';
 
 export const RANK_HISTORY_DAYS = 30;
@@ -62,8 +62,8 @@ export class NightlyRankService implements OnModuleInit {
   private async repairPointCounts(manager: EntityManager): Promise<void> {
     await manager.query(
       buildPointCountUpdateSql(`
-        SELECT track, points, 1 FROM rank_standings
-        UNION ALL SELECT track, points, -candidate_count FROM rank_point_counts`),
+        ${buildPointCountDeltasSql('SELECT track, points, reached_at, 1 FROM rank_standings')}
+        UNION ALL SELECT track, points, week, -candidate_count FROM rank_point_counts`),
     );
   }
 

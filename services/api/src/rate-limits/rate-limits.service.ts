@@ -6,6 +6,7 @@ import { ApiError } from '../common/errors/api-error.js';
 import { hashWithKey } from '../common/tokens.js';
 import { type Config, InjectConfig } from '../config/config.js';
 import { RateLimitCounter } from '../database/entities/index.js';
+import { queryPrepared } from '../database/query-prepared.js';
 import { TaskWorker } from '../tasks/task-worker.js';
 import { RATE_LIMITS, type RateLimitName } from './rate-limits.js';
 
@@ -29,7 +30,8 @@ export class RateLimitsService implements OnModuleInit {
   async countRequest(name: RateLimitName, subject: string): Promise<void> {
     const { maxCount, windowSeconds } = RATE_LIMITS[name];
     const now = this.clock.now();
-    const [counter] = await this.dataSource.query<{ hitCount: number; expiresAt: Date }[]>(
+    const [counter] = await queryPrepared<{ hitCount: number; expiresAt: Date }>(
+      this.dataSource.manager,
       `INSERT INTO rate_limit_counters AS counter (key, hit_count, expires_at) VALUES ($1, 1, $3)
        ON CONFLICT (key) DO UPDATE SET
          hit_count = CASE WHEN counter.expires_at > $2 THEN counter.hit_count + 1 ELSE 1 END,

@@ -5,6 +5,7 @@ import { ValidationError } from '../common/errors/api-error.js';
 import { hashWithKey, normalizeCode } from '../common/tokens.js';
 import { type Config, InjectConfig } from '../config/config.js';
 import { Referral, User } from '../database/entities/index.js';
+import { queryPrepared } from '../database/query-prepared.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { UsersService } from '../users/users.service.js';
 import { getMailbox } from './mailbox.js';
@@ -48,7 +49,8 @@ export class ReferralsService {
    * Call it after locking the referee and before updating ranks: it locks the referrer, who takes locks in that order.
    */
   async qualifyReferral(manager: EntityManager, refereeId: string): Promise<void> {
-    const [referral] = await manager.query<Pick<Referral, 'id' | 'referrerId' | 'mailboxHash'>[]>(
+    const [referral] = await queryPrepared<Pick<Referral, 'id' | 'referrerId' | 'mailboxHash'>>(
+      manager,
       `SELECT referrals.id, referrer_id AS "referrerId", mailbox_hash AS "mailboxHash"
        FROM referrals JOIN users AS referrer ON referrer.id = referrer_id AND referrer.deleted_at IS NULL
        WHERE referee_id = $1 AND state = 'pending' AND ${HAS_COMPLETE_PROFILE_SQL} AND ${HAS_SUBMITTED_TEST_SQL}
@@ -71,7 +73,8 @@ export class ReferralsService {
 
   /** Returns true once for each mailbox. The primary key decides between concurrent transactions. */
   private async claimMailbox(manager: EntityManager, mailboxHash: string): Promise<boolean> {
-    const insertedRows = await manager.query<unknown[]>(
+    const insertedRows = await queryPrepared<unknown>(
+      manager,
       'INSERT INTO rewarded_mailboxes (mailbox_hash) VALUES ($1) ON CONFLICT DO NOTHING RETURNING 1',
       [mailboxHash],
     );

@@ -5,6 +5,12 @@ export interface TermMatch<Entry> {
   end: number;
 }
 
+interface Word {
+  key: string;
+  start: number;
+  end: number;
+}
+
 // "+" and "#" belong to a word, so that C, C++ and C# differ.
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*[+#]*/gu;
 const WORD_JOINER_PATTERN = /^(?:[ \t]*[-/&]?[ \t]*|\.)$/;
@@ -18,6 +24,16 @@ function getWordKey(word: string): string {
   return key === 'and' ? '' : key;
 }
 
+function splitWords(text: string): Word[] {
+  let end = 0;
+  // Several times faster than matchAll, which builds an array for each word.
+  return (text.match(WORD_PATTERN) ?? []).map((word) => {
+    const start = text.indexOf(word, end);
+    end = start + word.length;
+    return { key: getWordKey(word), start, end };
+  });
+}
+
 /** Returns a key that ignores letter case, spacing, punctuation and "and": "Node JS" and "node.js" share one. */
 export function getTermKey(term: string): string {
   return (term.match(WORD_PATTERN) ?? []).map(getWordKey).join('');
@@ -27,14 +43,22 @@ export function getTermKey(term: string): string {
 export class TermIndex<Entry> {
   private readonly entriesByKey = new Map<string, Entry>();
   private readonly keyPrefixes = new Set<string>();
+  /** In the order in which a prefix suggests them. */
+  private readonly suggestionKeys: (readonly [key: string, entry: Entry])[];
 
-  constructor(
-    private readonly entries: readonly Entry[],
-    private readonly getTerms: (entry: Entry) => string[],
-  ) {
+  constructor(entries: readonly Entry[], getTerms: (entry: Entry) => string[]) {
     for (const entry of entries) {
       for (const term of getTerms(entry)) this.addTerm(term, entry);
     }
+    this.suggestionKeys = [
+      ...entries.map((entry) => [getTermKey(getTerms(entry)[0]), entry] as const),
+      ...this.entriesByKey,
+      ...entries.flatMap((entry) =>
+        getTerms(entry)[0]
+          .split(' ')
+          .map((word) => [getTermKey(word), entry] as const),
+      ),
+    ];
   }
 
   findEntry(term: string): Entry | undefined {
@@ -43,11 +67,11 @@ export class TermIndex<Entry> {
 
   /** Returns the longest non-overlapping terms of `text`, from left to right. */
   findMatches(text: string): TermMatch<Entry>[] {
-    const words = [...text.matchAll(WORD_PATTERN)];
+    const words = splitWords(text);
     const matches: TermMatch<Entry>[] = [];
     let matchedUntil = 0;
     for (const [wordIndex, word] of words.entries()) {
-      const match = word.index >= matchedUntil ? this.findLongestMatch(text, words, wordIndex) : undefined;
+      const match = word.start >= matchedUntil ? this.findLongestMatch(text, words, wordIndex) : undefined;
       if (match) {
         matches.push(match);
         matchedUntil = match.end;
@@ -60,13 +84,10 @@ export class TermIndex<Entry> {
   suggestEntries(prefix: string, limit: number): Entry[] {
     const prefixKey = getTermKey(prefix);
     if (prefixKey === '') return [];
-    const hasPrefix = (term: string): boolean => getTermKey(term).startsWith(prefixKey);
     const exactEntry = this.entriesByKey.get(prefixKey);
     const suggestions = new Set([
       ...(exactEntry ? [exactEntry] : []),
-      ...this.entries.filter((entry) => hasPrefix(this.getTerms(entry)[0])),
-      ...[...this.entriesByKey].filter(([key]) => key.startsWith(prefixKey)).map(([, entry]) => entry),
-      ...this.entries.filter((entry) => this.getTerms(entry)[0].split(' ').some(hasPrefix)),
+      ...this.suggestionKeys.filter(([key]) => key.startsWith(prefixKey)).map(([, entry]) => entry),
     ]);
     return [...suggestions].slice(0, limit);
   }
@@ -80,18 +101,17 @@ export class TermIndex<Entry> {
     for (let length = 1; length <= key.length; length++) this.keyPrefixes.add(key.slice(0, length));
   }
 
-  private findLongestMatch(text: string, words: RegExpExecArray[], firstIndex: number): TermMatch<Entry> | undefined {
-    const start = words[firstIndex].index;
+  private findLongestMatch(text: string, words: Word[], firstIndex: number): TermMatch<Entry> | undefined {
+    const start = words[firstIndex].start;
     let longestMatch: TermMatch<Entry> | undefined;
     let key = '';
     let end = start;
     for (let wordIndex = firstIndex; wordIndex < words.length; wordIndex++) {
       const word = words[wordIndex];
-      const wordKey = getWordKey(word[0]);
-      key += wordKey;
-      if (!this.keyPrefixes.has(key) || !WORD_JOINER_PATTERN.test(text.slice(end, word.index))) break;
-      end = word.index + word[0].length;
-      const entry = wordKey === '' ? undefined : this.entriesByKey.get(key);
+      key += word.key;
+      if (!this.keyPrefixes.has(key) || !WORD_JOINER_PATTERN.test(text.slice(end, word.start))) break;
+      end = word.end;
+      const entry = word.key === '' ? undefined : this.entriesByKey.get(key);
       if (entry) longestMatch = { entry, key, start, end };
     }
     return longestMatch;

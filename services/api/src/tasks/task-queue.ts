@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
+import { queryPrepared } from '../database/query-prepared.js';
 import type { TaskName, TaskPayloads } from './task-payloads.js';
 
 export interface EnqueueOptions {
@@ -20,7 +21,8 @@ export class TaskQueue {
     payload: TaskPayloads[Name],
     options: EnqueueOptions = {},
   ): Promise<void> {
-    await manager.query(
+    await queryPrepared(
+      manager,
       `SELECT 1 FROM graphile_worker.add_job($1, $2, job_key => $3, run_at => now() + make_interval(secs => $4), priority => $5)`,
       [name, JSON.stringify(payload), options.key ?? null, options.delaySeconds ?? 0, options.priority ?? 0],
     );

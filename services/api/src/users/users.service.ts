@@ -5,6 +5,7 @@ import type { Role } from '../common/enums.js';
 import { ApiError } from '../common/errors/api-error.js';
 import { generateCode } from '../common/tokens.js';
 import { User } from '../database/entities/index.js';
+import { queryPrepared } from '../database/query-prepared.js';
 
 const REFERRAL_CODE_LENGTH = 8;
 
@@ -25,7 +26,8 @@ export class UsersService {
 
   /** Serialises the user's writes until the transaction ends, so that quotas hold and nothing races with deletion. */
   async lockUser(manager: EntityManager, userId: string): Promise<void> {
-    const rows = await manager.query<unknown[]>(
+    const rows = await queryPrepared<unknown>(
+      manager,
       'SELECT 1 FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE',
       [userId],
     );

@@ -1,4 +1,5 @@
 import type { MigrationInterface } from 'typeorm';
+import { CountRankTiesByWeek1799592300000 } from './1799592300000-CountRankTiesByWeek.js';
 import { IndexReplyStatistics1799590092878 } from './1799590092878-IndexReplyStatistics.js';
 import { AddMockTests1799589488369 } from './1799589488369-AddMockTests.js';
 import { IndexRankEntryDate1799588901900 } from './1799588901900-IndexRankEntryDate.js';
@@ -21,4 +22,5 @@ export const MIGRATIONS: (new () => MigrationInterface)[] = [
   AddMockTests1799589488369,
   AddTakedownNotifications1799589716868,
   IndexReplyStatistics1799590092878,
+  CountRankTiesByWeek1799592300000,
 ];

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { NotFoundError } from '../../common/errors/api-error.js';
 import { createPage, decodeCursor, type PageQueryDto } from '../../common/pagination.js';
 import { Company } from '../../database/entities/index.js';
+import { queryPrepared } from '../../database/query-prepared.js';
 import { JOB_SUMMARY_COLUMNS, type JobSummaryRow, mapJobSummary } from '../../jobs/job-rows.js';
 import { IS_APPLIED_SQL, IS_SAVED_SQL } from '../candidate-job-sql.js';
 import type { MatchDto, MatchedJobDto, MatchPageDto, MatchQueryDto, MatchSort } from '../dto/match.dto.js';
@@ -56,15 +57,12 @@ export class FeedService {
     if (candidate.skills.length === 0) return { items: [] };
     const scorer = this.matchingService.createScorer(candidate, index.table);
     const rows = index.findRows({ excludedCompanyIds: hiddenCompanyIds });
-    const bestMatches = rankJobs(index, rows, {
-      getScore: (row) => scorer.getScore(row),
-      count: SKILL_GAP_MATCH_COUNT,
-    });
+    const bestMatches = rankJobs(index, rows, { scorer, count: SKILL_GAP_MATCH_COUNT });
     const gaps = rankMissingSkills(candidate.skills, bestMatches, index.table)
       .slice(0, SKILL_GAP_COUNT)
       .map((demand) => this.measureSkillGap(candidate, demand, index.table));
 
-    const weeks = await this.dataSource.query<SkillTrainingWeekRow[]>(buildTrainingWeeksSql('$1'), [
+    const weeks = await queryPrepared<SkillTrainingWeekRow>(this.dataSource.manager, buildTrainingWeeksSql('$1'), [
       gaps.map((gap) => gap.name),
     ]);
     return { items: gaps.map((gap) => ({ ...gap, trainingWeek: findTrainingWeek(weeks, gap.name) })) };
@@ -81,9 +79,10 @@ export class FeedService {
   }
 
   private async loadInputs(candidateId: string): Promise<FeedInputs> {
-    const [{ revision, candidate, hiddenCompanyIds }] = await this.dataSource.query<
-      (Pick<FeedInputs, 'candidate' | 'hiddenCompanyIds'> & { revision: number })[]
+    const [{ revision, candidate, hiddenCompanyIds }] = await queryPrepared<
+      Pick<FeedInputs, 'candidate' | 'hiddenCompanyIds'> & { revision: number }
     >(
+      this.dataSource.manager,
       `SELECT revision, ${buildMatchCandidateSql('$1')} AS candidate,
          ARRAY(SELECT company_id FROM hidden_companies WHERE candidate_id = $1) AS "hiddenCompanyIds"
        FROM job_revision_counter WHERE id = 1`,
@@ -102,9 +101,11 @@ export class FeedService {
     const after = decodeCursor(cursor, CURSOR_SCHEMA);
     const scorer = this.matchingService.createScorer(candidate, index.table);
     const rows = index.findRows(filter);
-    // With equal scores, the ranking is by date.
-    const getScore = sort === 'match' ? (row: number): number => scorer.getScore(row) : (): number => 0;
-    const rankedJobs = rankJobs(index, rows, { getScore, count: limit + 1, after });
+    const rankedJobs = rankJobs(index, rows, {
+      scorer: sort === 'match' ? scorer : undefined,
+      count: limit + 1,
+      after,
+    });
     const { items, nextCursor } = createPage(rankedJobs, limit, (job) => [job.score, job.publishTime, job.jobId]);
     const matches = items.map(({ jobId, row }) => ({ jobId, ...scorer.getResult(row) }));
     return { items: await this.attachJobs(candidateId, matches), nextCursor, totalCount: rows.length };
@@ -112,7 +113,8 @@ export class FeedService {
 
   /** Leaves out a job that closed after it was ranked. */
   private async attachJobs(candidateId: string, matches: (MatchDto & { jobId: string })[]): Promise<MatchedJobDto[]> {
-    const rows = await this.dataSource.query<(JobSummaryRow & { applied: boolean; saved: boolean })[]>(
+    const rows = await queryPrepared<JobSummaryRow & { applied: boolean; saved: boolean }>(
+      this.dataSource.manager,
       `SELECT ${JOB_SUMMARY_COLUMNS}, ${IS_APPLIED_SQL} AS applied, ${IS_SAVED_SQL} AS saved
        FROM jobs JOIN companies ON companies.id = jobs.company_id
        WHERE jobs.id = ANY($2) AND jobs.state = 'open'`,

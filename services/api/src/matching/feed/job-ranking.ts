@@ -1,3 +1,4 @@
+import type { MatchScorer } from '../scoring/match-scorer.js';
 import type { OpenJobIndex } from './open-job-index.js';
 
 export interface RankPosition {
@@ -11,7 +12,8 @@ export interface RankedJob extends RankPosition {
 }
 
 interface RankingOptions {
-  getScore: (row: number) => number;
+  /** Without it every score is 0, so the ranking is by date. */
+  scorer?: MatchScorer;
   count: number;
   /** Only jobs that rank below this position are returned. */
   after?: RankPosition;
@@ -27,14 +29,15 @@ function isRankedAbove(job: RankPosition, other: RankPosition): boolean {
 export function rankJobs(
   index: OpenJobIndex,
   rows: readonly number[],
-  { getScore, count, after }: RankingOptions,
+  { scorer, count, after }: RankingOptions,
 ): RankedJob[] {
   const topJobs: RankedJob[] = [];
   let lowestJob: RankedJob | undefined;
   // Later rows are mostly newer jobs, so reading backwards fills the list with jobs that are seldom displaced.
   for (let rowIndex = rows.length - 1; rowIndex >= 0; rowIndex--) {
     const row = rows[rowIndex];
-    const score = getScore(row);
+    if (lowestJob && scorer && !scorer.canReachScore(row, lowestJob.score)) continue;
+    const score = scorer ? scorer.getScore(row) : 0;
     if (lowestJob && score < lowestJob.score) continue;
     const publishTime = index.publishTimes[row];
     if (lowestJob && score === lowestJob.score && publishTime < lowestJob.publishTime) continue;

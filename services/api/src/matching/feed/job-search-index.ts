@@ -17,22 +17,33 @@ function splitWords(text: string): string[] {
 /** Finds jobs by the words of their title, company name and skills. */
 export class JobSearchIndex {
   private readonly words = new InvertedIndex();
+  /** Narrows the search for a prefix. A key that no job has any longer stays, and finds nothing. */
+  private readonly keysByInitial = new Map<string, Set<string>>();
 
   setRow(row: number, { title, companyName, skills }: SearchableJob): void {
     const skillKeys = [...skills, ...extractSkills(title)].map(getSkillKey);
-    this.words.setKeys(row, [...skillKeys, ...splitWords([title, companyName, ...skills].join(' '))]);
+    const keys = [...skillKeys, ...splitWords([title, companyName, ...skills].join(' '))];
+    this.words.setKeys(row, keys);
+    for (const key of keys)
+      this.keysByInitial.set(key[0], (this.keysByInitial.get(key[0]) ?? new Set<string>()).add(key));
   }
 
-  /** Returns a test for the rows that have every word of `query`, or the skill that `query` names. */
-  createRowTest(query: string): (row: number) => boolean {
-    const countsByWord = [...new Set(splitWords(query))].map((word) => this.words.countKeys(this.getKeys(word)));
-    const skillCounts = this.words.countKeys([getSkillKey(query)]);
-    return (row) =>
-      skillCounts[row] > 0 || (countsByWord.length > 0 && countsByWord.every((counts) => counts[row] > 0));
+  /** Returns the rows that have every word of `query`, or the skill that `query` names. */
+  findRows(query: string): number[] {
+    const [firstKeys = [], ...otherKeys] = [...new Set(splitWords(query))].map((word) => this.getKeys(word));
+    const skillKey = getSkillKey(query);
+    const skillCounts = this.words.countKeys([skillKey]);
+    let rows = this.words.findRows(firstKeys).filter((row) => skillCounts[row] === 0);
+    for (const keys of otherKeys) {
+      const keyCounts = this.words.countKeys(keys);
+      rows = rows.filter((row) => keyCounts[row] > 0);
+    }
+    return rows.concat(this.words.getRows(skillKey));
   }
 
   /** A word matches as a prefix, unless it names a skill: "java" does not find JavaScript. */
   private getKeys(word: string): string[] {
-    return findSkill(word) ? [word, getSkillKey(word)] : this.words.getAllKeys().filter((key) => key.startsWith(word));
+    if (findSkill(word)) return [word, getSkillKey(word)];
+    return [...(this.keysByInitial.get(word[0]) ?? [])].filter((key) => key.startsWith(word));
   }
 }

@@ -12,6 +12,7 @@ export interface JobFilter {
   remote?: boolean;
   /** Rupees a year. */
   minSalary?: number;
+  /** Not combined with `query`. */
   companyId?: string;
   excludedCompanyIds?: string[];
 }
@@ -55,24 +56,21 @@ export class OpenJobIndex {
     else this.removeJob(job.id);
   }
 
-  /** Returns the rows of the open jobs that pass `filter`, in ascending order. */
+  /** Returns the rows of the open jobs that pass `filter`. */
   findRows(filter: JobFilter): readonly number[] {
-    this.openRows ??= [...this.openFlags.keys()].filter((row) => this.openFlags[row]);
-    return this.createRowTests(filter).reduce((rows, isIncluded) => rows.filter(isIncluded), this.openRows);
+    return this.createRowTests(filter).reduce((rows, isIncluded) => rows.filter(isIncluded), this.findOpenRows(filter));
   }
 
-  private createRowTests({
-    query,
-    city,
-    type,
-    remote,
-    minSalary,
-    companyId,
-    excludedCompanyIds,
-  }: JobFilter): RowTest[] {
+  /** A company and a search text are looked up, which spares the other filters most rows. */
+  private findOpenRows({ companyId, query }: JobFilter): readonly number[] {
+    const isOpen: RowTest = (row) => this.openFlags[row];
+    if (companyId) return this.companies.getRows(companyId).filter(isOpen);
+    if (query) return this.searchIndex.findRows(query).filter(isOpen);
+    return (this.openRows ??= [...this.openFlags.keys()].filter(isOpen));
+  }
+
+  private createRowTests({ city, type, remote, minSalary, excludedCompanyIds }: JobFilter): RowTest[] {
     const tests: RowTest[] = [];
-    if (companyId) tests.push(createKeyTest(this.companies, [companyId], true));
-    if (query) tests.push(this.searchIndex.createRowTest(query));
     if (city) tests.push(createKeyTest(this.table.cities, getCityKeys(city), true));
     if (type) tests.push(createKeyTest(this.types, [type], true));
     if (remote !== undefined) tests.push((row) => this.table.getCell(row, Column.remote) === Number(remote));

@@ -1,11 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { JobRevisionCounter } from '../../database/entities/index.js';
+import { NIL_UUID } from '../../database/nil-uuid.js';
 import { JOB_COLUMNS, type JobRow } from '../../jobs/job-rows.js';
 import { OpenJobIndex } from './open-job-index.js';
 
 const BATCH_SIZE = 500;
-const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 /** Keeps this replica's index of open jobs current, by loading the jobs whose revision it has not seen. */
 @Injectable()

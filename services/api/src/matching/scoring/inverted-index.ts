@@ -22,8 +22,17 @@ export class InvertedIndex {
     return this.postingsByRow[row].map((posting) => posting.key);
   }
 
-  getAllKeys(): string[] {
-    return [...this.postingsByKey.keys()];
+  /** Returns the rows that have `key`, each once. */
+  getRows(key: string): readonly number[] {
+    return this.postingsByKey.get(key)?.rows ?? [];
+  }
+
+  /** Returns the rows that have any of `keys`, in ascending order. */
+  findRows(keys: string[]): number[] {
+    const counts = this.countKeys(keys);
+    const rows: number[] = [];
+    for (let row = 0; row < counts.length; row++) if (counts[row] > 0) rows.push(row);
+    return rows;
   }
 
   /** Returns, for each row, the sum of the values of its keys. */
@@ -42,10 +51,6 @@ export class InvertedIndex {
       for (const row of this.getRows(key)) counts[row]++;
     }
     return counts;
-  }
-
-  private getRows(key: string): readonly number[] {
-    return this.postingsByKey.get(key)?.rows ?? [];
   }
 
   private removeRow(posting: Posting, row: number): void {

@@ -66,6 +66,11 @@ export class MatchScorer {
     return Math.round(Number.isNaN(fitScore) ? overlap : OVERLAP_WEIGHT * overlap + FIT_WEIGHT * fitScore);
   }
 
+  /** Returns false if the row's score is certainly below `score`. It costs a small part of `getScore`. */
+  canReachScore(row: number, score: number): boolean {
+    return getMaxScore(this.sharedSkillCounts[row], this.jobs.getCell(row, Column.skillCount)) >= score;
+  }
+
   getResult(row: number): MatchResult {
     const score = this.getScore(row);
     if (Number.isNaN(this.getFitScore(row)))
@@ -101,7 +106,7 @@ export class MatchScorer {
 
 /** Returns the highest score that a candidate with `sharedCount` of a job's `skillCount` skills can have. */
 export function getMaxScore(sharedCount: number, skillCount: number): number {
-  return Math.round(OVERLAP_WEIGHT * ((100 * sharedCount) / skillCount) + FIT_WEIGHT * 100);
+  return Math.round(OVERLAP_WEIGHT * ((100 * sharedCount) / Math.max(1, skillCount)) + FIT_WEIGHT * 100);
 }
 
 export function createJobTable(jobs: MatchJob[]): JobTable {

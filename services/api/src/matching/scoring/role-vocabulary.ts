@@ -1,4 +1,4 @@
-import { extractSkills, findSkill } from '../../skills/skill-vocabulary.js';
+import { extractSkills, findSkill, SKILLS } from '../../skills/skill-vocabulary.js';
 import { TermIndex } from '../../skills/term-index.js';
 import { readVocabularyDirectory, readVocabularyFile } from '../../skills/vocabulary-files.js';
 
@@ -24,7 +24,7 @@ interface Degree {
 }
 
 /** The strength of the evidence for each role, in the order of `ROLES`. */
-export type RoleVector = number[];
+export type RoleVector = readonly number[];
 
 const WEAK_TERM_WEIGHT = 0.35;
 
@@ -34,6 +34,21 @@ export const DEGREES: readonly Degree[] = readVocabularyFile<Degree>('degrees.js
 const ROLE_INDEXES = new Map(ROLES.map((role, roleIndex) => [role.id, roleIndex]));
 const DEGREE_INDEX = new TermIndex(DEGREES, (degree) => degree.terms);
 const ROLE_TERM_INDEX = new TermIndex([...collectRoleTerms()], ([term]) => [term]);
+const ZERO_VECTOR: RoleVector = ROLES.map(() => 0);
+// A skill that serves several roles says less about each of them.
+const ROLES_BY_SKILL = new Map(
+  SKILLS.map(({ name, roles = [] }) => [
+    name,
+    ROLES.map(({ id }) => (roles.includes(id) ? 1 / Math.sqrt(roles.length) : 0)),
+  ]),
+);
+const TRANSFERS = ROLES.flatMap((role, sourceIndex) =>
+  Object.entries(role.transfersTo).map(([roleId, share]) => ({
+    sourceIndex,
+    targetIndex: getRoleIndex(roleId),
+    share,
+  })),
+);
 
 function collectRoleTerms(): Map<string, RoleWeights> {
   const weightsByTerm = new Map<string, RoleWeights>();
@@ -52,10 +67,12 @@ export function getRoleIndex(roleId: string): number {
 }
 
 function combineWeights(weightsList: RoleWeights[], combine: (total: number, weight: number) => number): RoleVector {
-  const vector = ROLES.map(() => 0);
-  for (const [roleId, weight] of weightsList.flatMap((weights) => Object.entries(weights))) {
-    const roleIndex = getRoleIndex(roleId);
-    vector[roleIndex] = combine(vector[roleIndex], weight);
+  const vector = [...ZERO_VECTOR];
+  for (const weights of weightsList) {
+    for (const [roleId, weight] of Object.entries(weights)) {
+      const roleIndex = getRoleIndex(roleId);
+      vector[roleIndex] = combine(vector[roleIndex], weight);
+    }
   }
   return vector;
 }
@@ -65,9 +82,11 @@ function sumWeights(weightsList: RoleWeights[]): RoleVector {
 }
 
 export function sumRoleVectors(weightedVectors: [weight: number, vector: RoleVector][]): RoleVector {
-  return ROLES.map((_, roleIndex) =>
-    weightedVectors.reduce((total, [weight, vector]) => total + weight * vector[roleIndex], 0),
-  );
+  const totals = [...ZERO_VECTOR];
+  for (const [weight, vector] of weightedVectors) {
+    for (let roleIndex = 0; roleIndex < totals.length; roleIndex++) totals[roleIndex] += weight * vector[roleIndex];
+  }
+  return totals;
 }
 
 /** Scales `vector` down to a sum of at most 1. */
@@ -91,12 +110,9 @@ export function getRolesOfFreeText(text: string): RoleVector {
   return getRolesOfText(text).map((weight, roleIndex) => Math.max(weight, skillRoles[roleIndex]));
 }
 
-/** A skill that serves several roles says less about each of them. An unknown skill is read as free text. */
+/** An unknown skill is read as free text. */
 export function getRolesOfSkill(name: string): RoleVector {
-  const skill = findSkill(name);
-  if (!skill) return limitSum(getRolesOfFreeText(name));
-  const { roles = [] } = skill;
-  return ROLES.map(({ id }) => (roles.includes(id) ? 1 / Math.sqrt(roles.length) : 0));
+  return ROLES_BY_SKILL.get(findSkill(name)?.name ?? name) ?? limitSum(getRolesOfFreeText(name));
 }
 
 export function getRolesOfSkills(names: string[]): RoleVector {
@@ -114,11 +130,8 @@ export function getRolesOfDegree(degree: string): RoleVector {
 /** Raises each role to the best fit that carries over from another role. */
 export function addTransferredFit(vector: RoleVector): RoleVector {
   const result = [...vector];
-  for (const [sourceIndex, role] of ROLES.entries()) {
-    for (const [roleId, share] of Object.entries(role.transfersTo)) {
-      const targetIndex = getRoleIndex(roleId);
-      result[targetIndex] = Math.max(result[targetIndex], share * vector[sourceIndex]);
-    }
+  for (const { sourceIndex, targetIndex, share } of TRANSFERS) {
+    result[targetIndex] = Math.max(result[targetIndex], share * vector[sourceIndex]);
   }
   return result;
 }

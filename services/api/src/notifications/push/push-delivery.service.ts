@@ -4,6 +4,7 @@ import { DataSource, In } from 'typeorm';
 import { Clock } from '../../common/clock.js';
 import type { DevicePlatform, PushCategory } from '../../common/enums.js';
 import { Device, Notification } from '../../database/entities/index.js';
+import { queryPrepared } from '../../database/query-prepared.js';
 import { NOTIFICATION_ROWS_SQL, type NotificationRow } from '../notification-rows.js';
 import { getNotificationText } from '../notification-text.js';
 import { type PushFailure, PushGateway, type PushMessage } from './push-gateway.js';
@@ -46,7 +47,8 @@ export class PushDeliveryService {
   }
 
   private async findPendingMessages(notificationIds: string[]): Promise<PushMessage[]> {
-    const rows = await this.dataSource.query<RecipientRow[]>(
+    const rows = await queryPrepared<RecipientRow>(
+      this.dataSource.manager,
       `SELECT pending.*, devices.token, devices.platform,
          ARRAY(SELECT category FROM muted_push_categories WHERE user_id = pending."userId") AS "mutedCategories"
        FROM (
