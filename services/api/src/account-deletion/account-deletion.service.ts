@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, IsNull, Not } from 'typeorm';
+import { ApplicationErasureService } from '../applications/application-erasure.service.js';
 import { type StatusChange, StatusChangesService } from '../applications/status-changes.service.js';
 import { LoginRequestsService } from '../auth/login-requests.service.js';
 import { SessionsService } from '../auth/sessions.service.js';
@@ -15,6 +16,7 @@ import { UsersService } from '../users/users.service.js';
 export class AccountDeletionService {
   constructor(
     private readonly dataSource: DataSource,
+    private readonly applicationErasureService: ApplicationErasureService,
     private readonly companiesService: CompaniesService,
     private readonly jobDeletionService: JobDeletionService,
     private readonly loginRequestsService: LoginRequestsService,
@@ -61,7 +63,7 @@ export class AccountDeletionService {
   }
 
   private async removeCandidate(manager: EntityManager, candidateId: string): Promise<StatusChange[]> {
-    const changes = await this.statusChangesService.anonymizeCandidateApplications(manager, candidateId);
+    const changes = await this.applicationErasureService.anonymizeCandidateApplications(manager, candidateId);
     await this.rankingsService.removeCandidate(manager, candidateId);
     return changes;
   }

@@ -3,8 +3,9 @@
 import { buildRankSql } from '../rankings/rank-sql.js';
 import { buildPlanSql, HIGHLIGHTED_PLAN } from '../users/user-plan.js';
 
-/** The recruiter reads the email and the résumé only while this holds. */
-export const CONTACT_SHARED_SQL = `applications.status <> 'withdrawn'`;
+/** The recruiter reads the email and the résumé until the candidate withdraws or an operator takes the job down. */
+export const CONTACT_SHARED_SQL = `applications.status <> 'withdrawn'
+  AND (SELECT takedown_reason IS NULL FROM jobs WHERE jobs.id = applications.job_id)`;
 
 const TEST_ORDER_SQL = 'best_score DESC, track';
 

@@ -6,10 +6,11 @@ import type { ApplicationStatus } from '../common/enums.js';
 import { ApiError, NotFoundError } from '../common/errors/api-error.js';
 import type { ApplicationEvent } from '../database/entities/application.entity.js';
 import { queryPrepared } from '../database/query-prepared.js';
+import { buildOwnedJobSql } from '../jobs/job-ownership-sql.js';
 import { type NewNotification, NotificationsService } from '../notifications/notifications.service.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
+import { lockApplications } from './application-locks.js';
 import type { ApplicationStatusDto, ChangeStatusDto } from './dto/status-change.dto.js';
-import { buildOwnedJobSql } from '../jobs/job-ownership-sql.js';
 import { createStatusEvent } from './status-event.js';
 import { getPreviousStatuses, STATUS_TRANSITIONS } from './status-transitions.js';
 
@@ -29,16 +30,13 @@ interface ApplicationScope {
   statuses: ApplicationStatus[];
 }
 
+type RejectionCause = 'job-closed' | 'job-deleted' | 'job-taken-down';
+
 const NON_REPLY_STATUSES: ApplicationStatus[] = ['viewed', 'withdrawn'];
 
 function toStatusNotification({ candidateId, applicationId, status }: StatusChange): NewNotification {
   return { type: 'application_status', userId: candidateId, applicationId, status };
 }
-
-const HISTORY_WITHOUT_TEXT_SQL = `(
-  SELECT jsonb_agg(event - 'message' - 'interview' ORDER BY index)
-  FROM jsonb_array_elements(history) WITH ORDINALITY AS events (event, index)
-)`;
 
 /** Writes every status change. A method that takes a `manager` leaves `emitStatusChanges` to its caller. */
 @Injectable()
@@ -98,47 +96,30 @@ export class StatusChangesService {
     return changes;
   }
 
-  /** Rejects a job's active applications. Write the job row first: its lock holds back concurrent applies. */
+  /** Rejects the jobs' active applications. The caller holds the jobs' row locks, which hold back new applications. */
   async rejectJobApplications(
     manager: EntityManager,
-    jobId: string,
-    { cause, message }: { cause: 'job-deleted' | 'job-closed'; message?: string },
+    jobIds: string[],
+    { cause, message }: { cause: RejectionCause; message?: string },
   ): Promise<StatusChange[]> {
+    await lockApplications(manager, 'job_id', jobIds);
     const event = createStatusEvent({ status: 'rejected', message }, this.clock.now());
     const statuses = getPreviousStatuses('recruiter', 'rejected');
-    const changes = await this.appendEvent(manager, { column: 'job_id', ids: [jobId], statuses }, event);
+    // A takedown is the operator's act, so it must not improve the company's reply statistics.
+    const isReply = cause !== 'job-taken-down';
+    const changes = await this.appendEvent(manager, { column: 'job_id', ids: jobIds, statuses }, event, isReply);
     const notifications =
-      cause === 'job-deleted'
-        ? await this.buildDeletionNotifications(manager, jobId, changes)
-        : changes.map(toStatusNotification);
+      cause === 'job-closed'
+        ? changes.map(toStatusNotification)
+        : await this.buildDeletionNotifications(manager, jobIds, changes);
     await this.notificationsService.createNotifications(manager, notifications);
     return changes;
   }
 
-  /** Withdraws the candidate's active applications and erases everything that could identify the candidate. */
-  async anonymizeCandidateApplications(manager: EntityManager, candidateId: string): Promise<StatusChange[]> {
+  withdrawCandidateApplications(manager: EntityManager, candidateId: string): Promise<StatusChange[]> {
     const event = createStatusEvent({ status: 'withdrawn' }, this.clock.now());
     const statuses = getPreviousStatuses('candidate', 'withdrawn');
-    const changes = await this.appendEvent(manager, { column: 'candidate_id', ids: [candidateId], statuses }, event);
-    await queryPrepared(
-      manager,
-      `WITH anonymized AS (
-         UPDATE applications SET candidate_id = NULL, cover_note = NULL, recruiter_note = NULL, history = ${HISTORY_WITHOUT_TEXT_SQL}
-         WHERE candidate_id = $1 RETURNING id
-       )
-       DELETE FROM matches WHERE application_id IN (SELECT id FROM anonymized)`,
-      [candidateId],
-    );
-    return changes;
-  }
-
-  /** Erases the recruiter's notes, messages and interview details from the applications to `jobIds`. */
-  async eraseRecruiterText(manager: EntityManager, jobIds: string[]): Promise<void> {
-    await queryPrepared(
-      manager,
-      `UPDATE applications SET recruiter_note = NULL, history = ${HISTORY_WITHOUT_TEXT_SQL} WHERE job_id = ANY($1)`,
-      [jobIds],
-    );
+    return this.appendEvent(manager, { column: 'candidate_id', ids: [candidateId], statuses }, event);
   }
 
   /** Call it after the transaction that made `changes` has committed. */
@@ -172,6 +153,7 @@ export class StatusChangesService {
     manager: EntityManager,
     scope: ApplicationScope,
     event: ApplicationEvent,
+    isReply: boolean = !NON_REPLY_STATUSES.includes(event.status),
   ): Promise<StatusChange[]> {
     // Rows are locked in id order, so that overlapping bulk changes wait for each other instead of deadlocking.
     const rows = await queryPrepared<Omit<StatusChange, 'status' | 'at'>>(
@@ -186,14 +168,7 @@ export class StatusChangesService {
        )
        SELECT changed.id AS "applicationId", changed.candidate_id AS "candidateId", changed.job_id AS "jobId", companies.owner_id AS "recruiterId"
        FROM changed JOIN jobs ON jobs.id = changed.job_id JOIN companies ON companies.id = jobs.company_id`,
-      [
-        scope.ids,
-        scope.statuses,
-        event.status,
-        JSON.stringify(event),
-        event.at,
-        NON_REPLY_STATUSES.includes(event.status) ? null : event.at,
-      ],
+      [scope.ids, scope.statuses, event.status, JSON.stringify(event), event.at, isReply ? event.at : null],
     );
     return rows.map((row) => ({ ...row, status: event.status, at: event.at }));
   }
@@ -201,14 +176,14 @@ export class StatusChangesService {
   /** An offer keeps its status when the job is deleted, but its candidate is notified too. */
   private async buildDeletionNotifications(
     manager: EntityManager,
-    jobId: string,
+    jobIds: string[],
     rejections: StatusChange[],
   ): Promise<NewNotification[]> {
     const offers = await queryPrepared<Pick<StatusChange, 'applicationId' | 'candidateId'>>(
       manager,
       `SELECT id AS "applicationId", candidate_id AS "candidateId" FROM applications
-       WHERE job_id = $1 AND status = 'offered' AND candidate_id IS NOT NULL`,
-      [jobId],
+       WHERE job_id = ANY ($1) AND status = 'offered' AND candidate_id IS NOT NULL`,
+      [jobIds],
     );
     return [...rejections, ...offers].map(({ applicationId, candidateId }) => ({
       type: 'job_deleted',

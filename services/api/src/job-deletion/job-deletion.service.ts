@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { ApplicationErasureService } from '../applications/application-erasure.service.js';
 import { type StatusChange, StatusChangesService } from '../applications/status-changes.service.js';
 import { Clock } from '../common/clock.js';
 import { ApiError } from '../common/errors/api-error.js';
@@ -14,6 +15,7 @@ export class JobDeletionService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
+    private readonly applicationErasureService: ApplicationErasureService,
     private readonly jobWriter: JobWriterService,
     private readonly statusChangesService: StatusChangesService,
   ) {}
@@ -35,7 +37,7 @@ export class JobDeletionService {
   async eraseCompanyText(manager: EntityManager, companyId: string): Promise<void> {
     const jobs = await manager.find(Job, { select: { id: true }, where: { companyId } });
     const jobIds = jobs.map((job) => job.id);
-    await this.statusChangesService.eraseRecruiterText(manager, jobIds);
+    await this.applicationErasureService.eraseRecruiterText(manager, jobIds);
     await this.jobWriter.updateJobs(manager, jobIds, { description: '' });
   }
 
@@ -43,7 +45,7 @@ export class JobDeletionService {
     const changes = await this.dataSource.transaction(async (manager) => {
       const job = await lockOwnJob(manager, recruiterId, jobId);
       if (job.state === 'draft') throw new ApiError('invalid_job_state', `Cannot close job "${jobId}": it is a draft`);
-      const rejections = await this.statusChangesService.rejectJobApplications(manager, jobId, {
+      const rejections = await this.statusChangesService.rejectJobApplications(manager, [jobId], {
         cause: 'job-closed',
         message,
       });
@@ -55,15 +57,13 @@ export class JobDeletionService {
   }
 
   private async deleteLockedJobs(manager: EntityManager, jobs: Job[]): Promise<StatusChange[]> {
-    const changesByJob: StatusChange[][] = [];
     // The applicants of a job that was taken down have been rejected and notified already.
-    for (const job of jobs.filter(({ takedownReason }) => takedownReason === null)) {
-      changesByJob.push(
-        await this.statusChangesService.rejectJobApplications(manager, job.id, { cause: 'job-deleted' }),
-      );
-    }
+    const jobIdsToReject = jobs.filter((job) => job.takedownReason === null).map((job) => job.id);
+    const changes = await this.statusChangesService.rejectJobApplications(manager, jobIdsToReject, {
+      cause: 'job-deleted',
+    });
     const jobIds = jobs.map((job) => job.id);
     await this.jobWriter.updateJobs(manager, jobIds, { state: 'closed', deletedAt: this.clock.now() });
-    return changesByJob.flat();
+    return changes;
   }
 }

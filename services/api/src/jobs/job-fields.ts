@@ -48,5 +48,15 @@ export function mergeJobFields(job: JobFields, changes: UpdateJobDto): JobFields
       throw new ValidationError({ [field]: `Pay for this job type is per ${period}. Enter it again.` });
     }
   }
-  return normalizeJobFields({ title, description, location, remote, type, salaryMin, salaryMax, skills });
+  const needsCity = job.remote && !remote && location === REMOTE_LOCATION;
+  return normalizeJobFields({
+    title,
+    description,
+    location: needsCity ? '' : location,
+    remote,
+    type,
+    salaryMin,
+    salaryMax,
+    skills,
+  });
 }

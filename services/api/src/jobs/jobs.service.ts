@@ -57,12 +57,7 @@ export class JobsService {
       const job = await lockOwnJob(manager, recruiterId, jobId);
       assertNotTakenDown(job);
       const fields = mergeJobFields(job, changes);
-      await this.taskQueue.enqueue(
-        manager,
-        'recompute-job-matches',
-        { jobId },
-        { key: `recompute-job-matches:${jobId}` },
-      );
+      await this.taskQueue.enqueueUnique(manager, 'recompute-job-matches', { jobId });
       await this.jobWriter.updateJobs(manager, [jobId], fields);
     });
     return this.ownJobsService.getJob(recruiterId, jobId);

@@ -31,7 +31,8 @@ export function renderPrivacyPage(supportEmail: string): string {
       <ul>
         <li>
           When you apply, that job's recruiter sees your profile, email, résumé, cover note, rank, test scores and
-          assessment traits. If you withdraw, they can no longer open your email or résumé here.
+          assessment traits. If you withdraw, or we take the job down, they can no longer open your email or résumé
+          here.
         </li>
         <li>
           Recruiters find you in Candidate Search only if you turn that on. Search never shows your email or résumé.

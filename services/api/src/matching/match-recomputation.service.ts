@@ -63,11 +63,7 @@ export class MatchRecomputationService implements OnModuleInit {
   private async recomputeBatch(applicationIds: string[]): Promise<void> {
     await this.dataSource.transaction(async (manager) => {
       // Locked before the inputs are read; otherwise a slower task could overwrite a newer score with an older one.
-      await queryPrepared(
-        manager,
-        'SELECT FROM matches WHERE application_id = ANY($1) ORDER BY application_id FOR UPDATE',
-        [applicationIds],
-      );
+      await this.matchingService.lockMatches(manager, applicationIds);
       await this.matchingService.storeMatches(manager, applicationIds);
     });
   }

@@ -35,12 +35,6 @@ export class MatchingService {
     return jobs.map((_, row) => scorer.getResult(row));
   }
 
-  /** Returns the match of each of `candidates` for the job, in their order. */
-  scoreCandidates(candidates: MatchCandidate[], job: MatchJob): MatchResult[] {
-    const jobs = createJobTable([job]);
-    return candidates.map((candidate) => this.createScorer(candidate, jobs).getResult(0));
-  }
-
   /** Computes the `Match` rows of the applications from the current job and profile, and inserts or replaces them. */
   async storeMatches(manager: EntityManager, applicationIds: string[]): Promise<void> {
     const applications = await queryPrepared<MatchInputs & { id: string }>(
@@ -66,5 +60,19 @@ export class MatchingService {
        ON CONFLICT (application_id) DO UPDATE SET score = excluded.score, reason = excluded.reason, computed_at = excluded.computed_at`,
       [JSON.stringify(matches), this.clock.now()],
     );
+  }
+
+  /** Every writer of several matches locks them in this order, so that two cannot deadlock. */
+  async lockMatches(manager: EntityManager, applicationIds: string[]): Promise<void> {
+    await queryPrepared(
+      manager,
+      'SELECT FROM matches WHERE application_id = ANY ($1) ORDER BY application_id FOR UPDATE',
+      [applicationIds],
+    );
+  }
+
+  async deleteMatches(manager: EntityManager, applicationIds: string[]): Promise<void> {
+    await this.lockMatches(manager, applicationIds);
+    await manager.query('DELETE FROM matches WHERE application_id = ANY ($1)', [applicationIds]);
   }
 }

@@ -96,8 +96,7 @@ export class TestSubmissionsService implements OnModuleInit {
     // Matches, referrals and ranks depend only on the best score.
     if (previousBestScore !== null && score <= previousBestScore) return;
 
-    const key = `recompute-candidate-matches:${candidateId}`;
-    await this.taskQueue.enqueue(manager, 'recompute-candidate-matches', { candidateId }, { key });
+    await this.taskQueue.enqueueUnique(manager, 'recompute-candidate-matches', { candidateId });
     await this.referralsService.qualifyReferral(manager, candidateId);
     await updateAttempt(manager, attempt, await this.rankingsService.refreshPoints(manager, candidateId));
   }

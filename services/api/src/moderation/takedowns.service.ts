@@ -24,8 +24,8 @@ export class TakedownsService {
       if (!job || job.deletedAt) throw new NotFoundError('Job', jobId);
       if (job.takedownReason !== null) throw new ApiError('job_taken_down', `Job "${jobId}" is already taken down`);
 
-      const rejections = await this.statusChangesService.rejectJobApplications(manager, jobId, {
-        cause: 'job-deleted',
+      const rejections = await this.statusChangesService.rejectJobApplications(manager, [jobId], {
+        cause: 'job-taken-down',
       });
       const { ownerId } = await manager.findOneByOrFail(Company, { id: job.companyId });
       if (ownerId)

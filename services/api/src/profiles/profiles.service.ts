@@ -58,12 +58,7 @@ export class ProfilesService {
         cityKeys: getCityKeys(city),
         skillKeys: skills.map(getSkillKey),
       });
-      await this.taskQueue.enqueue(
-        manager,
-        'recompute-candidate-matches',
-        { candidateId: userId },
-        { key: `recompute-candidate-matches:${userId}` },
-      );
+      await this.taskQueue.enqueueUnique(manager, 'recompute-candidate-matches', { candidateId: userId });
       return this.toProfileDto(profile);
     });
   }

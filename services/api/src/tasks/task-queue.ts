@@ -27,4 +27,9 @@ export class TaskQueue {
       [name, JSON.stringify(payload), options.key ?? null, options.delaySeconds ?? 0, options.priority ?? 0],
     );
   }
+
+  /** Like `enqueue`, but a waiting task with the same name and payload is replaced, so a burst of writes runs it once. */
+  enqueueUnique<Name extends TaskName>(manager: EntityManager, name: Name, payload: TaskPayloads[Name]): Promise<void> {
+    return this.enqueue(manager, name, payload, { key: `${name}:${JSON.stringify(payload)}` });
+  }
 }

@@ -47,12 +47,7 @@ export class LabSessionsService {
     }
     const { pointsGained, previousRank, rank } = await this.dataSource.transaction(async (manager) => {
       await this.enrollmentsService.recordLab(manager, user.id, id, week);
-      await this.taskQueue.enqueue(
-        manager,
-        'recompute-candidate-matches',
-        { candidateId: user.id },
-        { key: `recompute-candidate-matches:${user.id}` },
-      );
+      await this.taskQueue.enqueueUnique(manager, 'recompute-candidate-matches', { candidateId: user.id });
       return this.rankingsService.refreshPoints(manager, user.id);
     });
     return { path: await this.pathsService.describePath(user, id), pointsGained, previousRank, rank };

@@ -1,10 +1,8 @@
-import { isDeepStrictEqual } from 'node:util';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { ArrayOverlap, DataSource, type EntityManager } from 'typeorm';
+import { DataSource } from 'typeorm';
 import { type Track, TRACKS } from '../common/enums.js';
 import { ContentImporters } from '../content/content-importers.js';
-import { Enrollment, TrainingPath } from '../database/entities/index.js';
-import { TaskQueue } from '../tasks/task-queue.js';
+import { TrainingPath } from '../database/entities/index.js';
 import { buildPathRecord, loadShippedDefinition, type PathDefinition, toDefinition } from './path-definition.js';
 
 /** The operator's view of the paths. */
@@ -13,7 +11,6 @@ export class PathEditorService implements OnModuleInit {
   constructor(
     private readonly dataSource: DataSource,
     private readonly contentImporters: ContentImporters,
-    private readonly taskQueue: TaskQueue,
   ) {}
 
   onModuleInit(): void {
@@ -25,7 +22,7 @@ export class PathEditorService implements OnModuleInit {
   }
 
   async getDefinition(track: string): Promise<PathDefinition> {
-    const definition = (await this.listDefinitions()).find((candidate) => candidate.track === track);
+    const definition = (await this.listDefinitions()).find((path) => path.track === track);
     if (!definition) throw new Error(`No path has the track "${track}". Run "paths list" to see the tracks.`);
     return definition;
   }
@@ -33,28 +30,8 @@ export class PathEditorService implements OnModuleInit {
   /** Validates `definition`, then creates or replaces its track's path. Enrollments keep their weeks. */
   async saveDefinition(definition: unknown): Promise<Track> {
     const record = buildPathRecord(definition);
-    await this.dataSource.transaction(async (manager) => {
-      const previousPath = await manager.findOneBy(TrainingPath, { track: record.track });
-      await manager.upsert(TrainingPath, record, ['track']);
-      if (previousPath) await this.refreshAffectedMatches(manager, previousPath, record.modules);
-    });
+    await this.dataSource.manager.upsert(TrainingPath, record, ['track']);
     return record.track;
-  }
-
-  private async refreshAffectedMatches(
-    manager: EntityManager,
-    previousPath: TrainingPath,
-    modules: TrainingPath['modules'],
-  ): Promise<void> {
-    const changedWeeks = modules
-      .filter(({ skills }, index) => !isDeepStrictEqual(skills, previousPath.modules[index].skills))
-      .map(({ week }) => week);
-    for (const { candidateId } of await manager.findBy(Enrollment, {
-      pathId: previousPath.id,
-      labsDone: ArrayOverlap(changedWeeks),
-    })) {
-      await this.taskQueue.enqueue(manager, 'recompute-candidate-matches', { candidateId });
-    }
   }
 
   private async insertShippedPaths(): Promise<number> {

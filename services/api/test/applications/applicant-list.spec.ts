@@ -1,7 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import { subDays } from 'date-fns';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { StatusChangesService } from '../../src/applications/status-changes.service.js';
 import { createApplicant, createJobWithApplicant, createPostedJob } from '../factories/applications.js';
 import { setBestScore } from '../factories/rankings.js';
 import { createRecruiter } from '../factories/users.js';
@@ -146,7 +145,7 @@ describe('GET /jobs/{id}/applications', () => {
   it('lists a deleted account last, with no candidate and no match', async () => {
     const posting = await createJobWithApplicant(server, { matchScore: 99 });
     await createApplicant(server, posting.job, { matchScore: 0 });
-    await server.app.get(StatusChangesService).anonymizeCandidateApplications(server.manager, posting.candidate.id);
+    await posting.candidate.client.delete('/me').expect(204);
 
     const { items } = await listApplicants(posting);
 

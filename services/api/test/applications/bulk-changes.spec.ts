@@ -1,7 +1,6 @@
 import { addMinutes } from 'date-fns';
 import { In } from 'typeorm';
 import { describe, expect, it } from 'vitest';
-import { StatusChangesService } from '../../src/applications/status-changes.service.js';
 import { APPLICATION_STATUSES } from '../../src/common/enums.js';
 import { Application, Notification } from '../../src/database/entities/index.js';
 import { buildInterview, createApplicant, createJobWithApplicant, createPostedJob } from '../factories/applications.js';
@@ -156,9 +155,9 @@ describe('PUT /jobs/{id}/applications/status', () => {
 
 describe('StatusChangesService', () => {
   it('rejects the active applications of a deleted job and also notifies offers', async () => {
-    const { job, ids } = await createJobWithStatuses(APPLICATION_STATUSES);
+    const { recruiter, job, ids } = await createJobWithStatuses(APPLICATION_STATUSES);
 
-    await server.app.get(StatusChangesService).rejectJobApplications(server.manager, job.id, { cause: 'job-deleted' });
+    await recruiter.client.delete(`/jobs/${job.id}`).expect(204);
 
     expect(await getStatuses(ids)).toEqual([
       'rejected',
@@ -180,7 +179,7 @@ describe('StatusChangesService', () => {
     const interview = status === 'interview' ? buildInterview(server) : undefined;
     await changeStatuses(posting, { status, message: 'Hello Asha', interview, filter: {} }).expect(200);
 
-    await server.app.get(StatusChangesService).anonymizeCandidateApplications(server.manager, posting.candidate.id);
+    await posting.candidate.client.delete('/me').expect(204);
 
     const { body, text } = await posting.recruiter.client
       .get(`/applications/${posting.application.id}/applicant`)

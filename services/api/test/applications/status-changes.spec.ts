@@ -150,6 +150,18 @@ describe('an interview', () => {
     });
   });
 
+  it('accepts a blank meeting address beside a location', async () => {
+    const { recruiter, candidate, application } = await createJobWithApplicant(server);
+    const interview = buildInterview(server, { meetingUrl: ' ', location: 'Indiranagar' });
+
+    await changeStatus(recruiter, application, { status: 'interview', interview }).expect(200);
+
+    expect((await getHistory(candidate, application)).at(-1).interview).toEqual({
+      startsAt: interview.startsAt,
+      location: 'Indiranagar',
+    });
+  });
+
   it('can be rescheduled, and the candidate is notified', async () => {
     const { recruiter, candidate, application } = await createJobWithApplicant(server, { status: 'interview' });
     const interview = buildInterview(server, { meetingUrl: undefined, location: '4th floor, Indiranagar' });

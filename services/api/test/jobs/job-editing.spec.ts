@@ -103,6 +103,15 @@ describe('editing a job', () => {
     });
   });
 
+  it('asks for a city when a job located "Remote" stops being remote', async () => {
+    const recruiter = await createRecruiter(server);
+    const job = await createJob(server, recruiter, { location: 'Remote', remote: true });
+
+    const { body } = await recruiter.client.patch(`/jobs/${job.id}`).send({ remote: false }).expect(400);
+
+    expect(body.fieldErrors).toHaveProperty('location');
+  });
+
   it('clears a salary with null', async () => {
     const recruiter = await createRecruiter(server);
     const job = await createJob(server, recruiter);

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { Job } from '../../src/database/entities/index.js';
+import { Application, Job } from '../../src/database/entities/index.js';
 import { createJobWithApplicant, createPostedJob } from '../factories/applications.js';
 import { setBestScore } from '../factories/rankings.js';
 import { createCandidate } from '../factories/users.js';
@@ -60,6 +60,26 @@ describe('jobs take-down', () => {
 
     expect((await candidate.client.get('/applications')).body.items).toMatchObject([{ status: 'rejected' }]);
     expect((await candidate.client.get('/notifications')).body.items).toMatchObject([{ type: 'job_deleted' }]);
+  });
+
+  it("ends the recruiter's access to the applicants' emails and résumés", async () => {
+    const { recruiter, job, candidate, application } = await createJobWithApplicant(server);
+
+    await takeDownJob(job);
+
+    const { body } = await recruiter.client.get(`/applications/${application.id}/applicant`).expect(200);
+    expect(body.candidate).toMatchObject({ email: null, resume: null });
+    await recruiter.client.get(`/applications/${application.id}/resume`).expect(404);
+    const { text } = await recruiter.client.get(`/jobs/${job.id}/applications/export`).expect(200);
+    expect(text).not.toContain(candidate.email);
+  });
+
+  it('does not count its rejections as replies of the company', async () => {
+    const { job, application } = await createJobWithApplicant(server);
+
+    await takeDownJob(job);
+
+    expect(await server.manager.findOneBy(Application, { id: application.id })).toMatchObject({ firstReplyAt: null });
   });
 
   it("resolves the job's reports", async () => {

@@ -116,10 +116,10 @@ export class ApplicantProfileDto extends ApplicantCandidateDto {
   @ApiProperty({ type: ApplicantTraitsDto, nullable: true, description: 'From the latest finished assessment.' })
   traits: ApplicantTraitsDto | null;
 
-  @ApiProperty({ type: String, nullable: true, description: 'Null after a withdrawal.' })
+  @ApiProperty({ type: String, nullable: true, description: 'Null after a withdrawal or a takedown.' })
   email: string | null;
 
-  @ApiProperty({ type: ResumeDto, nullable: true, description: 'Null after a withdrawal.' })
+  @ApiProperty({ type: ResumeDto, nullable: true, description: 'Null after a withdrawal or a takedown.' })
   resume: ResumeDto | null;
 }
 

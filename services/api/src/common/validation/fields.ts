@@ -156,19 +156,19 @@ export function DateTimeField(options: FieldOptions = {}): PropertyDecorator {
   );
 }
 
-function normalizeWebUrl(text: string): string | null {
+function normalizeWebUrl(text: string, blankValue: null | undefined): string | null | undefined {
   const url = text.trim();
-  if (url === '') return null;
+  if (url === '') return blankValue;
   return URL_SCHEME_PATTERN.test(url) ? url : `https://${url}`;
 }
 
-/** An http(s) address. "example.com/page" becomes "https://example.com/page", and blank text becomes `null`. */
+/** An http(s) address. "example.com/page" becomes "https://example.com/page", and blank text is no value. */
 export function WebUrlField({ maxLength, ...options }: TextOptions): PropertyDecorator {
   const message = 'Enter a web address like https://example.com.';
   return Field(
     options,
     { type: String, maxLength },
-    TransformText(normalizeWebUrl),
+    TransformText((text) => normalizeWebUrl(text, options.nullable ? null : undefined)),
     Matches(STORABLE_TEXT_PATTERN, { message }),
     MaxLength(maxLength, { message: `Use at most ${maxLength} characters.` }),
     IsUrl({ protocols: ['http', 'https'], require_protocol: true, disallow_auth: true }, { message }),
