@@ -14,7 +14,8 @@ export interface FileViewer {
   clear: () => void;
 }
 
-const RESERVED_FILE_NAME_CHARACTERS = /[/\\:*?"<>|%#]/g;
+// On Android, expo-file-system passes square brackets unescaped to java.net.URI, which rejects them.
+const RESERVED_FILE_NAME_CHARACTERS = /[/\\:*?"<>|%#[\]]/g;
 
 function getDownloadDirectory(): Directory {
   return new Directory(Paths.cache, 'downloads');

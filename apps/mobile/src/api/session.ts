@@ -33,6 +33,6 @@ export async function endSession({ tokenStore, fileViewer, push }: Adapters): Pr
   queryClient.clear();
   await Promise.all([tokenStore.clear(), clearUserStorage()]);
   fileViewer.clear();
-  // After an offline sign-out the server still holds the push token.
+  // After an offline sign-out the server holds the push token until the device reconnects.
   void push.clear();
 }

@@ -3,6 +3,7 @@ import type { Adapters } from '@/adapters/adapters';
 import { monitorConnectivity, reportApiUnreachable } from './connectivity';
 import { configureHttpClient } from './http-client';
 import { endSession, restoreSession } from './session';
+import { retryRevocations } from './session-revocation';
 import { useSessionStore } from './session-store';
 import { connectSocket } from './socket';
 
@@ -19,6 +20,8 @@ export function useApiConnection(adapters: Adapters): boolean {
     void restoreSession(adapters);
     return monitorConnectivity();
   }, [adapters]);
+
+  useEffect(() => retryRevocations(adapters.tokenStore), [adapters]);
 
   useEffect(() => (token ? connectSocket(adapters.apiUrl, token) : undefined), [adapters, token]);
 

@@ -17,7 +17,7 @@ export interface ConfirmOptions {
 
 interface ConfirmState {
   request: (ConfirmOptions & { resolve: (isConfirmed: boolean) => void }) | null;
-  /** Mounted hosts, outermost first. The last one shows the dialog, because iOS presents only from the top modal. */
+  /** Mounted hosts, outermost first. The last one shows the dialog, so that it opens above any sheet. */
   hostIds: string[];
 }
 
@@ -63,7 +63,7 @@ export function ConfirmDialogHost(): ReactElement | null {
         <View
           role="alertdialog"
           aria-label={request.title}
-          onAccessibilityEscape={() => settleRequest(false)}
+
           style={styles.dialog}
         >
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>

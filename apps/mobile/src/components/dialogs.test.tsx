@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Platform } from 'react-native';
 import { useState } from 'react';
 import { getCurrentRoute, pressButton, renderScreen } from '@test/render-app';
 import { navigationRef, openPlans } from '@/navigation/navigation-ref';
@@ -54,11 +54,11 @@ describe('useDiscardGuard', () => {
 });
 
 describe('Sheet', () => {
-  it("closes on Android's back button", async () => {
+  it('closes on the system back action', async () => {
     await renderScreen(OpenSheet);
     await screen.findByText('Cover note');
 
-    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+    fireEvent(screen.getByText('Cover note'), Platform.OS === 'ios' ? 'accessibilityEscape' : 'requestClose');
 
     expect(screen.queryByText('Cover note')).toBeNull();
   });

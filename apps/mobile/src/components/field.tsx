@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { createStyles, radii, spacing } from '@/theme';
 import { IconText } from './icon-text';
 import { Column, Row } from './layout';
@@ -22,6 +23,11 @@ export function Field({
   counter,
   children,
 }: PropsWithChildren<FieldProps & { counter?: ReactElement }>): ReactElement {
+  // aria-live has no effect on iOS.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
+  }, [label, error]);
+
   return (
     <Column gap="sm">
       {!hidesLabel && (
@@ -40,7 +46,7 @@ export function Field({
         <Row align="flex-start">
           <Column flex>
             {error ? (
-              <IconText icon="alert-circle" color="danger" role="alert" aria-live="polite">
+              <IconText icon="alert-circle" color="danger" role="alert">
                 {error}
               </IconText>
             ) : (

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useSyncExternalStore, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { Column, Row } from './layout';
 import { Overlay } from './overlay';
 import { Text } from './text';
 import { ToastHost } from './toast-host';
+import { useScrollToFocusedInput } from './use-scroll-to-focused-input';
 
 export interface SheetProps extends PropsWithChildren {
   visible: boolean;
@@ -24,6 +25,7 @@ export interface SheetProps extends PropsWithChildren {
 function SheetPanel({ title, subtitle, onClose, footer, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { scrollRef, contentRef } = useScrollToFocusedInput();
   const progress = useEasedValue(1, durations.transition);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: `${(1 - progress.get()) * 100}%` }] }));
 
@@ -33,10 +35,7 @@ function SheetPanel({ title, subtitle, onClose, footer, children }: SheetProps):
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.container, { paddingTop: insets.top + spacing.md }]}
     >
-      <Animated.View
-        onAccessibilityEscape={onClose}
-        style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }, slideStyle]}
-      >
+      <Animated.View style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }, slideStyle]}>
         <Row style={styles.header}>
           <Column flex>
             <Text variant="heading" role="heading">
@@ -50,12 +49,10 @@ function SheetPanel({ title, subtitle, onClose, footer, children }: SheetProps):
           </Column>
           <IconButton icon="close" label="Close" background="background" onPress={onClose} />
         </Row>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
-          {children}
+        <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+          <View ref={contentRef} collapsable={false} style={styles.content}>
+            {children}
+          </View>
         </ScrollView>
         {footer ? (
           <Column gap="sm" style={styles.footer}>
@@ -83,7 +80,7 @@ function useIsScreenFocused(): boolean {
 export function Sheet(props: SheetProps): ReactElement | null {
   const isScreenFocused = useIsScreenFocused();
   if (!props.visible || !isScreenFocused) return null;
-  // A native modal covers the root hosts, so the sheet mounts its own.
+  // The overlay covers the root hosts, so the sheet mounts its own.
   return (
     <Overlay label={props.title} onDismiss={props.onClose}>
       <SheetPanel {...props} />

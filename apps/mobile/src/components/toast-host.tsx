@@ -30,7 +30,7 @@ function ToastCard({
     <View style={styles.toast}>
       <IconTile icon={icon} tone={tone} size={36} round />
       <Column flex>
-        <Text variant="label" role="alert" aria-live="polite">
+        <Text variant="label" role="alert">
           {text1}
         </Text>
         {text2 ? (

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
 export interface ToastAction {
@@ -20,6 +21,7 @@ function presentToast(params: ToastShowParams): void {
 
 export function showToast(message: string, { type = 'success', detail, action }: ToastOptions = {}): void {
   presentToast({ type, text1: message, text2: detail, props: { action }, visibilityTime: action ? 8000 : 4000 });
+  AccessibilityInfo.announceForAccessibility(message);
 }
 
 /** Shows the visible toast again in the next host. Without this, a toast would vanish with the sheet that showed it. */

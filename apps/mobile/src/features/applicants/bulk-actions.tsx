@@ -6,6 +6,7 @@ import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { ContentBottomPaddingContext } from '@/components/screen';
 import { Text } from '@/components/text';
+import { useAndroidBack } from '@/components/use-android-back';
 import { countApplications, PROGRESS_STATUSES } from '@/features/applications/statuses';
 import { formatCount, formatNumber } from '@/lib/format-number';
 import { joinDetails } from '@/lib/labels';
@@ -61,6 +62,8 @@ export function BulkActions({ jobId, target, selectedCounts, onClear }: BulkActi
   const nextStatuses = selectedCounts.flatMap((entry) => entry.nextStatuses);
   const forwardDecisions = getForwardDecisions(nextStatuses);
   const openSheet = (decisions: Decision[]): void => setRequest({ decisions, target, selectedCounts });
+
+  useAndroidBack(selectedCounts.length > 0, onClear);
 
   async function changeStatuses(change: DecisionChange): Promise<void> {
     const { changedCount, skippedCount } = await changeApplicantStatuses(jobId, { ...change, ...request?.target });

@@ -144,6 +144,33 @@ describe('Role Choice', () => {
     expect(await screen.findByDisplayValue('ANYA7K2Q')).toBeOnTheScreen();
   });
 
+  it('revokes a session that ended offline once the network returns', async () => {
+    mockApi.onDelete('/auth/session').reply(204);
+    const { adapters } = await renderApp({ user: NEW_USER });
+    await screen.findByText('What brings you here?');
+    await setNetworkConnected(false);
+    await pressButton('Sign out');
+    await screen.findByText('Sign in or join');
+    expect(mockApi.history.delete).toHaveLength(0);
+
+    await setNetworkConnected(true);
+
+    await waitFor(async () => expect(await adapters.tokenStore.loadUnrevokedTokens()).toEqual([]));
+    expect(mockApi.history.delete[0].headers.Authorization).toBe(`Bearer token-of-${NEW_USER.id}`);
+  });
+
+  it('repeats a failed revocation at the next launch', async () => {
+    mockApi.onDelete('/auth/session').replyOnce(503).onDelete('/auth/session').reply(204);
+    await renderApp({ user: NEW_USER });
+    await pressButton('Sign out');
+    await screen.findByText('Sign in or join');
+    screen.unmount();
+
+    await renderApp({ user: null });
+
+    await waitFor(() => expect(mockApi.history.delete).toHaveLength(2));
+  });
+
   it('signs out on this device when the API is unreachable', async () => {
     mockApi.onDelete('/auth/session').networkError();
     const { adapters } = await renderApp({ user: NEW_USER });

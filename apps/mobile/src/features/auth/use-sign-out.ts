@@ -1,13 +1,13 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useAdapters } from '@/adapters/adapters';
-import { revokeSession } from '@/api/generated/auth';
 import { endSession } from '@/api/session';
+import { revokeCurrentSession } from '@/api/session-revocation';
 
-/** Revokes the session on the server when it is reachable, and always clears this device. */
+/** Clears this device at once, and revokes the session as soon as the server is reachable. */
 export function useSignOut(): UseMutationResult<void, Error, void> {
   const adapters = useAdapters();
   return useMutation({
-    mutationFn: () => revokeSession(),
+    mutationFn: () => revokeCurrentSession(adapters.tokenStore),
     onSettled: () => endSession(adapters),
     meta: { isSilent: true, skipsInvalidation: true },
   });

@@ -1,6 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { getCurrentUserKey, useCurrentUser } from '@/api/current-user';
 import type { ProfileDto } from '@/api/generated/api.schemas';
 import { Button } from '@/components/button';
@@ -8,6 +7,7 @@ import { getVisibleData, QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { PageIntro } from '@/components/section-header';
 import { Text } from '@/components/text';
+import { useAndroidBack } from '@/components/use-android-back';
 import { useSignOutPrompt } from '@/features/auth/use-sign-out-prompt';
 import { useProfileEditor } from '../form/use-profile-editor';
 import { useProfileQuery } from '../queries';
@@ -19,17 +19,6 @@ const TITLE = 'Set up your profile';
 
 function setStepIndex(stepIndex: number): void {
   useSetupDraftStore.setState({ stepIndex });
-}
-
-function useAndroidBackToPreviousStep(stepIndex: number): void {
-  useEffect(() => {
-    if (Platform.OS !== 'android' || stepIndex === 0) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
 }
 
 function ProfileSetupForm({ profile, onClose }: { profile: ProfileDto; onClose: () => void }): ReactElement {
@@ -54,7 +43,7 @@ function ProfileSetupForm({ profile, onClose }: { profile: ProfileDto; onClose: 
   const { form, autofill } = editor;
   const { title, message, fields, Content } = SETUP_STEPS[stepIndex];
 
-  useAndroidBackToPreviousStep(stepIndex);
+  useAndroidBack(stepIndex > 0, () => setStepIndex(stepIndex - 1));
   useEffect(
     () =>
       form.subscribe({
