@@ -50,7 +50,7 @@ export function ScoreBar({ valueText, labelWidth = '35%', ...props }: ScoreBarPr
   const isTextLarge = useIsTextLarge();
   return (
     <Row gap="md" wrap={isTextLarge} style={styles.scoreRow}>
-      {' '}
+      
       <Text variant="label" style={{ width: isTextLarge ? '100%' : labelWidth }}>
         {props.label}
       </Text>
