@@ -10,6 +10,7 @@ import {
   type TaskList,
 } from 'graphile-worker';
 import type { Pool } from 'pg';
+import { describeOutage, isOutage } from '../common/errors/outage.js';
 import { type Config, InjectConfig } from '../config/config.js';
 import { createPool } from '../database/create-pool.js';
 import type { TaskName, TaskPayloads } from './task-payloads.js';
@@ -46,12 +47,19 @@ export class TaskWorker implements BeforeApplicationShutdown {
 
   /** Runs tasks in the background until the application shuts down. */
   start(): void {
+    // graphile-worker does not await the write of a task's result, so an outage then would end the process. Its
+    // batching does handle the failure, but can hang afterwards. AbandonedTasksService requeues the task.
+    process.on('unhandledRejection', (reason) => {
+      if (!(reason instanceof Error && isOutage(reason))) throw reason;
+      this.logger.warn(`A background write failed: ${describeOutage(reason)}`);
+    });
     this.runLoop = this.runUntilShutdown();
   }
 
   /** Runs the tasks that are due, and returns when none is left. */
   async runDueTasks(): Promise<void> {
-    await runOnce(this.getOptions());
+    // Without batching, runOnce can return before the result of its last task is written.
+    await runOnce({ ...this.getOptions(), preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } } });
   }
 
   async beforeApplicationShutdown(): Promise<void> {
@@ -61,7 +69,7 @@ export class TaskWorker implements BeforeApplicationShutdown {
     await this.pool.end();
   }
 
-  /** A runner stops for good when it cannot write a task's result, so each database outage needs a new one. */
+  /** Starts a new runner after each database outage, which also catches up on the missed cron times. */
   private async runUntilShutdown(): Promise<void> {
     while (!this.isShuttingDown) {
       await this.runUntilStopped().catch((error: Error) =>
@@ -86,8 +94,6 @@ export class TaskWorker implements BeforeApplicationShutdown {
     const logger = new WorkerLogger(() => (level: string, message: string) => {
       if (level === 'error' || level === 'warning') this.logger.warn(message);
     });
-    // Without batching, nothing awaits the write of a task's result, and its failure ends the process.
-    const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
-    return { pgPool: this.pool, taskList: this.taskList, logger, noHandleSignals: true, preset };
+    return { pgPool: this.pool, taskList: this.taskList, logger, noHandleSignals: true };
   }
 }

@@ -148,7 +148,7 @@ describe('a database outage', () => {
 
     databaseProxy.cut();
     smtpProxy.cut();
-    await waitUntil(() => expect(replica.output.slice(outputOffset)).toContain('Failed to fail jobs'));
+    await waitUntil(() => expect(replica.output.slice(outputOffset)).toContain('A background write failed'));
     databaseProxy.restore();
     smtpProxy.restore();
     await expireTaskLocks(server);
