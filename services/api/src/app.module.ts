@@ -3,8 +3,8 @@ import { AccountDeletionModule } from './account-deletion/account-deletion.modul
 import { ApplicationsModule } from './applications/applications.module.js';
 import { AssessmentsModule } from './assessments/assessments.module.js';
 import { AuthModule } from './auth/auth.module.js';
-import { CompaniesModule } from './companies/companies.module.js';
 import { CandidateSearchModule } from './candidate-search/candidate-search.module.js';
+import { CompaniesModule } from './companies/companies.module.js';
 import { ContentModule } from './content/content.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { type Dependencies, DependenciesModule } from './dependencies.js';
@@ -12,17 +12,17 @@ import { HealthController } from './health/health.controller.js';
 import { JobDeletionModule } from './job-deletion/job-deletion.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { LegalModule } from './legal/legal.module.js';
+import { MatchingModule } from './matching/matching.module.js';
 import { MockTestsModule } from './mock-tests/mock-tests.module.js';
 import { ModerationModule } from './moderation/moderation.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
-import { MatchingModule } from './matching/matching.module.js';
 import { PlansModule } from './plans/plans.module.js';
 import { ProfilesModule } from './profiles/profiles.module.js';
 import { RankingsModule } from './rankings/rankings.module.js';
 import { RateLimitsModule } from './rate-limits/rate-limits.module.js';
 import { RealtimeModule } from './realtime/realtime.module.js';
-import { SkillsModule } from './skills/skills.module.js';
 import { ReferralsModule } from './referrals/referrals.module.js';
+import { SkillsModule } from './skills/skills.module.js';
 import { StorageModule } from './storage/storage.module.js';
 import { TasksModule } from './tasks/tasks.module.js';
 import { TrainingModule } from './training/training.module.js';
@@ -42,20 +42,20 @@ import { TrainingModule } from './training/training.module.js';
     AssessmentsModule,
     AuthModule,
     CandidateSearchModule,
+    CompaniesModule,
     JobDeletionModule,
     JobsModule,
     LegalModule,
-    CompaniesModule,
+    MatchingModule,
     MockTestsModule,
     ModerationModule,
     NotificationsModule,
-    MatchingModule,
     PlansModule,
     ProfilesModule,
     RankingsModule,
     ReferralsModule,
-    TrainingModule,
     SkillsModule,
+    TrainingModule,
   ],
   controllers: [HealthController],
 })

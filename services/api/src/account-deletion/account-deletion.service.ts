@@ -21,7 +21,7 @@ export class AccountDeletionService {
     private readonly jobDeletionService: JobDeletionService,
     private readonly loginRequestsService: LoginRequestsService,
     private readonly rankingsService: RankingsService,
-    private readonly realtime: RealtimeService,
+    private readonly realtimeService: RealtimeService,
     private readonly sessionsService: SessionsService,
     private readonly statusChangesService: StatusChangesService,
     private readonly taskQueue: TaskQueue,
@@ -45,7 +45,7 @@ export class AccountDeletionService {
       await this.usersService.markDeleted(manager, userId);
       return statusChanges;
     });
-    this.realtime.disconnectUser(userId);
+    this.realtimeService.disconnectUser(userId);
     this.statusChangesService.emitStatusChanges(changes);
   }
 

@@ -4,7 +4,7 @@ import { Clock } from '../common/clock.js';
 import { NotFoundError } from '../common/errors/api-error.js';
 import { queryPrepared } from '../database/query-prepared.js';
 import { ResumesService } from '../profiles/resumes.service.js';
-import { getSkillKey } from '../skills/skill-vocabulary.js';
+import { partitionJobSkills } from '../skills/skill-vocabulary.js';
 import { buildCandidateProfileSql, CONTACT_SHARED_SQL } from './applicant-candidate-sql.js';
 import type { ApplicantDetailDto, ApplicantMatchDto, ApplicantNoteDto } from './dto/applicant.dto.js';
 import { buildOwnedJobSql } from '../jobs/job-ownership-sql.js';
@@ -21,15 +21,10 @@ interface ApplicantRow extends Omit<ApplicantDetailDto, 'match' | 'nextStatuses'
 const OWNED_APPLICATION_SQL = `applications.id = $1 AND jobs.id = applications.job_id AND ${buildOwnedJobSql('$2')}`;
 
 function toApplicantDetailDto({ jobSkills, match, ...applicant }: ApplicantRow): ApplicantDetailDto {
-  const skillKeys = new Set(applicant.candidate?.skills.map(getSkillKey));
   return {
     ...applicant,
     nextStatuses: STATUS_TRANSITIONS[applicant.status].recruiter,
-    match: match && {
-      ...match,
-      sharedSkills: jobSkills.filter((skill) => skillKeys.has(getSkillKey(skill))),
-      missingSkills: jobSkills.filter((skill) => !skillKeys.has(getSkillKey(skill))),
-    },
+    match: match && { ...match, ...partitionJobSkills(jobSkills, applicant.candidate?.skills ?? []) },
   };
 }
 

@@ -16,7 +16,7 @@ export class SessionsService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
-    private readonly realtime: RealtimeService,
+    private readonly realtimeService: RealtimeService,
   ) {}
 
   /** Returns the session token. Only its hash is stored. */
@@ -46,7 +46,7 @@ export class SessionsService {
 
   async revokeSession(sessionId: string): Promise<void> {
     await this.dataSource.manager.delete(Session, sessionId);
-    this.realtime.disconnectSession(sessionId);
+    this.realtimeService.disconnectSession(sessionId);
   }
 
   /** The caller disconnects the user's sockets after the commit. */

@@ -1,7 +1,7 @@
 import { subHours } from 'date-fns';
 import type { ApplicationStatus } from './enums.js';
 
-const REPLY_PERIOD_DAYS = 14;
+export const REPLY_PERIOD_DAYS = 14;
 
 /** Being viewed is not a reply. */
 export const UNANSWERED_STATUSES: ApplicationStatus[] = ['applied', 'viewed'];

@@ -1,5 +1,7 @@
+import { REPLY_PERIOD_DAYS } from '../common/reply-period.js';
+
 /** An application counts once the company has had this long to reply. */
-const REPLY_PERIOD_SQL = `interval '14 days'`;
+const REPLY_PERIOD_SQL = `interval '${REPLY_PERIOD_DAYS} days'`;
 const MIN_APPLICATION_COUNT = 10;
 /** Bounds the cost for a company with thousands of applications, and keeps the figures recent. */
 const MAX_APPLICATION_COUNT = 200;

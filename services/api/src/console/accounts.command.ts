@@ -5,7 +5,7 @@ import { SuspensionsService } from '../moderation/suspensions.service.js';
 @SubCommand({
   name: 'suspend',
   arguments: '<email>',
-  description: 'Sign an account out, block its sign-in, close its jobs and hide it from lists.',
+  description: 'Sign an account out, block its sign-in, close its jobs, and hide it from the leaderboard and search.',
 })
 class SuspendAccountCommand extends CommandRunner {
   constructor(private readonly suspensionsService: SuspensionsService) {

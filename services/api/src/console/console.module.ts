@@ -8,7 +8,7 @@ import { MockTestsModule } from '../mock-tests/mock-tests.module.js';
 import { TrainingModule } from '../training/training.module.js';
 import { AccountsCommand } from './accounts.command.js';
 import { CodesCommand } from './codes.command.js';
-import { ContentCommand, ImportContentCommand } from './content.command.js';
+import { ContentCommand } from './content.command.js';
 import { JobsCommand } from './jobs.command.js';
 import { PathsCommand } from './paths.command.js';
 import { QuestionsCommand } from './questions.command.js';
@@ -19,16 +19,15 @@ import { StatsCommand } from './stats.command.js';
 @Module({
   imports: [MockTestsModule, ModerationModule, PlansModule, ReferralsModule, TrainingModule],
   providers: [
-    ContentCommand,
-    ImportContentCommand,
-    StatsCommand,
     ...AccountsCommand.registerWithSubCommands(),
-    ...JobsCommand.registerWithSubCommands(),
-    ...ReportsCommand.registerWithSubCommands(),
     ...CodesCommand.registerWithSubCommands(),
+    ...ContentCommand.registerWithSubCommands(),
+    ...JobsCommand.registerWithSubCommands(),
     ...PathsCommand.registerWithSubCommands(),
     ...QuestionsCommand.registerWithSubCommands(),
+    ...ReportsCommand.registerWithSubCommands(),
     ...RewardsCommand.registerWithSubCommands(),
+    StatsCommand,
   ],
 })
 export class ConsoleModule {

@@ -3,7 +3,7 @@ import { ContentImporters } from '../content/content-importers.js';
 import { CommandGroup } from '../common/console/command-group.js';
 
 @SubCommand({ name: 'import', description: 'Insert what is new in content/. Never overwrites an existing record.' })
-export class ImportContentCommand extends CommandRunner {
+class ImportContentCommand extends CommandRunner {
   constructor(private readonly contentImporters: ContentImporters) {
     super();
   }

@@ -5,9 +5,9 @@ import { Clock } from '../common/clock.js';
 import { NotFoundError } from '../common/errors/api-error.js';
 import { buildCompanyRowSql, type CompanyRow, toCompanyDto } from '../companies/company-rows.js';
 import { queryPrepared } from '../database/query-prepared.js';
-import { JOB_COLUMNS, type JobRow, mapJob } from '../jobs/job-rows.js';
+import { JOB_COLUMNS_SQL, type JobRow, toJobDto } from '../jobs/job-rows.js';
 import { buildApplicationCountSql, createApplicationQuota, QuotasService } from '../plans/quotas.service.js';
-import { getSkillKey } from '../skills/skill-vocabulary.js';
+import { partitionJobSkills } from '../skills/skill-vocabulary.js';
 import { IS_APPLIED_SQL, IS_PUBLISHED_SQL, IS_SAVED_SQL } from './candidate-job-sql.js';
 import type { JobDetailDto, JobMatchDto, OwnApplicationDto } from './dto/job-detail.dto.js';
 import { buildMatchCandidateSql } from './match-candidate-sql.js';
@@ -43,14 +43,14 @@ export class JobDetailService {
   private async getOwnJob(recruiterId: string, jobId: string): Promise<JobDetailDto> {
     const [row] = await queryPrepared<JobDetailRow>(
       this.dataSource.manager,
-      `SELECT ${JOB_COLUMNS}, ${buildCompanyRowSql('$3')} AS company
+      `SELECT ${JOB_COLUMNS_SQL}, ${buildCompanyRowSql('$3')} AS company
        FROM jobs JOIN companies ON companies.id = jobs.company_id
        WHERE companies.owner_id = $1 AND jobs.id = $2 AND jobs.deleted_at IS NULL`,
       [recruiterId, jobId, this.clock.now()],
     );
     if (!row) throw new NotFoundError('Job', jobId);
     return {
-      ...mapJob(row),
+      ...toJobDto(row),
       company: toCompanyDto(row.company),
       match: null,
       saved: false,
@@ -63,7 +63,7 @@ export class JobDetailService {
     const quotaPeriod = this.quotasService.getApplicationPeriod();
     const [row] = await queryPrepared<CandidateJobRow>(
       this.dataSource.manager,
-      `SELECT ${JOB_COLUMNS}, ${buildMatchCandidateSql('$1')} AS candidate, ${IS_SAVED_SQL} AS saved,
+      `SELECT ${JOB_COLUMNS_SQL}, ${buildMatchCandidateSql('$1')} AS candidate, ${IS_SAVED_SQL} AS saved,
          ${buildCompanyRowSql('$3')} AS company, ${buildApplicationCountSql('$1', '$4')} AS "applicationCount",
          (SELECT json_build_object('id', id, 'status', status) FROM applications
           WHERE candidate_id = $1 AND job_id = jobs.id) AS application,
@@ -74,7 +74,7 @@ export class JobDetailService {
     );
     if (!row) throw new NotFoundError('Job', jobId);
     return {
-      ...mapJob(row),
+      ...toJobDto(row),
       company: toCompanyDto(row.company),
       match: this.getMatch(row),
       saved: row.saved,
@@ -85,11 +85,12 @@ export class JobDetailService {
 
   private getMatch(row: CandidateJobRow): JobMatchDto {
     const [{ score, reason }] = this.matchingService.scoreJobs(row.candidate, [row]);
-    const ownSkillKeys = new Set(row.candidate.skills.map(getSkillKey));
-    const sharedSkills = row.skills.filter((name) => ownSkillKeys.has(getSkillKey(name)));
-    const missingSkills = row.skills
-      .filter((name) => !sharedSkills.includes(name))
-      .map((name) => ({ name, trainingWeek: findTrainingWeek(row.trainingWeeks, name) }));
-    return { score, reason, sharedSkills, missingSkills };
+    const { sharedSkills, missingSkills } = partitionJobSkills(row.skills, row.candidate.skills);
+    return {
+      score,
+      reason,
+      sharedSkills,
+      missingSkills: missingSkills.map((name) => ({ name, trainingWeek: findTrainingWeek(row.trainingWeeks, name) })),
+    };
   }
 }

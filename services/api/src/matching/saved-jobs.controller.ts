@@ -1,4 +1,4 @@
-import { Controller, Delete, Get, HttpCode, HttpStatus, Put, Query } from '@nestjs/common';
+import { Controller, Delete, Get, HttpCode, Put, Query } from '@nestjs/common';
 import { ApiNoContentResponse, ApiOkResponse, ApiTags } from '@nestjs/swagger';
 import { CurrentUser, RequireRole, type SessionUser } from '../common/access.js';
 import { PageQueryDto } from '../common/pagination.js';
@@ -19,14 +19,14 @@ export class SavedJobsController {
   }
 
   @Put(':jobId')
-  @HttpCode(HttpStatus.NO_CONTENT)
+  @HttpCode(204)
   @ApiNoContentResponse()
   saveJob(@CurrentUser() user: SessionUser, @UuidParam('jobId') jobId: string): Promise<void> {
     return this.savedJobsService.saveJob(user.id, jobId);
   }
 
   @Delete(':jobId')
-  @HttpCode(HttpStatus.NO_CONTENT)
+  @HttpCode(204)
   @ApiNoContentResponse()
   unsaveJob(@CurrentUser() user: SessionUser, @UuidParam('jobId') jobId: string): Promise<void> {
     return this.savedJobsService.unsaveJob(user.id, jobId);

@@ -1,12 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { z } from 'zod';
 import { Clock } from '../common/clock.js';
 import { NotFoundError } from '../common/errors/api-error.js';
-import { createPage, decodeCursor, type PageQueryDto } from '../common/pagination.js';
+import { createPage, decodeCursor, type PageQueryDto, timeAndIdCursorSchema } from '../common/pagination.js';
 import { SavedJob } from '../database/entities/index.js';
 import { queryPrepared } from '../database/query-prepared.js';
-import { JOB_COLUMNS, type JobRow, mapJobSummary } from '../jobs/job-rows.js';
+import { JOB_COLUMNS_SQL, type JobRow, toJobSummaryDto } from '../jobs/job-rows.js';
 import { IS_APPLIED_SQL, IS_PUBLISHED_SQL } from './candidate-job-sql.js';
 import type { SavedJobPageDto } from './dto/match.dto.js';
 import { buildMatchCandidateSql } from './match-candidate-sql.js';
@@ -19,8 +18,6 @@ interface SavedJobRow extends JobRow {
   candidate: MatchCandidate;
 }
 
-const CURSOR_SCHEMA = z.tuple([z.coerce.date().min(0), z.uuid()]);
-
 @Injectable()
 export class SavedJobsService {
   constructor(
@@ -31,10 +28,10 @@ export class SavedJobsService {
 
   /** Lists the most recently saved job first. A closed job stays in the list. */
   async listSavedJobs(candidateId: string, { cursor, limit }: PageQueryDto): Promise<SavedJobPageDto> {
-    const [afterSavedAt, afterJobId] = decodeCursor(cursor, CURSOR_SCHEMA) ?? [null, null];
+    const [afterSavedAt, afterJobId] = decodeCursor(cursor, timeAndIdCursorSchema) ?? [null, null];
     const rows = await queryPrepared<SavedJobRow>(
       this.dataSource.manager,
-      `SELECT ${JOB_COLUMNS}, saved.created_at AS "savedAt", ${IS_APPLIED_SQL} AS applied,
+      `SELECT ${JOB_COLUMNS_SQL}, saved.created_at AS "savedAt", ${IS_APPLIED_SQL} AS applied,
          ${buildMatchCandidateSql('$1')} AS candidate
        FROM saved_jobs saved JOIN jobs ON jobs.id = saved.job_id JOIN companies ON companies.id = jobs.company_id
        WHERE saved.candidate_id = $1 AND ${IS_PUBLISHED_SQL}
@@ -48,7 +45,7 @@ export class SavedJobsService {
     return {
       items: items.map((row, index) => {
         const { score, reason } = matches[index];
-        return { job: mapJobSummary(row), score, reason, applied: row.applied, saved: true };
+        return { job: toJobSummaryDto(row), score, reason, applied: row.applied, saved: true };
       }),
       nextCursor,
     };

@@ -39,7 +39,7 @@ export function createReview(attempt: TestAttempt, submittedAt: Date, questions:
     previousBestScore,
     pointsGained,
     rank,
-    placesGained: previousRank !== null && rank !== null ? Math.max(0, previousRank - rank) : 0,
+    rankGain: previousRank !== null && rank !== null ? Math.max(0, previousRank - rank) : 0,
     durationSeconds: differenceInSeconds(min([submittedAt, attempt.deadline]), attempt.startedAt),
     timedOut: isTimedOut(attempt),
     submittedAt,

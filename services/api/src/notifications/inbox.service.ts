@@ -20,7 +20,7 @@ export class InboxService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
-    private readonly realtime: RealtimeService,
+    private readonly realtimeService: RealtimeService,
   ) {}
 
   async listNotifications(userId: string, { cursor, limit }: PageQueryDto): Promise<NotificationPageDto> {
@@ -47,7 +47,7 @@ export class InboxService {
       [notificationIds],
     );
     for (const { id, userId, type } of notifications)
-      this.realtime.emitToUser(userId, 'notification:created', { id, type });
+      this.realtimeService.emitToUser(userId, 'notification:created', { id, type });
   }
 
   async markRead(userId: string, id: string): Promise<void> {

@@ -91,19 +91,8 @@ export class ProfilesService {
   }
 
   private toProfileDto(profile: CandidateProfile): ProfileDto {
-    const {
-      name,
-      gradYear,
-      degree,
-      college,
-      city,
-      skills,
-      bio,
-      searchable,
-      complete,
-      resumeFileName,
-      resumeSizeBytes,
-    } = profile;
+    const { name, gradYear, degree, college, city, skills, bio, searchable, complete } = profile;
+    const { resumeFileName, resumeSizeBytes } = profile;
     const missingFields = getMissingFields(profile);
     return {
       name,

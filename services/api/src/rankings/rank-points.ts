@@ -1,7 +1,7 @@
 import { type Track, TRACKS } from '../common/enums.js';
 
 export const RANK_POINTS = { assessment: 50, lab: 10, completedPath: 200 } as const;
-export const MAX_TEST_SCORE = 100;
+const MAX_TEST_SCORE = 100;
 export const WEEKS_PER_PATH = 24;
 
 export const POINT_SOURCES = ['tests', 'assessment', 'labs', 'paths'] as const;

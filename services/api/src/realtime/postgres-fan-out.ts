@@ -1,6 +1,6 @@
 import { Logger } from '@nestjs/common';
 import { createAdapter } from '@socket.io/postgres-adapter';
-import type { Pool, PoolClient } from 'pg';
+import type { Pool, PoolClient, QueryResult } from 'pg';
 import type { Server } from 'socket.io';
 import { createPool } from '../database/create-pool.js';
 
@@ -13,6 +13,7 @@ export class PostgresFanOut {
   private readonly publisherPool: Pool;
   // Holds one connection: the adapter reconnects twice when its LISTEN fails, and would then get each event twice.
   private readonly listenerPool: Pool;
+  private readonly pendingQueries = new Set<Promise<QueryResult>>();
   private isListenerLost = false;
 
   constructor(
@@ -21,9 +22,9 @@ export class PostgresFanOut {
   ) {
     this.publisherPool = createPool(databaseUrl, PUBLISHER_CONNECTION_COUNT);
     this.listenerPool = createPool(databaseUrl, 1).on('connect', (client) => this.watchListener(client));
-    const pool: Pick<Pool, 'connect' | 'query'> = {
+    const pool = {
       connect: this.listenerPool.connect.bind(this.listenerPool),
-      query: this.publisherPool.query.bind(this.publisherPool),
+      query: (statement: string, values?: unknown[]): Promise<QueryResult> => this.runPublisherQuery(statement, values),
     };
     server.adapter(createAdapter(pool as Pool, { errorHandler: (error) => this.logger.warn(error.message) }));
   }
@@ -35,7 +36,15 @@ export class PostgresFanOut {
     // and the pool would wait for it forever.
     const retryTimer = setInterval(() => void adapter.close(), CLOSE_RETRY_INTERVAL_MS);
     await this.listenerPool.end().finally(() => clearInterval(retryTimer));
+    // A pool that ends drops the queries that still wait for a connection, such as a console command's events.
+    await Promise.allSettled(this.pendingQueries);
     await this.publisherPool.end();
+  }
+
+  private runPublisherQuery(statement: string, values?: unknown[]): Promise<QueryResult> {
+    const query = this.publisherPool.query(statement, values).finally(() => this.pendingQueries.delete(query));
+    this.pendingQueries.add(query);
+    return query;
   }
 
   private watchListener(client: PoolClient): void {

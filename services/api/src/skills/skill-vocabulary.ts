@@ -30,7 +30,15 @@ const CONTEXT_LENGTH = 12;
 
 export const SKILLS: readonly Skill[] = readVocabularyDirectory<Skill>('skills');
 
-const SKILL_INDEX = new TermIndex(SKILLS, (skill) => [skill.name, ...(skill.aliases ?? [])]);
+/** Puts first the skills that the most others imply, so that "py" suggests Python before PySpark. */
+function sortByDependentCount(skills: readonly Skill[]): Skill[] {
+  const counts = new Map<string, number>();
+  for (const name of skills.flatMap((skill) => skill.implies ?? [])) counts.set(name, (counts.get(name) ?? 0) + 1);
+  const getCount = ({ name, broad }: Skill): number => (broad ? 0 : (counts.get(name) ?? 0));
+  return skills.toSorted((first, second) => getCount(second) - getCount(first));
+}
+
+const SKILL_INDEX = new TermIndex(sortByDependentCount(SKILLS), (skill) => [skill.name, ...(skill.aliases ?? [])]);
 // Stored skills are canonical, so most lookups need no parsing.
 const SKILLS_BY_KEY = new Map(SKILLS.map((skill) => [skill.name.toLowerCase(), skill]));
 const AMBIGUOUS_KEYS = new Set(SKILLS.flatMap((skill) => skill.ambiguousTerms ?? []).map(getTermKey));
@@ -60,6 +68,16 @@ export function canonicalizeSkills(inputs: string[]): string[] {
     if (key !== '' && !namesByKey.has(key)) namesByKey.set(key, getCanonicalName(input));
   }
   return [...namesByKey.values()];
+}
+
+/** Divides `jobSkills` into those that the candidate has and those that they lack. */
+export function partitionJobSkills(
+  jobSkills: string[],
+  candidateSkills: string[],
+): { sharedSkills: string[]; missingSkills: string[] } {
+  const candidateKeys = new Set(candidateSkills.map(getSkillKey));
+  const isShared = (name: string): boolean => candidateKeys.has(getSkillKey(name));
+  return { sharedSkills: jobSkills.filter(isShared), missingSkills: jobSkills.filter((name) => !isShared(name)) };
 }
 
 function isUsedAsSkill(text: string, { entry, key, start, end }: TermMatch<Skill>): boolean {

@@ -1,4 +1,4 @@
-import { Body, Controller, Get, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
 import { ApiOkResponse, ApiTags } from '@nestjs/swagger';
 import { suggestCities } from './city-vocabulary.js';
 import { NameListDto, PrefixQueryDto, SkillListDto, SkillTextDto } from './dto/suggestions.dto.js';
@@ -15,21 +15,21 @@ export class SkillsController {
   }
 
   @Post('skills/related')
-  @HttpCode(HttpStatus.OK)
+  @HttpCode(200)
   @ApiOkResponse({ type: NameListDto })
   suggestRelatedSkills(@Body() body: SkillListDto): NameListDto {
     return { items: suggestRelatedSkills(body.skills) };
   }
 
   @Post('skills/extraction')
-  @HttpCode(HttpStatus.OK)
+  @HttpCode(200)
   @ApiOkResponse({ type: NameListDto })
   extractSkills(@Body() body: SkillTextDto): NameListDto {
     return { items: extractSkills(body.text) };
   }
 
   @Post('skills/canonicalization')
-  @HttpCode(HttpStatus.OK)
+  @HttpCode(200)
   @ApiOkResponse({ type: NameListDto })
   canonicalizeSkills(@Body() body: SkillListDto): NameListDto {
     return { items: canonicalizeSkills(body.skills) };

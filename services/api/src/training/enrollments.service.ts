@@ -20,7 +20,7 @@ export class EnrollmentsService {
   ) {}
 
   /** Starts the path, or resumes it if it was dropped. */
-  async enroll(user: SessionUser, pathId: string): Promise<TrainingPathDto> {
+  async enrollInPath(user: SessionUser, pathId: string): Promise<TrainingPathDto> {
     await this.pathsService.getPath(pathId);
     await this.dataSource.transaction(async (manager) => {
       await manager.save(this.activateEnrollment(await this.lockEnrollment(manager, user.id, pathId)));
@@ -28,7 +28,7 @@ export class EnrollmentsService {
     return this.pathsService.describePath(user, pathId);
   }
 
-  async drop(user: SessionUser, pathId: string): Promise<TrainingPathDto> {
+  async dropPath(user: SessionUser, pathId: string): Promise<TrainingPathDto> {
     await this.dataSource.manager.update(
       Enrollment,
       { candidateId: user.id, pathId, state: 'active' },

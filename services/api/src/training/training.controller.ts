@@ -39,13 +39,13 @@ export class TrainingController {
   @Put(':id/enrollment')
   @ApiOkResponse({ type: TrainingPathDto })
   enrollInPath(@CurrentUser() user: SessionUser, @UuidParam('id') id: string): Promise<TrainingPathDto> {
-    return this.enrollmentsService.enroll(user, id);
+    return this.enrollmentsService.enrollInPath(user, id);
   }
 
   @Delete(':id/enrollment')
   @ApiOkResponse({ type: TrainingPathDto })
   dropPath(@CurrentUser() user: SessionUser, @UuidParam('id') id: string): Promise<TrainingPathDto> {
-    return this.enrollmentsService.drop(user, id);
+    return this.enrollmentsService.dropPath(user, id);
   }
 
   @Post(':id/modules/:week/lab-session')

@@ -82,13 +82,13 @@ describe('scoring', () => {
     });
   });
 
-  it('reports the places gained', async () => {
+  it('reports the rank gain', async () => {
     const [leader, candidate] = [await createCandidate(server), await createCandidate(server)];
     for (const user of [leader, candidate]) {
       for (const track of ['java', 'react'] as const) await takeTest(server, user, 20, track);
     }
 
-    expect(await takeTest(server, candidate, 1, 'python')).toMatchObject({ rank: 1, placesGained: 1 });
+    expect(await takeTest(server, candidate, 1, 'python')).toMatchObject({ rank: 1, rankGain: 1 });
   });
 
   it("queues the recomputation of the candidate's matches", async () => {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { Application, Job } from '../../src/database/entities/index.js';
-import { createJobWithApplicant, createPostedJob } from '../factories/applications.js';
+import { createApplicant, createJobWithApplicant, createPostedJob } from '../factories/applications.js';
 import { setBestScore } from '../factories/rankings.js';
 import { createCandidate } from '../factories/users.js';
 import { runConsole } from '../support/console.js';
@@ -60,6 +60,19 @@ describe('jobs take-down', () => {
 
     expect((await candidate.client.get('/applications')).body.items).toMatchObject([{ status: 'rejected' }]);
     expect((await candidate.client.get('/notifications')).body.items).toMatchObject([{ type: 'job_deleted' }]);
+  });
+
+  it('sends every rejection to its socket before the command exits', async () => {
+    const { job } = await createPostedJob(server);
+    const applicants = await Promise.all(Array.from({ length: 20 }, () => createApplicant(server, job)));
+    const sockets = await Promise.all(
+      applicants.map(({ candidate }) => connectSocket(server.origin, candidate.sessionToken)),
+    );
+    const events = sockets.map((socket) => waitForEvent(socket, 'application:status'));
+
+    await takeDownJob(job);
+
+    expect(await Promise.all(events)).toMatchObject(applicants.map(() => ({ status: 'rejected' })));
   });
 
   it("ends the recruiter's access to the applicants' emails and résumés", async () => {

@@ -203,7 +203,7 @@ export type ApplicantProfileDtoBestTest = BestTestDto | null;
 export type ApplicantProfileDtoTraits = ApplicantTraitsDto | null;
 
 /**
- * Null after a withdrawal.
+ * Null after a withdrawal or a takedown.
  * @nullable
  */
 export type ApplicantProfileDtoResume = ResumeDto | null;
@@ -234,12 +234,12 @@ export interface ApplicantProfileDto {
    */
   traits: ApplicantProfileDtoTraits;
   /**
-   * Null after a withdrawal.
+   * Null after a withdrawal or a takedown.
    * @nullable
    */
   email: string | null;
   /**
-   * Null after a withdrawal.
+   * Null after a withdrawal or a takedown.
    * @nullable
    */
   resume: ApplicantProfileDtoResume;
@@ -1686,7 +1686,7 @@ export interface TestReviewDto {
    * @nullable
    */
   rank: number | null;
-  placesGained: number;
+  rankGain: number;
   durationSeconds: number;
   timedOut: boolean;
   /** Strongest first. */

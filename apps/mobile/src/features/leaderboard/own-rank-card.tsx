@@ -18,8 +18,8 @@ export function OwnRankCard({
   standing: StandingDto;
   history: RankHistoryEntryDto[];
 }): ReactElement {
-  const placesGained = history[0].rank - standing.rank;
-  const places = formatCount(Math.abs(placesGained), 'place');
+  const rankGain = history[0].rank - standing.rank;
+  const places = formatCount(Math.abs(rankGain), 'place');
   return (
     <HeroCard gap="xs">
       <Row wrap justify="space-between">
@@ -36,12 +36,12 @@ export function OwnRankCard({
             </Text>
           </Column>
         </Row>
-        {placesGained !== 0 && (
+        {rankGain !== 0 && (
           <IconText
-            icon={placesGained > 0 ? 'arrow-up' : 'arrow-down'}
+            icon={rankGain > 0 ? 'arrow-up' : 'arrow-down'}
             variant="label"
-            color={placesGained > 0 ? 'accent' : 'onHeroSecondary'}
-            aria-label={`${placesGained > 0 ? 'Up' : 'Down'} ${places}`}
+            color={rankGain > 0 ? 'accent' : 'onHeroSecondary'}
+            aria-label={`${rankGain > 0 ? 'Up' : 'Down'} ${places}`}
           >
             {places}
           </IconText>

@@ -17,7 +17,7 @@ function getHeadline({ score, previousBestScore, correctCount, questions }: Test
 }
 
 function Gains({ review }: { review: TestReviewDto }): ReactElement {
-  const { pointsGained, placesGained, rank, previousBestScore } = review;
+  const { pointsGained, rankGain, rank, previousBestScore } = review;
   if (pointsGained <= 0) {
     return (
       <Text variant="caption" color="onHeroSecondary">
@@ -29,8 +29,8 @@ function Gains({ review }: { review: TestReviewDto }): ReactElement {
     <Row wrap>
       <PointsBadge label={`+${pointsGained} points`} />
       {rank !== null && (
-        <IconText icon={placesGained > 0 ? 'arrow-up' : 'trophy'} variant="label" color="accent">
-          {placesGained > 0 ? formatCount(placesGained, 'place') : `#${formatNumber(rank)}`}
+        <IconText icon={rankGain > 0 ? 'arrow-up' : 'trophy'} variant="label" color="accent">
+          {rankGain > 0 ? formatCount(rankGain, 'place') : `#${formatNumber(rank)}`}
         </IconText>
       )}
     </Row>

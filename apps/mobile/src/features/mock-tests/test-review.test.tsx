@@ -12,7 +12,7 @@ async function renderReview(answers, overrides = {}) {
     previousBestScore: null,
     pointsGained: 5,
     rank: 120,
-    placesGained: 14,
+    rankGain: 14,
     durationSeconds: 600,
     timedOut: false,
     topics: [],

@@ -12,7 +12,7 @@ import {
 } from '../../common/validation/fields.js';
 import { ChangeStatusDto } from './status-change.dto.js';
 
-export const APPLICANT_SORTS = ['match', 'rank', 'testScore', 'date'] as const;
+const APPLICANT_SORTS = ['match', 'rank', 'testScore', 'date'] as const;
 export type ApplicantSort = (typeof APPLICANT_SORTS)[number];
 
 const MAX_LISTED_IDS = 1000;

@@ -5,7 +5,7 @@ import { NotFoundError } from '../../common/errors/api-error.js';
 import { createPage, decodeCursor, type PageQueryDto } from '../../common/pagination.js';
 import { Company } from '../../database/entities/index.js';
 import { queryPrepared } from '../../database/query-prepared.js';
-import { JOB_SUMMARY_COLUMNS, type JobSummaryRow, mapJobSummary } from '../../jobs/job-rows.js';
+import { JOB_SUMMARY_COLUMNS_SQL, type JobSummaryRow, toJobSummaryDto } from '../../jobs/job-rows.js';
 import { IS_APPLIED_SQL, IS_SAVED_SQL } from '../candidate-job-sql.js';
 import type { MatchDto, MatchedJobDto, MatchPageDto, MatchQueryDto, MatchSort } from '../dto/match.dto.js';
 import type { SkillGapDto, SkillGapListDto } from '../dto/missing-skill.dto.js';
@@ -115,14 +115,14 @@ export class FeedService {
   private async attachJobs(candidateId: string, matches: (MatchDto & { jobId: string })[]): Promise<MatchedJobDto[]> {
     const rows = await queryPrepared<JobSummaryRow & { applied: boolean; saved: boolean }>(
       this.dataSource.manager,
-      `SELECT ${JOB_SUMMARY_COLUMNS}, ${IS_APPLIED_SQL} AS applied, ${IS_SAVED_SQL} AS saved
+      `SELECT ${JOB_SUMMARY_COLUMNS_SQL}, ${IS_APPLIED_SQL} AS applied, ${IS_SAVED_SQL} AS saved
        FROM jobs JOIN companies ON companies.id = jobs.company_id
        WHERE jobs.id = ANY($2) AND jobs.state = 'open'`,
       [candidateId, matches.map((match) => match.jobId)],
     );
     return matches.flatMap(({ jobId, score, reason }) => {
       const row = rows.find(({ id }) => id === jobId);
-      return row ? { job: mapJobSummary(row), score, reason, applied: row.applied, saved: row.saved } : [];
+      return row ? { job: toJobSummaryDto(row), score, reason, applied: row.applied, saved: row.saved } : [];
     });
   }
 }

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { JobRevisionCounter } from '../../database/entities/index.js';
 import { NIL_UUID } from '../../database/nil-uuid.js';
-import { JOB_COLUMNS, type JobRow } from '../../jobs/job-rows.js';
+import { JOB_COLUMNS_SQL, type JobRow } from '../../jobs/job-rows.js';
 import { OpenJobIndex } from './open-job-index.js';
 
 const BATCH_SIZE = 500;
@@ -39,7 +39,7 @@ export class OpenJobsService {
     let jobs: (JobRow & { revision: number })[];
     do {
       jobs = await this.dataSource.query(
-        `SELECT ${JOB_COLUMNS}, jobs.revision FROM jobs JOIN companies ON companies.id = jobs.company_id
+        `SELECT ${JOB_COLUMNS_SQL}, jobs.revision FROM jobs JOIN companies ON companies.id = jobs.company_id
          WHERE (jobs.revision, jobs.id) > ($1, $2) AND (jobs.state = 'open' OR $3)
          ORDER BY jobs.revision, jobs.id LIMIT ${BATCH_SIZE}`,
         [position.revision, position.id, needsRemovals],

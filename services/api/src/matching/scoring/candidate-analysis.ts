@@ -1,4 +1,5 @@
 import type { Track } from '../../common/enums.js';
+import { WEEKS_PER_PATH } from '../../rankings/rank-points.js';
 import { getImpliedSkills, getRelatedSkills } from '../../skills/skill-relations.js';
 import { extractSkills, findSkill, getSkillKey } from '../../skills/skill-vocabulary.js';
 import { readVocabularyFile } from '../../skills/vocabulary-files.js';
@@ -44,7 +45,6 @@ const SKILL_CREDITS = { listed: 0.85, implied: 0.75, mentioned: 0.6, related: 0.
 const ROLE_EVIDENCE_WEIGHTS = { degree: 0.8, skills: 0.5, bio: 0.9, tracks: 0.8 };
 // Guessing among four options scores 25.
 const CHANCE_TEST_SCORE = 25;
-const LABS_PER_PATH = 24;
 
 export const TRACK_VOCABULARY: readonly TrackVocabulary[] = readVocabularyFile<TrackVocabulary>('tracks.json');
 
@@ -58,7 +58,7 @@ function getTrackResults(candidate: MatchCandidate): TrackResult[] {
     const testScore = candidate.testScores[track.id] ?? 0;
     const labCount = candidate.labCounts[track.id] ?? 0;
     const testProof = Math.max(0, testScore - CHANCE_TEST_SCORE) / (100 - CHANCE_TEST_SCORE);
-    return { ...track, testScore, labCount, proof: combineEvidence(testProof, Math.min(1, labCount / LABS_PER_PATH)) };
+    return { ...track, testScore, labCount, proof: combineEvidence(testProof, Math.min(1, labCount / WEEKS_PER_PATH)) };
   }).filter((result) => result.proof > 0);
 }
 

@@ -60,7 +60,7 @@ function collectRoleTerms(): Map<string, RoleWeights> {
   return weightsByTerm;
 }
 
-export function getRoleIndex(roleId: string): number {
+function getRoleIndex(roleId: string): number {
   const roleIndex = ROLE_INDEXES.get(roleId);
   if (roleIndex === undefined) throw new Error(`The vocabulary has no role with id "${roleId}"`);
   return roleIndex;

@@ -46,7 +46,7 @@ export class TestReviewDto extends TestResultDto {
   rank: number | null;
 
   @ApiProperty()
-  placesGained: number;
+  rankGain: number;
 
   @ApiProperty()
   durationSeconds: number;

@@ -28,7 +28,7 @@ function createNameSchema<Name extends string>(names: readonly Name[]): z.ZodTyp
 
 export const trackSchema = createNameSchema(TRACKS);
 
-export const questionSchema = z.strictObject({
+const questionSchema = z.strictObject({
   id: createTextSchema(64)
     .toLowerCase()
     .regex(/^[a-z][\w-]*$/, 'must be a letter followed by letters, digits or hyphens'),

@@ -5,7 +5,7 @@ import { createPageDto } from '../../common/pagination.js';
 export const REFERRAL_STEPS = ['profile', 'test'] as const;
 export type ReferralStep = (typeof REFERRAL_STEPS)[number];
 
-export const INELIGIBILITY_REASONS = ['recruiter', 'alreadyRewarded'] as const;
+const INELIGIBILITY_REASONS = ['recruiter', 'alreadyRewarded'] as const;
 export type IneligibilityReason = (typeof INELIGIBILITY_REASONS)[number];
 
 export class ReferralSummaryDto {
