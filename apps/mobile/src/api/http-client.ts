@@ -2,7 +2,7 @@ import { CanceledError, create, isCancel, type AxiosRequestConfig, type AxiosRes
 import { ApiError, NetworkError, type ApiErrorBody } from '@/lib/errors';
 import { useSessionStore } from './session-store';
 
-export const API_PREFIX = '/api/v1';
+const API_PREFIX = '/api/v1';
 const REQUEST_TIMEOUT_MS = 15_000;
 export const FILE_TRANSFER_TIMEOUT_MS = 120_000;
 

@@ -68,3 +68,8 @@ export const queryClient: QueryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/** The pull-to-refresh action of a screen whose sections each have a query. */
+export function refetchActiveQueries(): Promise<void> {
+  return queryClient.refetchQueries({ type: 'active' });
+}

@@ -9,6 +9,8 @@ interface ChipFieldProps<Value> extends FieldProps {
   options: readonly Option<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
+  /** Called instead of `onChange` when the selected chip is pressed. */
+  onClear?: () => void;
   /** The idle fill. Use `background` inside a card or a sheet. */
   background?: ColorName;
 }
@@ -18,6 +20,7 @@ export function ChipField<Value>({
   options,
   value,
   onChange,
+  onClear,
   background,
   ...fieldProps
 }: ChipFieldProps<Value>): ReactElement {
@@ -30,7 +33,7 @@ export function ChipField<Value>({
             label={option.label}
             background={background}
             selected={option.value === value}
-            onPress={() => onChange(option.value)}
+            onPress={() => (onClear && option.value === value ? onClear() : onChange(option.value))}
           />
         ))}
       </Row>

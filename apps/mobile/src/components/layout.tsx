@@ -2,7 +2,7 @@ import { Children, type ReactElement } from 'react';
 import { View, type FlexStyle, type ViewProps } from 'react-native';
 import { spacing, useIsTextLarge, useTheme, type ColorName, type SpacingName } from '@/theme';
 
-export interface LayoutProps extends ViewProps {
+interface LayoutProps extends ViewProps {
   gap?: SpacingName;
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];

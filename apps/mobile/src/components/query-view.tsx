@@ -11,7 +11,7 @@ export type QueryState<Data = unknown> = Pick<
   'data' | 'error' | 'dataUpdatedAt' | 'isFetching'
 > & { refetch: () => Promise<unknown> };
 
-export interface QueryViewProps<Data> {
+interface QueryViewProps<Data> {
   query: QueryState<Data>;
   skeleton?: ReactNode;
   isEmpty?: (data: Data) => boolean;

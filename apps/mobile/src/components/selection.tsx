@@ -26,19 +26,6 @@ interface SelectionRowProps extends MarkProps, Pick<ListRowProps, 'title' | 'sub
   onChange: (checked: boolean) => void;
 }
 
-export function CheckboxRow({ checked, onChange, ...props }: SelectionRowProps): ReactElement {
-  return (
-    <ListRow
-      role="checkbox"
-      aria-checked={checked}
-      haptic="selection"
-      onPress={() => onChange(!checked)}
-      trailing={<CheckboxMark checked={checked} />}
-      {...props}
-    />
-  );
-}
-
 export function RadioRow({ checked, onChange, ...props }: SelectionRowProps): ReactElement {
   return (
     <ListRow

@@ -52,3 +52,8 @@ export function getMatchLabel(score: number): string {
 export function formatSizeBand(sizeBand: string): string {
   return sizeBand.replace('-', '–');
 }
+
+/** "https://meet.example.com/asha" → "meet.example.com/asha" */
+export function formatUrl(url: string): string {
+  return url.replace(/^https?:\/\//i, '');
+}

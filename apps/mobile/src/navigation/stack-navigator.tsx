@@ -14,6 +14,9 @@ export function StackNavigator({ stage }: { stage: Stage }): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
+      // Opens a link that arrived before sign-in or onboarding once its screen exists.
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+
       screenOptions={({ route }) => ({
         headerShown: false,
         ...(STACK_ROUTES[route.name].isTask && TASK_OPTIONS),

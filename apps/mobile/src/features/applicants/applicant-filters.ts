@@ -4,7 +4,7 @@ import { STATUS_LABELS } from '@/lib/labels';
 /** Everything that decides which applicants are listed, and in which order. */
 export type ApplicantListParams = ExportApplicantsParams & { sort: ApplicantSort };
 
-export type ProfileFilters = Omit<ExportApplicantsParams, 'sort' | 'status'>;
+type ProfileFilters = Omit<ExportApplicantsParams, 'sort' | 'status'>;
 
 export const APPLICANT_STATUS_LABELS: Record<ApplicationStatus, string> = { ...STATUS_LABELS, applied: 'New' };
 

@@ -5,41 +5,16 @@ import {
   changeApplicantStatusesBodyFilterSkillMax,
 } from '@/api/generated/limits/applicants';
 import { Button } from '@/components/button';
-import { Chip } from '@/components/chip';
-import { Field } from '@/components/field';
+import { ChipField } from '@/components/chip-field';
 import { Column, Row } from '@/components/layout';
 import { Sheet } from '@/components/sheet';
 import { TextField } from '@/components/text-field';
 import { CityField } from '@/features/skills/city-field';
 import { SORT_LABELS, type ApplicantListParams } from './applicant-filters';
 
-const SORTS = Object.keys(SORT_LABELS) as ApplicantSort[];
-const MIN_TEST_SCORES = [50, 60, 70, 80, 90];
+const SORT_OPTIONS = Object.entries(SORT_LABELS).map(([value, label]) => ({ value: value as ApplicantSort, label }));
+const TEST_SCORE_OPTIONS = [50, 60, 70, 80, 90].map((value) => ({ value, label: `${value}+` }));
 const GRAD_YEAR_OFFSETS = [-3, -2, -1, 0, 1];
-
-interface ChipOptionsProps<Value> {
-  values: Value[];
-  value: Value | undefined;
-  formatLabel?: (value: Value) => string;
-  /** Pressing the selected chip passes undefined. */
-  onChange: (value: Value | undefined) => void;
-}
-
-function ChipOptions<Value>({ values, value, formatLabel = String, onChange }: ChipOptionsProps<Value>): ReactElement {
-  return (
-    <Row wrap>
-      {values.map((option) => (
-        <Chip
-          key={String(option)}
-          label={formatLabel(option)}
-          background="background"
-          selected={option === value}
-          onPress={() => onChange(option === value ? undefined : option)}
-        />
-      ))}
-    </Row>
-  );
-}
 
 interface FilterSheetProps {
   params: ApplicantListParams;
@@ -74,14 +49,13 @@ export function FilterSheet({ params, jobSkills, onApply, onClose }: FilterSheet
         </Row>
       }
     >
-      <Field label="Sort by">
-        <ChipOptions
-          values={SORTS}
-          value={draft.sort}
-          formatLabel={(sort) => SORT_LABELS[sort]}
-          onChange={(sort) => updateDraft({ sort: sort ?? draft.sort })}
-        />
-      </Field>
+      <ChipField
+        background="background"
+        label="Sort by"
+        options={SORT_OPTIONS}
+        value={draft.sort}
+        onChange={(sort) => updateDraft({ sort })}
+      />
       <Column gap="sm">
         <TextField
           label="Skill"
@@ -91,7 +65,15 @@ export function FilterSheet({ params, jobSkills, onApply, onClose }: FilterSheet
           value={draft.skill ?? ''}
           onChangeText={(skill) => updateDraft({ skill })}
         />
-        <ChipOptions values={jobSkills} value={draft.skill} onChange={(skill) => updateDraft({ skill })} />
+        <ChipField
+          background="background"
+          label="Required for this job"
+          hidesLabel
+          options={jobSkills.map((value) => ({ value, label: value }))}
+          value={draft.skill}
+          onChange={(skill) => updateDraft({ skill })}
+          onClear={() => updateDraft({ skill: undefined })}
+        />
       </Column>
       <CityField
         label="City"
@@ -100,17 +82,22 @@ export function FilterSheet({ params, jobSkills, onApply, onClose }: FilterSheet
         value={draft.city ?? ''}
         onChange={(city) => updateDraft({ city })}
       />
-      <Field label="Graduation year">
-        <ChipOptions values={gradYears} value={draft.gradYear} onChange={(gradYear) => updateDraft({ gradYear })} />
-      </Field>
-      <Field label="Best test score">
-        <ChipOptions
-          values={MIN_TEST_SCORES}
-          value={draft.minTestScore}
-          formatLabel={(score) => `${score}+`}
-          onChange={(minTestScore) => updateDraft({ minTestScore })}
-        />
-      </Field>
+      <ChipField
+        background="background"
+        label="Graduation year"
+        options={gradYears.map((value) => ({ value, label: String(value) }))}
+        value={draft.gradYear}
+        onChange={(gradYear) => updateDraft({ gradYear })}
+        onClear={() => updateDraft({ gradYear: undefined })}
+      />
+      <ChipField
+        background="background"
+        label="Best test score"
+        options={TEST_SCORE_OPTIONS}
+        value={draft.minTestScore}
+        onChange={(minTestScore) => updateDraft({ minTestScore })}
+        onClear={() => updateDraft({ minTestScore: undefined })}
+      />
     </Sheet>
   );
 }

@@ -87,7 +87,7 @@ export function InterviewFields({ control }: { control: Control<DecisionValues> 
           label="Meeting link"
           icon="link-outline"
           placeholder="Paste the link"
-          keyboardType="url"
+          inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
         />

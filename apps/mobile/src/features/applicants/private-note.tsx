@@ -5,7 +5,10 @@ import { saveApplicantNoteBodyNoteMax as MAX_NOTE_LENGTH } from '@/api/generated
 import { createUserStore } from '@/api/user-storage';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { Row } from '@/components/layout';
+import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { updateCachedApplicant } from './queries';
 
 /** Unsaved notes by application id. They outlive the screen, so moving to the next applicant loses nothing. */
@@ -27,8 +30,26 @@ export function PrivateNote({ applicationId, savedNote }: { applicationId: strin
   });
 
   return (
-    <Card>
+    <Card gap="xs" style={{ paddingTop: spacing.xs }}>
+      {/* Above the field, because the keyboard covers what is below it. */}
+      <Row style={{ minHeight: MIN_TOUCH_SIZE }}>
+        <Text variant="subheading" role="heading" flex>
+          Private note
+        </Text>
+        {hasChanges && (
+          <Button
+            label="Save note"
+            variant="secondary"
+            size="small"
+            requiresNetwork
+            disabled={isTooLong}
+            loading={save.isPending}
+            onPress={() => save.mutate(note)}
+          />
+        )}
+      </Row>
       <TextField
+        hidesLabel
         label="Private note"
         multiline
         placeholder="What to ask, or what stood out"
@@ -38,17 +59,6 @@ export function PrivateNote({ applicationId, savedNote }: { applicationId: strin
         value={note}
         onChangeText={(text) => useNoteDrafts.setState({ [applicationId]: text })}
       />
-      {hasChanges && (
-        <Button
-          label="Save note"
-          variant="secondary"
-          size="medium"
-          requiresNetwork
-          disabled={isTooLong}
-          loading={save.isPending}
-          onPress={() => save.mutate(note)}
-        />
-      )}
     </Card>
   );
 }

@@ -5,12 +5,12 @@ import { Callout } from '@/components/callout';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
+import { JobHeading } from '@/features/discovery/job-heading';
 import { formatTimeAgo } from '@/lib/format-date';
 import { joinDetails } from '@/lib/labels';
 import { spacing, TONES } from '@/theme';
 import { getApplicationNotice } from './application-notice';
 import { formatInterviewStart, getCurrentInterview } from './interview';
-import { JobHeading } from './job-heading';
 import { StatusTrack } from './status-track';
 import { PROGRESS_STATUSES } from './statuses';
 

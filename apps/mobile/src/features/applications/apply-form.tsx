@@ -16,6 +16,7 @@ import { Screen } from '@/components/screen';
 import { SkeletonRows } from '@/components/skeleton';
 import { FormTextField } from '@/components/text-field';
 import { getApplyNote } from '@/features/discovery/job-detail/apply-footer';
+import { JobHeading } from '@/features/discovery/job-heading';
 import { useRequestPushPermissionOnce } from '@/features/notifications/push-permission';
 import { describeMissingFields } from '@/features/profile/missing-fields';
 import { useProfileQuery } from '@/features/profile/queries';
@@ -23,7 +24,6 @@ import { playHaptic } from '@/lib/haptics';
 import { createTextSchema } from '@/lib/text-schema';
 import { useIsOffline } from '@/lib/use-is-offline';
 import { openPlans } from '@/navigation/navigation-ref';
-import { JobHeading } from './job-heading';
 import { SharedProfile } from './shared-profile';
 
 const APPLY_SCHEMA = z.object({

@@ -8,6 +8,7 @@ import { IconText } from '@/components/icon-text';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { copyText } from '@/lib/copy-text';
+import { formatUrl } from '@/lib/labels';
 import { openLink } from '@/lib/open-link';
 import { createStyles, radii } from '@/theme';
 
@@ -16,11 +17,6 @@ const MAP_SEARCH_URL = Platform.OS === 'ios' ? 'maps:?q=' : 'geo:0,0?q=';
 /** "11:00 am IST". The zone is named because the two sides may be in different ones. */
 function formatZonedTime(startsAt: string): string {
   return new Date(startsAt).toLocaleTimeString('en-IN', { hour: 'numeric', minute: '2-digit', timeZoneName: 'short' });
-}
-
-/** "meet.example.com/asha" */
-function formatMeetingUrl(meetingUrl: string): string {
-  return meetingUrl.replace(/^https?:\/\//i, '');
 }
 
 function getActions({ meetingUrl, location = '' }: InterviewDto): [open: ButtonProps, copy: ButtonProps] {
@@ -75,7 +71,7 @@ export function InterviewCard({ interview, secondAction }: InterviewCardProps): 
           </Text>
           {meetingUrl ? (
             <IconText icon="link-outline" color="onHeroSecondary" numberOfLines={1}>
-              {formatMeetingUrl(meetingUrl)}
+              {formatUrl(meetingUrl)}
             </IconText>
           ) : null}
           {location ? (

@@ -1,4 +1,4 @@
-export type AuthLink = { type: 'login'; token: string } | { type: 'invite'; code: string };
+type AuthLink = { type: 'login'; token: string } | { type: 'invite'; code: string };
 
 // The last path segment, because the base differs: firstrung://, exp://host/--/ or an https origin.
 const LINK_PATTERN = /\/(auth|invite)\/?\?([^#]*)/;

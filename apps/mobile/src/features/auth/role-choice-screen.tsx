@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { getStringAsync } from 'expo-clipboard';
 import { useEffect, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -6,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { getCurrentUserKey } from '@/api/current-user';
 import type { Role } from '@/api/generated/api.schemas';
 import { chooseRole } from '@/api/generated/me';
+import { queryClient } from '@/api/query-client';
 import { useFormMutation } from '@/api/use-form-mutation';
 import { Button } from '@/components/button';
 import { useConfirm } from '@/components/confirm-dialog';
@@ -44,7 +44,6 @@ function RoleChoiceHeader(): ReactElement {
 
 export function RoleChoiceScreen(): ReactElement {
   const confirm = useConfirm();
-  const queryClient = useQueryClient();
   const inviteCode = useInviteStore((state) => state.referralCode);
   const form = useForm<RoleForm>({ defaultValues: { role: 'candidate', referralCode: inviteCode } });
   const { field: roleField } = useController({ control: form.control, name: 'role' });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/button';
 import { ListRow } from '@/components/list-row';
 import { QueryView } from '@/components/query-view';
 import { RadioRow } from '@/components/selection';
+import { ShowMoreButton } from '@/components/show-more-button';
 import { SkeletonRows } from '@/components/skeleton';
 import { EmptyState } from '@/components/empty-state';
 import { useOwnJobsQuery } from '@/features/recruiter-jobs/queries';
@@ -60,15 +60,7 @@ export function OpenJobPicker({ jobId, onChange, getUnavailableReason, onClose }
               />
             );
           })}
-          {query.hasNextPage && (
-            <Button
-              requiresNetwork
-              variant="link"
-              label="Show more"
-              loading={query.isFetchingNextPage}
-              onPress={() => void query.fetchNextPage()}
-            />
-          )}
+          <ShowMoreButton query={query} />
         </View>
       )}
     </QueryView>

@@ -2,11 +2,10 @@ import { type ReactElement, useState } from 'react';
 import type { OwnJobSummaryDto } from '@/api/generated/api.schemas';
 import { Button } from '@/components/button';
 import { Chip, ChipRow } from '@/components/chip';
-import { Row } from '@/components/layout';
 import { OptionSheet } from '@/components/option-sheet';
 import { SearchField } from '@/components/search-field';
 import { Sheet } from '@/components/sheet';
-import { CityField } from '@/features/skills/city-field';
+import { CitySheet } from '@/features/skills/city-sheet';
 import { mergeSkills } from '@/features/skills/merge-skills';
 import { useSuggestions } from '@/features/skills/queries';
 import { SuggestionRow } from '@/features/skills/suggestion-row';
@@ -30,45 +29,6 @@ const RANK_OPTIONS = [
   { value: undefined, label: 'Any rank' },
   ...[100, 500, 1000, 10_000].map((value) => ({ value, label: `Top ${formatNumber(value)}` })),
 ];
-
-interface CitySheetProps {
-  city: string | undefined;
-  onChange: (city: string | undefined) => void;
-  onClose: () => void;
-}
-
-function CitySheet({ city = '', onChange, onClose }: CitySheetProps): ReactElement {
-  const [text, setText] = useState(city);
-
-  function applyCity(value: string): void {
-    onClose();
-    onChange(value.trim() || undefined);
-  }
-
-  return (
-    <Sheet
-      visible
-      title="Where do they live?"
-      onClose={onClose}
-      footer={
-        <Row>
-          <Button flex variant="secondary" label="Any city" onPress={() => applyCity('')} />
-          <Button flex label="Show results" onPress={() => applyCity(text)} />
-        </Row>
-      }
-    >
-      <CityField
-        autoFocus
-        label="City"
-        placeholder="One or more cities"
-        returnKeyType="search"
-        value={text}
-        onChange={setText}
-        onSubmitEditing={() => applyCity(text)}
-      />
-    </Sheet>
-  );
-}
 
 export function SearchControls({
   filters,
@@ -148,6 +108,8 @@ export function SearchControls({
       </Sheet>
       {openSheet === 'city' && (
         <CitySheet
+          title="Where do they live?"
+          submitLabel="Show results"
           city={city}
           onChange={(value) => onFiltersChange({ ...filters, city: value })}
           onClose={closeSheet}

@@ -16,7 +16,7 @@ import { formatReplyStatistics } from '@/features/discovery/company-signals';
 import { AccountLinks } from '@/features/profile/account-links';
 import { HERO_PICTURE_SIZE, HeroHeading } from '@/features/profile/hero-heading';
 import { formatCount } from '@/lib/format-number';
-import { formatSizeBand } from '@/lib/labels';
+import { formatSizeBand, formatUrl } from '@/lib/labels';
 import { radii, spacing } from '@/theme';
 import { useOwnCompanyQuery } from './queries';
 
@@ -34,7 +34,7 @@ function CompanyHero({ company: { name, logoUrl, sizeBand, website } }: { compan
         </IconText>
         {website && (
           <IconText icon="globe-outline" variant="body" color="onHero" iconColor="brandMint" numberOfLines={1}>
-            {website.replace(/^https?:\/\//i, '')}
+            {formatUrl(website)}
           </IconText>
         )}
       </Column>

@@ -1,6 +1,6 @@
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { getCurrentUserKey, useCurrentUser } from '@/api/current-user';
+import { queryClient } from '@/api/query-client';
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
 import { PageIntro } from '@/components/section-header';
@@ -9,7 +9,6 @@ import { CompanyFields } from './company-fields';
 import { useCompanyEditor } from './use-company-editor';
 
 export function CompanySetupScreen(): ReactElement {
-  const queryClient = useQueryClient();
   const user = useCurrentUser();
   const { confirmSignOut } = useSignOutPrompt();
   const editor = useCompanyEditor(undefined, () =>

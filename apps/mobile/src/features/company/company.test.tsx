@@ -90,3 +90,11 @@ describe('the Company tab', () => {
     expect(screen.getByText('Replies to 9 in 10, usually in 3 days')).toBeOnTheScreen();
   });
 });
+
+it('offers no referrals to a recruiter', async () => {
+  await renderRecruiterScreen(CompanyScreen);
+
+  await screen.findByText('Plans');
+
+  expect(screen.queryByText('Referrals')).toBeNull();
+});

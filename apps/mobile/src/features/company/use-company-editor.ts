@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
@@ -7,6 +6,7 @@ import { type CompanyDto, SizeBand } from '@/api/generated/api.schemas';
 import { deleteLogo, saveCompany, uploadLogo } from '@/api/generated/companies';
 import { saveCompanyBodyNameMax, saveCompanyBodyWebsiteMax } from '@/api/generated/limits/companies';
 import { trackUploadProgress } from '@/api/http-client';
+import { queryClient } from '@/api/query-client';
 import { useFormMutation } from '@/api/use-form-mutation';
 import { createTextSchema } from '@/lib/text-schema';
 import { OWN_COMPANY_KEY } from './queries';
@@ -19,7 +19,7 @@ const COMPANY_SCHEMA = z.object({
   logo: z.object({ uri: z.string(), part: z.custom<Blob>().optional() }).nullable(),
 });
 
-export type CompanyValues = z.infer<typeof COMPANY_SCHEMA>;
+type CompanyValues = z.infer<typeof COMPANY_SCHEMA>;
 
 export interface CompanyEditor {
   form: UseFormReturn<CompanyValues>;
@@ -32,7 +32,6 @@ export interface CompanyEditor {
 
 /** The state that Company Setup and Company Edit share. A logo needs a company, so it is sent second. */
 export function useCompanyEditor(company: CompanyDto | undefined, onSaved?: () => Promise<void>): CompanyEditor {
-  const queryClient = useQueryClient();
   const [sentFraction, setSentFraction] = useState(0);
   const form = useForm({
     resolver: zodResolver(COMPANY_SCHEMA),

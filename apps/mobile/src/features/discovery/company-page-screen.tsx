@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import type { CompanyDto } from '@/api/generated/api.schemas';
 import { CompanyAvatar } from '@/components/avatar';
@@ -13,6 +12,7 @@ import { SkeletonCards } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { formatCount } from '@/lib/format-number';
 import { formatSizeBand } from '@/lib/labels';
+import { openLink } from '@/lib/open-link';
 import type { ScreenProps } from '@/navigation/route-params';
 import { spacing } from '@/theme';
 import { CompanySignals } from './company-signals';
@@ -42,7 +42,7 @@ function CompanyCard({ company }: { company: CompanyDto }): ReactElement {
             size="medium"
             icon="open-outline"
             label="Website"
-            onPress={() => void openURL(website)}
+            onPress={() => openLink(website)}
           />
         )}
         <Button

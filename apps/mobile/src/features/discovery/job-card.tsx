@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { MatchedJobDto } from '@/api/generated/api.schemas';
-import { CompanyAvatar } from '@/components/avatar';
 import { Card } from '@/components/card';
 import { IconText } from '@/components/icon-text';
-import { Column, Row } from '@/components/layout';
+import { Row } from '@/components/layout';
 import { ScoreRing } from '@/components/score-ring';
 import { Tag } from '@/components/tag';
-import { Text } from '@/components/text';
-import { formatSalary } from '@/lib/format-salary';
-import { formatJobLocation, joinDetails, MIN_PARTIAL_MATCH_SCORE } from '@/lib/labels';
+import { MIN_PARTIAL_MATCH_SCORE } from '@/lib/labels';
 import type { StackNavigation } from '@/navigation/route-params';
-import { formatJobTerms } from './job-labels';
+import { JobHeading } from './job-heading';
+import { JobTerms } from './job-terms';
 
 export function JobCard({ item: { job, score, reason, applied, saved } }: { item: MatchedJobDto }): ReactElement {
   const navigation = useNavigation<StackNavigation>();
@@ -23,23 +21,18 @@ export function JobCard({ item: { job, score, reason, applied, saved } }: { item
       gap="sm"
       onPress={() => navigation.push('JobDetail', { jobId: job.id })}
     >
-      <Row gap="md">
-        <CompanyAvatar name={job.company.name} logoUrl={job.company.logoUrl} />
-        <Column flex gap="xxs">
-          <Text variant="subheading" numberOfLines={2}>
-            {job.title}
-          </Text>
-          <Text color="textSecondary" numberOfLines={1}>
-            {joinDetails(job.company.name, formatJobLocation(job))}
-          </Text>
-        </Column>
-        <ScoreRing
-          value={score}
-          label={`${score}% match`}
-          showsPercent
-          trackColor={isOpen ? 'jobCardRaised' : 'surfaceMuted'}
-        />
-      </Row>
+      <JobHeading
+        job={job}
+        variant="subheading"
+        trailing={
+          <ScoreRing
+            value={score}
+            label={`${score}% match`}
+            showsPercent
+            trackColor={isOpen ? 'jobCardRaised' : 'surfaceMuted'}
+          />
+        }
+      />
       <IconText
         icon={isLowMatch ? 'information-circle-outline' : 'sparkles'}
         variant="label"
@@ -48,12 +41,7 @@ export function JobCard({ item: { job, score, reason, applied, saved } }: { item
       >
         {reason}
       </IconText>
-      <Row wrap justify="space-between">
-        <Text variant="heading">{formatSalary(job)}</Text>
-        <Text variant="caption" color="textSecondary">
-          {formatJobTerms(job)}
-        </Text>
-      </Row>
+      <JobTerms job={job} variant="heading" />
       {(applied || saved || !isOpen) && (
         <Row wrap>
           {applied && <Tag tone="solidPrimary" icon="checkmark" label="Applied" />}

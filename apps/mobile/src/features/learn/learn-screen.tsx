@@ -1,5 +1,5 @@
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { refetchActiveQueries } from '@/api/query-client';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { AssessmentCard } from '@/features/assessment/assessment-card';
@@ -10,15 +10,9 @@ import { TrainingSection } from '@/features/training/training-section';
 import { LearnSkeleton } from './learn-skeleton';
 
 export function LearnScreen(): ReactElement {
-  const queryClient = useQueryClient();
   const overviewQuery = useTestOverview();
   return (
-    <Screen
-      title="Learn"
-      leading="none"
-      query={overviewQuery}
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
-    >
+    <Screen title="Learn" leading="none" query={overviewQuery} onRefresh={refetchActiveQueries}>
       <QueryView query={overviewQuery} skeleton={<LearnSkeleton />}>
         {(overview) => (
           <>

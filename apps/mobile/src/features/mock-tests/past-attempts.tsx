@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Track } from '@/api/generated/api.schemas';
-import { Button } from '@/components/button';
 import { ListCard, ListRow } from '@/components/list-row';
 import { QueryView } from '@/components/query-view';
 import { ScoreRing } from '@/components/score-ring';
 import { SectionHeader } from '@/components/section-header';
+import { ShowMoreButton } from '@/components/show-more-button';
 import { SkeletonRows } from '@/components/skeleton';
 import { formatDateTime } from '@/lib/format-date';
 import { formatCount } from '@/lib/format-number';
@@ -33,15 +33,7 @@ export function PastAttempts({ track, attemptCount }: { track: Track; attemptCou
           </ListCard>
         )}
       </QueryView>
-      {query.hasNextPage && (
-        <Button
-          variant="link"
-          label="Show more"
-          requiresNetwork
-          loading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <ShowMoreButton query={query} />
     </>
   );
 }

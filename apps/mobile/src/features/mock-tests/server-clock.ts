@@ -32,7 +32,7 @@ export function monitorSleep(): () => void {
   return () => subscription.remove();
 }
 
-export interface Countdown {
+interface Countdown {
   remainingSeconds: number;
   /** Ignores measured sleep, which looks the same as a clock set forward: only the server can confirm it. */
   isExpired: boolean;

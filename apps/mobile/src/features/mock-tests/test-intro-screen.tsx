@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import type { QuotaDto, TestOverviewDto, TrackTestDto } from '@/api/generated/api.schemas';
+import { refetchActiveQueries } from '@/api/query-client';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
 import { Card } from '@/components/card';
@@ -111,7 +111,6 @@ function StartButton({ test, overview }: TestProps): ReactElement {
 }
 
 export function TestIntroScreen({ route }: ScreenProps<'TestIntro'>): ReactElement {
-  const queryClient = useQueryClient();
   const query = useTestOverview();
   const overview = getVisibleData(query);
   const test = overview?.items.find(({ track }) => track === route.params.track);
@@ -119,7 +118,7 @@ export function TestIntroScreen({ route }: ScreenProps<'TestIntro'>): ReactEleme
     <Screen
       title={`${TRACK_LABELS[route.params.track] ?? 'Mock'} test`}
       query={query}
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      onRefresh={refetchActiveQueries}
       footerNote={test && describeQuota(test.quota)}
       footer={overview && test && <StartButton test={test} overview={overview} />}
     >

@@ -1,9 +1,10 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 import { useAdapters } from '@/adapters/adapters';
 import type { PushMessage } from '@/adapters/push';
 import { registerDevice } from '@/api/generated/notifications';
+import { queryClient } from '@/api/query-client';
 import { usePollingInterval, useSocketEvent } from '@/api/socket';
 import { showToast } from '@/lib/toast';
 import { useIsOffline } from '@/lib/use-is-offline';
@@ -14,7 +15,6 @@ import { useOpenNotification } from './use-open-notification';
 const REGISTRATION_RETRY_COUNT = 3;
 
 function useLiveUnreadCount(): void {
-  const queryClient = useQueryClient();
   useQuery({ ...UNREAD_COUNT_QUERY, refetchInterval: usePollingInterval() });
   useSocketEvent('notification:created', ({ type }) => {
     // No other event reports a reward, which changes the points on several screens.

@@ -1,6 +1,7 @@
-import { useMutation, useQuery, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { useAdapters } from '@/adapters/adapters';
 import type { PushPermission } from '@/adapters/push';
+import { queryClient } from '@/api/query-client';
 import { createUserStore } from '@/api/user-storage';
 
 const PERMISSION_KEY = ['push-permission'];
@@ -20,7 +21,6 @@ export function usePushPermission(): PushPermission | undefined {
 
 export function useRequestPushPermission(): UseMutationResult<PushPermission, Error, void> {
   const { push } = useAdapters();
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => push.requestPermission(),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: PERMISSION_KEY }),

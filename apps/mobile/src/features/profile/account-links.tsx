@@ -20,12 +20,14 @@ export function AccountLinks(): ReactElement {
           onPress={() => navigation.navigate('SavedJobs')}
         />
       )}
-      <ListRow
-        title="Referrals"
-        subtitle={points > 0 ? `${formatCount(points, 'point')} earned` : 'Invite graduates and earn points'}
-        leading={<IconTile icon="gift-outline" tone="success" />}
-        onPress={() => navigation.navigate('Referrals')}
-      />
+      {role === 'candidate' && (
+        <ListRow
+          title="Referrals"
+          subtitle={points > 0 ? `${formatCount(points, 'point')} earned` : 'Invite graduates and earn points'}
+          leading={<IconTile icon="gift-outline" tone="success" />}
+          onPress={() => navigation.navigate('Referrals')}
+        />
+      )}
       <ListRow
         title="Plans"
         subtitle={`You’re on ${PLAN_LABELS[plan]}`}

@@ -1,9 +1,10 @@
-import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { PickedFile } from '@/adapters/file-picker';
 import type { ProfileDto, ResumeSuggestionsDto } from '@/api/generated/api.schemas';
 import { getProfile, uploadResume } from '@/api/generated/profiles';
 import { trackUploadProgress } from '@/api/http-client';
+import { queryClient } from '@/api/query-client';
 import { type FileChooser, useFileChooser } from '@/features/uploads/use-file-chooser';
 import { getErrorMessage } from '@/lib/error-messages';
 import { playHaptic } from '@/lib/haptics';
@@ -23,7 +24,6 @@ export interface ResumeUpload {
 }
 
 export function useResumeUpload(onSuggestions: (suggestions: ResumeSuggestionsDto) => void): ResumeUpload {
-  const queryClient = useQueryClient();
   const [sentFraction, setSentFraction] = useState(0);
   const upload = useMutation({
     mutationFn: (file: PickedFile) => uploadResume({ file: file.part }, trackUploadProgress(setSentFraction)),

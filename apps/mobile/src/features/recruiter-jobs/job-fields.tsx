@@ -3,14 +3,14 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 import { JobType } from '@/api/generated/api.schemas';
 import { createJobBodyDescriptionMax, createJobBodySkillsMax } from '@/api/generated/limits/jobs';
 import { Card } from '@/components/card';
-import { Chip } from '@/components/chip';
 import { Field } from '@/components/field';
 import { IconText } from '@/components/icon-text';
-import { Column, Row } from '@/components/layout';
+import { Column } from '@/components/layout';
 import { SectionHeader } from '@/components/section-header';
 import { SegmentedControl } from '@/components/segmented-control';
 import { SwitchRow } from '@/components/selection';
 import { FormTextField } from '@/components/text-field';
+import { AddSkillChips } from '@/features/skills/add-skill-chips';
 import { CityField } from '@/features/skills/city-field';
 import { SkillsField, type SkillsFieldHandle } from '@/features/skills/skills-field';
 import { JOB_TYPE_LABELS } from '@/lib/labels';
@@ -107,18 +107,7 @@ export function RequiredSkillsFields({ control, ref }: FieldsProps & { ref: Ref<
             <IconText icon="sparkles" variant="label" color="text" iconColor="primary">
               Found in your description
             </IconText>
-            <Row wrap>
-              {suggestions.map((name) => (
-                <Chip
-                  key={name}
-                  label={name}
-                  accessibilityLabel={`Add ${name}`}
-                  trailingIcon="add"
-                  background="background"
-                  onPress={() => onChange([...skills, name])}
-                />
-              ))}
-            </Row>
+            <AddSkillChips names={suggestions} background="background" onAdd={(name) => onChange([...skills, name])} />
           </Column>
         )}
       </Card>

@@ -33,7 +33,7 @@ import { playHaptic } from '@/lib/haptics';
 import { CURSOR_PAGING } from '@/lib/page';
 import { showToast } from '@/lib/toast';
 
-export type OwnJobsQuery = UseInfiniteQueryResult<InfiniteData<OwnJobPageDto>>;
+type OwnJobsQuery = UseInfiniteQueryResult<InfiniteData<OwnJobPageDto>>;
 
 const TYPING_DELAY_MS = 500;
 

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAdapters } from '@/adapters/adapters';
@@ -8,17 +7,12 @@ import { HeroCard } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
+import { copyText } from '@/lib/copy-text';
 import { formatCount } from '@/lib/format-number';
-import { showToast } from '@/lib/toast';
 import { createStyles, radii, spacing } from '@/theme';
 
 function getInviteMessage({ code, inviteUrl }: ReferralSummaryDto): string {
   return `I’m using Firstrung to practise for tests and find fresher jobs. Join with my code ${code}: ${inviteUrl}`;
-}
-
-async function copyCode(code: string): Promise<void> {
-  await setStringAsync(code);
-  showToast('Code copied');
 }
 
 export function InviteCard({ summary }: { summary: ReferralSummaryDto }): ReactElement {
@@ -56,7 +50,7 @@ export function InviteCard({ summary }: { summary: ReferralSummaryDto }): ReactE
             icon="copy-outline"
             label="Copy"
             accessibilityLabel="Copy your code"
-            onPress={() => void copyCode(summary.code)}
+            onPress={() => copyText(summary.code, 'Code copied')}
           />
         </Row>
       </HeroCard>

@@ -2,7 +2,6 @@ import {
   useInfiniteQuery,
   useMutation,
   useQuery,
-  useQueryClient,
   type InfiniteData,
   type UseInfiniteQueryResult,
   type UseMutationResult,
@@ -14,6 +13,7 @@ import { deleteAccount } from '@/api/generated/me';
 import { listHiddenCompanies, unhideCompany } from '@/api/generated/moderation';
 import { getPushSettings, updatePushSetting } from '@/api/generated/notifications';
 import { saveProfile } from '@/api/generated/profiles';
+import { queryClient } from '@/api/query-client';
 import { endSession } from '@/api/session';
 import { PROFILE_KEY } from '@/features/profile/queries';
 import { CURSOR_PAGING, type Page } from '@/lib/page';
@@ -26,7 +26,6 @@ export function usePushSettings(): UseQueryResult<PushSettingsDto> {
 }
 
 export function useUpdatePushSetting(): UseMutationResult<PushSettingsDto, Error, PushSettingDto> {
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (setting: PushSettingDto) => updatePushSetting(setting),
     onSuccess: (settings) => queryClient.setQueryData(PUSH_SETTINGS_KEY, settings),
@@ -37,7 +36,6 @@ export function useUpdatePushSetting(): UseMutationResult<PushSettingsDto, Error
 }
 
 export function useSetSearchable(): UseMutationResult<ProfileDto, Error, boolean> {
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (searchable: boolean) => saveProfile({ searchable }),
     onSuccess: (profile) => queryClient.setQueryData(PROFILE_KEY, profile),

@@ -1,8 +1,8 @@
-import { useQueryClient } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useCurrentUser } from '@/api/current-user';
 import { openApiPage } from '@/api/open-api-page';
+import { refetchActiveQueries } from '@/api/query-client';
 import { Avatar } from '@/components/avatar';
 import { Icon } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
@@ -56,11 +56,10 @@ function HelpLinks(): ReactElement {
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { displayName, email, plan, role } = useCurrentUser();
   const appearance = useAppearanceStore((state) => state.appearance);
-  const queryClient = useQueryClient();
   const { confirmSignOut, isSigningOut } = useSignOutPrompt();
 
   return (
-    <Screen title="Settings" onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+    <Screen title="Settings" onRefresh={refetchActiveQueries}>
       <ListCard>
         <ListRow title={displayName ?? email} subtitle={email} leading={<Avatar name={displayName ?? email} />} />
         <ListRow

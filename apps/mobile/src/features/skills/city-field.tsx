@@ -32,6 +32,7 @@ export function CityField({ value, onChange, ...props }: CityFieldProps): ReactE
         icon="location-outline"
         autoCapitalize="words"
         autoCorrect={false}
+        autoComplete="postal-address-locality"
         textContentType="addressCity"
         value={value}
         onChangeText={handleChangeText}

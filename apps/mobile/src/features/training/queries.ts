@@ -1,10 +1,4 @@
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import type {
   LabCompletionDto,
   LabSessionDto,
@@ -12,6 +6,7 @@ import type {
   TrainingPathPageDto,
 } from '@/api/generated/api.schemas';
 import { completeLab, createLabSession, dropPath, enrollInPath, listTrainingPaths } from '@/api/generated/training';
+import { queryClient } from '@/api/query-client';
 
 const PATHS_KEY = ['training-paths'];
 
@@ -20,21 +15,19 @@ export function useTrainingPaths(): UseQueryResult<TrainingPathDto[]> {
   return useQuery({ queryKey: PATHS_KEY, queryFn: () => listTrainingPaths(), select: (page) => page.items });
 }
 
-function useCachePath(): (path: TrainingPathDto) => void {
-  const queryClient = useQueryClient();
-  return (path) =>
-    queryClient.setQueryData<TrainingPathPageDto>(
-      PATHS_KEY,
-      (page) => page && { ...page, items: page.items.map((item) => (item.id === path.id ? path : item)) },
-    );
+function cachePath(path: TrainingPathDto): void {
+  queryClient.setQueryData<TrainingPathPageDto>(
+    PATHS_KEY,
+    (page) => page && { ...page, items: page.items.map((item) => (item.id === path.id ? path : item)) },
+  );
 }
 
 export function useEnroll(): UseMutationResult<TrainingPathDto, Error, string> {
-  return useMutation({ mutationFn: (pathId) => enrollInPath(pathId), onSuccess: useCachePath() });
+  return useMutation({ mutationFn: (pathId) => enrollInPath(pathId), onSuccess: cachePath });
 }
 
 export function useDropPath(): UseMutationResult<TrainingPathDto, Error, string> {
-  return useMutation({ mutationFn: (pathId) => dropPath(pathId), onSuccess: useCachePath() });
+  return useMutation({ mutationFn: (pathId) => dropPath(pathId), onSuccess: cachePath });
 }
 
 /** A new token reloads the lab page, so only a new `loadCount` fetches one. */
@@ -49,7 +42,6 @@ export function useLabSession(pathId: string, week: number, loadCount: number): 
 }
 
 export function useCompleteLab(pathId: string, week: number): UseMutationResult<LabCompletionDto, Error, string> {
-  const cachePath = useCachePath();
   return useMutation({
     mutationFn: (completion) => completeLab(pathId, week, { completion }),
     onSuccess: ({ path }) => cachePath(path),

@@ -1,5 +1,6 @@
 import type { JobType, ListMatchesParams, MatchSort } from '@/api/generated/api.schemas';
 import type { Option } from '@/components/option-sheet';
+import { RUPEES_PER_LAKH } from '@/lib/format-salary';
 import { JOB_TYPE_LABELS } from '@/lib/labels';
 
 /** A filter that is off is `undefined`. */
@@ -22,7 +23,7 @@ export const TYPE_OPTIONS: Option<JobType | undefined>[] = [
 
 export const SALARY_OPTIONS: Option<number | undefined>[] = [
   { value: undefined, label: 'Any pay' },
-  ...[2, 3, 4, 6, 10].map((lakhs) => ({ value: lakhs * 100_000, label: `₹${lakhs} LPA+` })),
+  ...[2, 3, 4, 6, 10].map((lakhs) => ({ value: lakhs * RUPEES_PER_LAKH, label: `₹${lakhs} LPA+` })),
 ];
 
 export function hasActiveFilter(filters: FeedFilters): boolean {

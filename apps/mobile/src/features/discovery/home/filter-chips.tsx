@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Chip, ChipRow } from '@/components/chip';
 import { OptionSheet } from '@/components/option-sheet';
+import { CitySheet } from '@/features/skills/city-sheet';
 import { JOB_TYPE_LABELS } from '@/lib/labels';
-import { CitySheet } from './city-sheet';
 import { hasActiveFilter, SALARY_OPTIONS, TYPE_OPTIONS, type FeedFiltersProps } from './feed-filters';
 
 export function FilterChips({ filters, onChange }: FeedFiltersProps): ReactElement {
@@ -40,7 +40,13 @@ export function FilterChips({ filters, onChange }: FeedFiltersProps): ReactEleme
         />
       </ChipRow>
       {openSheet === 'city' && (
-        <CitySheet city={city} onChange={(value) => onChange({ ...filters, city: value })} onClose={closeSheet} />
+        <CitySheet
+          title="Where do you want to work?"
+          submitLabel="Show jobs"
+          city={city}
+          onChange={(value) => onChange({ ...filters, city: value })}
+          onClose={closeSheet}
+        />
       )}
       <OptionSheet
         visible={openSheet === 'type'}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useCurrentUser } from '@/api/current-user';
-import { queryClient } from '@/api/query-client';
+import { refetchActiveQueries } from '@/api/query-client';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
 import { SectionHeader } from '@/components/section-header';
@@ -77,7 +77,7 @@ export function HomeScreen(): ReactElement {
         query={query}
         header={header}
         empty={<EmptyFeed isFiltered={searchQuery !== '' || hasActiveFilter(filters)} onClear={clearSearch} />}
-        onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+        onRefresh={refetchActiveQueries}
       />
       {isFilterSheetOpen && (
         <FilterSheet filters={filters} onChange={setFilters} onClose={() => setIsFilterSheetOpen(false)} />

@@ -7,7 +7,7 @@ import { STATUS_LABELS } from '@/lib/labels';
 import { openPlans } from '@/navigation/navigation-ref';
 
 /** A job from a cached list has only its summary. */
-export type ApplicableJob = JobSummaryDto & Partial<Pick<JobDetailDto, 'application' | 'applicationQuota'>>;
+type ApplicableJob = JobSummaryDto & Partial<Pick<JobDetailDto, 'application' | 'applicationQuota'>>;
 
 export function getApplyNote(
   { application, applicationQuota: quota, state }: ApplicableJob,

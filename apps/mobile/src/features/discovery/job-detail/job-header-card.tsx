@@ -4,9 +4,8 @@ import { CompanyAvatar } from '@/components/avatar';
 import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
-import { formatSalary } from '@/lib/format-salary';
 import { joinDetails } from '@/lib/labels';
-import { formatJobTerms } from '../job-labels';
+import { JobTerms } from '../job-terms';
 
 export function JobHeaderCard({ job, children }: PropsWithChildren<{ job: JobSummaryDto }>): ReactElement {
   const isRemoteUnstated = job.remote && !/remote/i.test(job.location);
@@ -21,12 +20,7 @@ export function JobHeaderCard({ job, children }: PropsWithChildren<{ job: JobSum
           <Text color="textSecondary">{joinDetails(job.company.name, job.location, isRemoteUnstated && 'Remote')}</Text>
         </Column>
       </Row>
-      <Row wrap justify="space-between">
-        <Text variant="title">{formatSalary(job)}</Text>
-        <Text variant="caption" color="textSecondary">
-          {formatJobTerms(job)}
-        </Text>
-      </Row>
+      <JobTerms job={job} variant="title" />
       {children}
     </Card>
   );

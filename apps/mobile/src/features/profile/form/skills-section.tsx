@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { saveProfileBodySkillsMax } from '@/api/generated/limits/profiles';
 import { Card } from '@/components/card';
-import { Chip } from '@/components/chip';
 import { Field } from '@/components/field';
 import { IconText } from '@/components/icon-text';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
+import { AddSkillChips } from '@/features/skills/add-skill-chips';
 import { mergeSkills } from '@/features/skills/merge-skills';
 import { useRelatedSkills } from '@/features/skills/queries';
 import { SkillsField } from '@/features/skills/skills-field';
@@ -26,17 +26,7 @@ function SkillOffers({
   if (names.length === 0) return null;
   return (
     <Field label={label}>
-      <Row wrap>
-        {names.map((name) => (
-          <Chip
-            key={name}
-            label={name}
-            trailingIcon="add"
-            accessibilityLabel={`Add ${name}`}
-            onPress={() => onAdd(name)}
-          />
-        ))}
-      </Row>
+      <AddSkillChips names={names} onAdd={onAdd} />
     </Field>
   );
 }

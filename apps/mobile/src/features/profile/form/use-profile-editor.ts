@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useQueryClient } from '@tanstack/react-query';
 import { type RefObject, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { ProfileDto, ResumeSuggestionsDto } from '@/api/generated/api.schemas';
 import { saveProfile } from '@/api/generated/profiles';
+import { queryClient } from '@/api/query-client';
 import { useFormMutation } from '@/api/use-form-mutation';
 import type { SkillsFieldHandle } from '@/features/skills/skills-field';
 import { PROFILE_KEY, type ResumeUpload, useResumeUpload } from '../queries';
@@ -37,7 +37,6 @@ export function useProfileEditor(
   profile: ProfileDto,
   { initialValues, initialAutofill = null, onSaved, onInvalid }: ProfileEditorOptions = {},
 ): ProfileEditor {
-  const queryClient = useQueryClient();
   const skillsFieldRef = useRef<SkillsFieldHandle>(null);
   const [autofill, setAutofill] = useState(initialAutofill);
   const form = useForm({

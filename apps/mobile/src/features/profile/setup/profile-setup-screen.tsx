@@ -1,7 +1,7 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
 import { getCurrentUserKey, useCurrentUser } from '@/api/current-user';
 import type { ProfileDto } from '@/api/generated/api.schemas';
+import { queryClient } from '@/api/query-client';
 import { Button } from '@/components/button';
 import { getVisibleData, QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
@@ -22,7 +22,6 @@ function setStepIndex(stepIndex: number): void {
 }
 
 function ProfileSetupForm({ profile, onClose }: { profile: ProfileDto; onClose: () => void }): ReactElement {
-  const queryClient = useQueryClient();
   const user = useCurrentUser();
   const [restoredDraft] = useState(useSetupDraftStore.getState);
   const stepIndex = useSetupDraftStore((draft) => draft.stepIndex);

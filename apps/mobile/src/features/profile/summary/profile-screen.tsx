@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { downloadOwnResume } from '@/api/generated/profiles';
+import { refetchActiveQueries } from '@/api/query-client';
 import { Button } from '@/components/button';
 import { ListCard } from '@/components/list-row';
 import { QueryView } from '@/components/query-view';
@@ -16,7 +16,6 @@ import { TestScoresCard, WorkStyleCard } from './score-cards';
 
 export function ProfileScreen(): ReactElement {
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
   const query = useProfileQuery();
   const editProfile = (): void => navigation.navigate('ProfileEdit');
 
@@ -25,7 +24,7 @@ export function ProfileScreen(): ReactElement {
       title="Profile"
       leading="none"
       query={query}
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      onRefresh={refetchActiveQueries}
       headerRight={
         <Button
           size="medium"

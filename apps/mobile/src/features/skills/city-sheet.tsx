@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { ChipField } from '@/components/chip-field';
 import { Sheet } from '@/components/sheet';
-import { CityField } from '@/features/skills/city-field';
+import { CityField } from './city-field';
 
 const MAJOR_CITIES = [
   'Bengaluru',
@@ -19,12 +19,15 @@ const MAJOR_CITIES = [
 const CITY_OPTIONS = [{ value: '', label: 'Anywhere' }, ...MAJOR_CITIES.map((city) => ({ value: city, label: city }))];
 
 interface CitySheetProps {
+  title: string;
+  submitLabel: string;
   city?: string;
   onChange: (city: string | undefined) => void;
   onClose: () => void;
 }
 
-export function CitySheet({ city = '', onChange, onClose }: CitySheetProps): ReactElement {
+/** Filters a list by city. `onChange` gets undefined for "Anywhere". */
+export function CitySheet({ title, submitLabel, city = '', onChange, onClose }: CitySheetProps): ReactElement {
   const [typedCity, setTypedCity] = useState(city);
 
   function chooseCity(value: string): void {
@@ -35,11 +38,18 @@ export function CitySheet({ city = '', onChange, onClose }: CitySheetProps): Rea
   return (
     <Sheet
       visible
-      title="Where do you want to work?"
+      title={title}
       onClose={onClose}
-      footer={<Button label="Show jobs" onPress={() => chooseCity(typedCity)} />}
+      footer={<Button label={submitLabel} onPress={() => chooseCity(typedCity)} />}
     >
-      <CityField label="City" placeholder="Any city" value={typedCity} onChange={setTypedCity} />
+      <CityField
+        label="City"
+        placeholder="Any city"
+        value={typedCity}
+        onChange={setTypedCity}
+        returnKeyType="search"
+        onSubmitEditing={() => chooseCity(typedCity)}
+      />
       <ChipField
         background="background"
         label="Popular"
