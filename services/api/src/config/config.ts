@@ -62,5 +62,10 @@ export function InjectConfig(): ParameterDecorator {
 }
 
 export function parseConfig(environment: Environment): Config {
-  return parseEnvironment(configSchema, environment);
+  // The lab server runs candidates' code, so it must not hold the key that signs account deletion links.
+  const schema = configSchema.refine((config) => config.LAB_SECRET_KEY !== config.SECRET_KEY, {
+    path: ['LAB_SECRET_KEY'],
+    error: 'Must differ from SECRET_KEY',
+  });
+  return parseEnvironment(schema, environment);
 }

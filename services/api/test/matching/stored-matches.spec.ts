@@ -1,15 +1,19 @@
 import { addHours } from 'date-fns';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { CandidateProfile, Match, MatchVersion } from '../../src/database/entities/index.js';
 import { MatchingService } from '../../src/matching/matching.service.js';
 import { TaskQueue } from '../../src/tasks/task-queue.js';
 import { createApplication } from '../factories/applications.js';
 import { createJob } from '../factories/jobs.js';
 import { updateJob } from '../factories/matching.js';
+import { importContent, takeTest } from '../factories/mock-tests.js';
+import { getTrainingPath, signCompletion } from '../factories/training.js';
 import { createCandidate, createRecruiter } from '../factories/users.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
+
+beforeAll(() => importContent(server));
 
 async function createMatchedApplication() {
   const candidate = await createCandidate(server);
@@ -47,11 +51,34 @@ describe('the stored match of an application', () => {
 
   it('follows a profile edit', async () => {
     const { candidate, getMatch } = await createMatchedApplication();
-    await server.manager.update(CandidateProfile, candidate.id, { skills: ['Java', 'SQL', 'Docker'] });
+    await candidate.client
+      .put('/me/profile')
+      .send({ skills: ['Java', 'SQL', 'Docker'] })
+      .expect(200);
 
-    await runTask('recompute-candidate-matches', { candidateId: candidate.id });
+    await server.runTasks();
 
     expect((await getMatch()).reason).toContain('all 3 skills');
+  });
+
+  it('follows a test score', async () => {
+    const { candidate, getMatch } = await createMatchedApplication();
+    await takeTest(server, candidate, 17);
+
+    await server.runTasks();
+
+    expect((await getMatch()).reason).toContain('scored 85 in Java');
+  });
+
+  it('follows a completed lab', async () => {
+    const { candidate, getMatch } = await createMatchedApplication();
+    const path = await getTrainingPath(server);
+    const completion = await signCompletion(server, candidate, path, 1);
+    await candidate.client.put(`/training-paths/${path.id}/modules/1/completion`).send({ completion }).expect(200);
+
+    await server.runTasks();
+
+    expect((await getMatch()).reason).toContain('finished 1 Java lab');
   });
 
   it('is recomputed after a change of the vocabulary', async () => {

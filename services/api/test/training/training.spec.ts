@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { ContentImporters } from '../../src/content/content-importers.js';
-import type { TrainingPath } from '../../src/database/entities/index.js';
+import { Entitlement, type TrainingPath } from '../../src/database/entities/index.js';
 import { LAB_TOKEN_LIFETIME_SECONDS } from '../../src/lab-server/lab-tokens.js';
 import { getTrainingPath, signCompletion } from '../factories/training.js';
 import { createCandidate, createRecruiter } from '../factories/users.js';
@@ -17,8 +17,9 @@ beforeAll(async () => {
   path = await getTrainingPath(server);
 });
 
-const enroll = (candidate: Candidate) => candidate.client.put(`/training-paths/${path.id}/enrollment`).expect(200);
-const drop = (candidate: Candidate) => candidate.client.delete(`/training-paths/${path.id}/enrollment`).expect(200);
+const enrollInPath = (candidate: Candidate) =>
+  candidate.client.put(`/training-paths/${path.id}/enrollment`).expect(200);
+const dropPath = (candidate: Candidate) => candidate.client.delete(`/training-paths/${path.id}/enrollment`).expect(200);
 const openLab = (candidate: Candidate, week: number | string) =>
   candidate.client.post(`/training-paths/${path.id}/modules/${week}/lab-session`);
 const sendCompletion = (candidate: Candidate, week: number, completion: string) =>
@@ -33,7 +34,7 @@ async function completeLab(candidate: Candidate, week: number) {
 
 describe('catalog', () => {
   it("lists five paths of 24 weeks with only the candidate's own enrollments", async () => {
-    await enroll(await createCandidate(server));
+    await enrollInPath(await createCandidate(server));
     const candidate = await createCandidate(server);
 
     const { body } = await candidate.client.get('/training-paths').expect(200);
@@ -71,17 +72,17 @@ describe('enrollment', () => {
   it('sets weekly target dates from the local start date', async () => {
     server.clock.setTime(new Date('2027-01-05T00:10:00+05:30'));
 
-    const { body } = await enroll(await createCandidate(server));
+    const { body } = await enrollInPath(await createCandidate(server));
 
     expect([body.modules[0].targetDate, body.modules[23].targetDate]).toEqual(['2027-01-12', '2027-06-22']);
   });
 
   it('keeps the schedule when enrolling twice', async () => {
     const candidate = await createCandidate(server);
-    const { body: firstPath } = await enroll(candidate);
+    const { body: firstPath } = await enrollInPath(candidate);
     server.clock.advanceSeconds(10 * 86_400);
 
-    const { body } = await enroll(candidate);
+    const { body } = await enrollInPath(candidate);
 
     expect(body).toEqual(firstPath);
   });
@@ -90,20 +91,31 @@ describe('enrollment', () => {
     const candidate = await createCandidate(server);
     await completeLab(candidate, 1);
 
-    const { body } = await drop(candidate);
+    const { body } = await dropPath(candidate);
 
     expect(body.enrollment).toMatchObject({ state: 'dropped', labsDone: [1] });
     expect(body.modules[1].targetDate).toBeNull();
+  });
+
+  it('keeps the progress and points after the plan expires', async () => {
+    const candidate = await createCandidate(server, { plan: 'premium' });
+    await completeLab(candidate, 2);
+
+    await server.manager.update(Entitlement, { userId: candidate.id }, { expiresAt: server.clock.now() });
+
+    const { body } = await candidate.client.get(`/training-paths/${path.id}`).expect(200);
+    expect(body.modules[1]).toMatchObject({ done: true, locked: true });
+    expect((await candidate.client.get('/me/rank')).body.standing).toMatchObject({ points: 10 });
   });
 
   it('gives a full week for the next lab on resuming', async () => {
     server.clock.setTime(new Date('2027-01-05T10:00:00+05:30'));
     const candidate = await createCandidate(server);
     await completeLab(candidate, 1);
-    await drop(candidate);
+    await dropPath(candidate);
     server.clock.setTime(new Date('2027-03-01T10:00:00+05:30'));
 
-    const { body } = await enroll(candidate);
+    const { body } = await enrollInPath(candidate);
 
     expect(body).toMatchObject({ enrollment: { state: 'active', labsDone: [1] }, nextWeek: 2 });
     expect(body.modules[1].targetDate).toBe('2027-03-08');
@@ -160,7 +172,7 @@ describe('marking a lab as done', () => {
     const result = await completeLab(candidate, 1);
 
     expect(result).toMatchObject({ pointsGained: 210, path: { enrollment: { state: 'completed' }, nextWeek: null } });
-    expect((await drop(candidate)).body.enrollment.state).toBe('completed');
+    expect((await dropPath(candidate)).body.enrollment.state).toBe('completed');
   });
 
   it.each<[string, (candidate: Candidate) => Promise<string>]>([
