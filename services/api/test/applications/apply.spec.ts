@@ -8,7 +8,7 @@ import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
 
-function apply(candidate, job, body = {}) {
+function applyToJob(candidate, job, body = {}) {
   return candidate.client.post(`/jobs/${job.id}/applications`).send(body);
 }
 
@@ -32,7 +32,7 @@ describe('POST /jobs/{id}/applications', () => {
     const { job } = await createPostedJob(server);
     const candidate = await createCandidate(server);
 
-    const { body } = await apply(candidate, job, { coverNote: ' I built a ledger. ' }).expect(201);
+    const { body } = await applyToJob(candidate, job, { coverNote: ' I built a ledger. ' }).expect(201);
 
     expect(body).toMatchObject({
       status: 'applied',
@@ -46,7 +46,7 @@ describe('POST /jobs/{id}/applications', () => {
   it('shows the recruiter the match score that the candidate sees', async () => {
     const { recruiter, job } = await createPostedJob(server);
     const candidate = await createCandidate(server);
-    await apply(candidate, job).expect(201);
+    await applyToJob(candidate, job).expect(201);
 
     const { body: feed } = await candidate.client.get(`/jobs/${job.id}`).expect(200);
     const { body: applicants } = await recruiter.client.get(`/jobs/${job.id}/applications`).expect(200);
@@ -58,7 +58,7 @@ describe('POST /jobs/{id}/applications', () => {
     const { recruiter, job } = await createPostedJob(server);
     const event = waitForEvent(await connectSocket(server.origin, recruiter.sessionToken), 'applicants:changed');
 
-    await apply(await createCandidate(server), job).expect(201);
+    await applyToJob(await createCandidate(server), job).expect(201);
 
     expect(await event).toEqual({ jobId: job.id });
     expect(await server.manager.findBy(Notification, { userId: recruiter.id })).toMatchObject([
@@ -69,7 +69,7 @@ describe('POST /jobs/{id}/applications', () => {
   it('refuses an incomplete profile', async () => {
     const { job } = await createPostedJob(server);
 
-    const { body } = await apply(await createCandidate(server, { complete: false }), job).expect(409);
+    const { body } = await applyToJob(await createCandidate(server, { complete: false }), job).expect(409);
 
     expect(body.code).toBe('profile_incomplete');
   });
@@ -77,7 +77,7 @@ describe('POST /jobs/{id}/applications', () => {
   it('refuses a candidate with no profile', async () => {
     const { job } = await createPostedJob(server);
 
-    const { body } = await apply(await createUser(server, { role: 'candidate' }), job).expect(409);
+    const { body } = await applyToJob(await createUser(server, { role: 'candidate' }), job).expect(409);
 
     expect(body.code).toBe('profile_incomplete');
   });
@@ -89,7 +89,7 @@ describe('POST /jobs/{id}/applications', () => {
   ])('refuses a %s job', async (_name, fields, expectedCode) => {
     const job = await createJob(server, await createRecruiter(server), fields);
 
-    const { body } = await apply(await createCandidate(server), job);
+    const { body } = await applyToJob(await createCandidate(server), job);
 
     expect(body.code).toBe(expectedCode);
   });
@@ -97,7 +97,7 @@ describe('POST /jobs/{id}/applications', () => {
   it('refuses a recruiter', async () => {
     const { recruiter, job } = await createPostedJob(server);
 
-    await apply(recruiter, job).expect(403);
+    await applyToJob(recruiter, job).expect(403);
   });
 
   it.each([
@@ -106,7 +106,7 @@ describe('POST /jobs/{id}/applications', () => {
   ])('names the field when the cover note has %s', async (_name, coverNote) => {
     const { job } = await createPostedJob(server);
 
-    const { body } = await apply(await createCandidate(server), job, { coverNote }).expect(400);
+    const { body } = await applyToJob(await createCandidate(server), job, { coverNote }).expect(400);
 
     expect(Object.keys(body.fieldErrors)).toEqual(['coverNote']);
   });
@@ -115,7 +115,7 @@ describe('POST /jobs/{id}/applications', () => {
     const { job } = await createPostedJob(server);
     const candidate = await createCandidate(server);
 
-    const responses = await Promise.all(Array.from({ length: 20 }, () => apply(candidate, job)));
+    const responses = await Promise.all(Array.from({ length: 20 }, () => applyToJob(candidate, job)));
 
     expect(responses.filter(({ status }) => status === 201)).toHaveLength(1);
     expect(responses.filter(({ body }) => body.code === 'already_applied')).toHaveLength(19);
@@ -125,7 +125,7 @@ describe('POST /jobs/{id}/applications', () => {
   it('allows no second application after a withdrawal', async () => {
     const { candidate, job } = await createJobWithApplicant(server, { status: 'withdrawn' });
 
-    const { body } = await apply(candidate, job).expect(409);
+    const { body } = await applyToJob(candidate, job).expect(409);
 
     expect(body.code).toBe('already_applied');
   });
@@ -135,7 +135,7 @@ describe('the monthly quota', () => {
   it('holds a Free candidate to 10 under simultaneous requests', async () => {
     const candidate = await createCandidate(server);
 
-    const responses = await Promise.all((await createJobs(20)).map((job) => apply(candidate, job)));
+    const responses = await Promise.all((await createJobs(20)).map((job) => applyToJob(candidate, job)));
 
     expect(responses.filter(({ body }) => body.code === 'plan_limit_reached')).toHaveLength(10);
     expect(await countApplications(candidate)).toBe(10);
@@ -146,24 +146,24 @@ describe('the monthly quota', () => {
     const [tenthJob, eleventhJob] = await createJobs(2);
     await createApplication(server, candidate, tenthJob, { status: 'withdrawn' });
 
-    await apply(candidate, eleventhJob).expect(403);
+    await applyToJob(candidate, eleventhJob).expect(403);
   });
 
   it('resets at midnight IST on the first of the month', async () => {
     server.clock.setTime(new Date('2031-03-31T23:50:00+05:30'));
     const candidate = await createCandidateWithApplications(10);
     const { job } = await createPostedJob(server);
-    await apply(candidate, job).expect(403);
+    await applyToJob(candidate, job).expect(403);
 
     server.clock.setTime(new Date('2031-04-01T00:10:00+05:30'));
 
-    await apply(candidate, job).expect(201);
+    await applyToJob(candidate, job).expect(201);
   });
 
   it('does not limit a Premium candidate', async () => {
     const candidate = await createCandidateWithApplications(10, { plan: 'premium' });
     const { job } = await createPostedJob(server);
 
-    await apply(candidate, job).expect(201);
+    await applyToJob(candidate, job).expect(201);
   });
 });

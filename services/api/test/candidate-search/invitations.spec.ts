@@ -17,7 +17,7 @@ async function createInvitationParties({ plan = 'pro', state = 'open', searchabl
   };
 }
 
-function invite({ recruiter, job, candidate }) {
+function inviteCandidate({ recruiter, job, candidate }) {
   return recruiter.client.post(`/jobs/${job.id}/invitations`).send({ candidateId: candidate.id });
 }
 
@@ -36,7 +36,7 @@ async function useInvitations({ recruiter, candidate }, invitationCount) {
 it('notifies the candidate once, however often it is sent', async () => {
   const parties = await createInvitationParties();
 
-  await Promise.all(Array.from({ length: 5 }, () => invite(parties).expect(204)));
+  await Promise.all(Array.from({ length: 5 }, () => inviteCandidate(parties).expect(204)));
 
   expect((await parties.candidate.client.get('/notifications')).body.items).toMatchObject([
     { type: 'invitation', jobId: parties.job.id },
@@ -47,7 +47,7 @@ it('notifies the candidate once, however often it is sent', async () => {
 it('marks the candidate as invited in the results', async () => {
   const parties = await createInvitationParties();
 
-  await invite(parties);
+  await inviteCandidate(parties);
 
   const { body } = await parties.recruiter.client.get('/candidates?limit=100');
   expect(body.items.find(({ id }) => id === parties.candidate.id).invitedJobIds).toEqual([parties.job.id]);
@@ -59,7 +59,7 @@ it.each([
   [{ state: 'closed' }, 'job_not_open'],
   [{ searchable: false }, 'not_found'],
 ])('refuses %j with %s', async (options, expectedCode) => {
-  const { body } = await invite(await createInvitationParties(options));
+  const { body } = await inviteCandidate(await createInvitationParties(options));
 
   expect(body.code).toBe(expectedCode);
 });
@@ -68,20 +68,20 @@ it('refuses a candidate who hid the company', async () => {
   const parties = await createInvitationParties();
   await parties.candidate.client.put(`/me/hidden-companies/${parties.recruiter.companyId}`);
 
-  await invite(parties).expect(404);
+  await inviteCandidate(parties).expect(404);
 });
 
 it('refuses a candidate who has applied', async () => {
   const parties = await createInvitationParties();
   await createApplication(server, parties.candidate, parties.job);
 
-  expect((await invite(parties)).body.code).toBe('invitee_already_applied');
+  expect((await inviteCandidate(parties)).body.code).toBe('invitee_already_applied');
 });
 
 it("refuses another recruiter's job", async () => {
   const parties = await createInvitationParties();
 
-  await invite({ ...parties, recruiter: await createRecruiter(server, { plan: 'pro' }) }).expect(404);
+  await inviteCandidate({ ...parties, recruiter: await createRecruiter(server, { plan: 'pro' }) }).expect(404);
 });
 
 it('holds the daily limit under concurrent requests', async () => {
@@ -90,7 +90,7 @@ it('holds the daily limit under concurrent requests', async () => {
   await useInvitations(parties, DAILY_INVITATION_LIMIT - 1);
   const candidates = await Promise.all(Array.from({ length: 5 }, () => createCandidate(server, { searchable: true })));
 
-  const responses = await Promise.all(candidates.map((candidate) => invite({ ...parties, candidate })));
+  const responses = await Promise.all(candidates.map((candidate) => inviteCandidate({ ...parties, candidate })));
 
   expect(responses.filter(({ body }) => body.code === 'invitation_limit_reached')).toHaveLength(4);
 });
@@ -99,9 +99,9 @@ it('resets the limit at midnight in India', async () => {
   server.clock.setTime(new Date('2027-03-01T23:50:00+05:30'));
   const parties = await createInvitationParties();
   await useInvitations(parties, DAILY_INVITATION_LIMIT);
-  await invite(parties).expect(409);
+  await inviteCandidate(parties).expect(409);
 
   server.clock.advanceSeconds(20 * 60);
 
-  await invite(parties).expect(204);
+  await inviteCandidate(parties).expect(204);
 });
