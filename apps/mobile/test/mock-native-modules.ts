@@ -35,3 +35,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
+
+// A debounced value would change from a timer, outside the test's act() calls.
+jest.mock('use-debounce', () => ({ ...jest.requireActual('use-debounce'), useDebounce: (value) => [value] }));
+
+// jest-expo's mock of the native module lacks the function that this calls.
+jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), performAndroidHapticsAsync: jest.fn() }));

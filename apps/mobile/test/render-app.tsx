@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { Adapters } from '@/adapters/adapters';
 import { CurrentUserContext } from '@/api/current-user';
 import type { UserDto } from '@/api/generated/api.schemas';
@@ -53,6 +53,8 @@ export async function renderApp(options: RenderOptions = {}) {
   const { App } = jest.requireActual('@/app');
   const adapters = await prepareAdapters(options);
   await renderAndSettle(<App adapters={adapters} />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  await act(async () => undefined);
   return { adapters };
 }
 

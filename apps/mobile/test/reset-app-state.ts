@@ -1,3 +1,4 @@
+import 'react-native-worklets';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
@@ -11,6 +12,10 @@ configure({ asyncUtilTimeout: 20_000 });
 
 // Query updates arrive from timers, outside the test's own act() calls.
 notifyManager.setNotifyFunction((notify) => act(notify));
+
+// So do FlashList's, from animation frames. The mock of react-native-worklets sets this global when it is imported.
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) => requestFrame((time) => void act(() => void callback(time)));
 
 // A finite gcTime leaves a timer that keeps Jest from exiting.
 const { queries, mutations } = queryClient.getDefaultOptions();
