@@ -23,7 +23,7 @@ const configSchema = z.object({
   SECRET_KEY: secretSchema,
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   TIME_ZONE: z.string().refine(isTimeZone, 'Expected an IANA time zone').default('Asia/Kolkata'),
-  USER_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(120_000),
+  USER_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(12_000),
   LOG_LEVEL: logLevelSchema,
   METRICS_PORT: portSchema.optional(),
   METRICS_HOST: z.string().default('127.0.0.1'),

@@ -1,7 +1,7 @@
 import { addDays, format } from 'date-fns';
-import { openApp } from '../support/app';
-import { createCandidate, createJob, createRecruiter } from '../support/factories';
-import { expect, test } from '../support/fixtures';
+import { openApp } from './support/app';
+import { createCandidate, createJob, createRecruiter } from './support/factories';
+import { expect, test } from './support/fixtures';
 
 test.use({ isolatesDatabase: true });
 
