@@ -23,6 +23,6 @@ export class CandidateSearchService {
 
     await this.rateLimitsService.countRequest('matchSearchesPerRecruiter', recruiter.id);
     const job = await findOwnJob(this.dataSource.manager, recruiter.id, query.jobId);
-    return this.matchSearchService.searchCandidates(job, query);
+    return this.matchSearchService.searchCandidates(recruiter.id, job, query);
   }
 }

@@ -5,14 +5,14 @@ import { Clock } from '../common/clock.js';
 import { createPage, decodeCursor } from '../common/pagination.js';
 import { SqlParameters } from '../common/sql-parameters.js';
 import type { Job } from '../database/entities/index.js';
+import { queryPrepared } from '../database/query-prepared.js';
 import { buildMatchCandidateSql } from '../matching/match-candidate-sql.js';
 import { MatchingService } from '../matching/matching.service.js';
 import type { JobTable } from '../matching/scoring/job-table.js';
 import type { MatchCandidate } from '../matching/scoring/match-inputs.js';
 import { createJobTable, getMaxScore, type MatchScorer } from '../matching/scoring/match-scorer.js';
-import { STANDING_ORDER_SQL } from '../rankings/rank-sql.js';
 import { getSkillKey } from '../skills/skill-vocabulary.js';
-import { buildCandidateColumnsSql, buildFilterSql, type CandidateRow } from './candidate-sql.js';
+import { buildFilterSql, buildStandingsSql, loadCandidateRows } from './candidate-sql.js';
 import type { CandidateResultPageDto, CandidateSearchQueryDto } from './dto/candidate-search.dto.js';
 
 const CURSOR_SCHEMA = z.object({ score: z.int(), points: z.int(), id: z.guid() });
@@ -25,7 +25,7 @@ type ScoredCandidate = SortKey & { scorer: MatchScorer };
 /** Bounds the processor time of one request. */
 export const MAX_SCORED_COUNT = 5000;
 /** Each batch is one query, so other requests run between batches. */
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 50;
 
 function compareSortKeys(first: SortKey, second: SortKey): number {
   return (
@@ -61,12 +61,18 @@ export class MatchSearchService {
     private readonly matchingService: MatchingService,
   ) {}
 
-  async searchCandidates(job: Job, query: CandidateSearchQueryDto): Promise<CandidateResultPageDto> {
-    const { best, exhaustive } = await this.findBestCandidates(job, query);
+  async searchCandidates(
+    recruiterId: string,
+    job: Job,
+    query: CandidateSearchQueryDto,
+  ): Promise<CandidateResultPageDto> {
+    const { best, exhaustive } = await this.findBestCandidates(recruiterId, job, query);
     const { items, nextCursor } = createPage(best, query.limit, ({ score, points, id }) => ({ score, points, id }));
-    const rows = await this.dataSource.query<CandidateRow[]>(
-      `SELECT ${buildCandidateColumnsSql('$1', '$2')} FROM candidate_profiles profile WHERE profile.user_id = ANY ($3)`,
-      [job.companyId, this.clock.now(), items.map(({ id }) => id)],
+    const rows = await loadCandidateRows(
+      this.dataSource.manager,
+      recruiterId,
+      items.map(({ id }) => id),
+      this.clock.now(),
     );
     const results = items.flatMap(({ id, score, scorer }) => {
       const row = rows.find((candidate) => candidate.id === id);
@@ -77,6 +83,7 @@ export class MatchSearchService {
 
   /** Returns the first `query.limit + 1` candidates after the cursor. Every page draws on the same sequence of candidates. */
   private async findBestCandidates(
+    recruiterId: string,
     job: Job,
     query: CandidateSearchQueryDto,
   ): Promise<{ best: ScoredCandidate[]; exhaustive: boolean }> {
@@ -91,7 +98,7 @@ export class MatchSearchService {
       const maxScore = getMaxScore(sharedCount, job.skills.length);
       if (!canReachPage({ score: maxScore, points: Infinity, id: '' })) break;
 
-      const keys = await this.findCandidateKeys(job, query, sharedCount);
+      const keys = await this.findCandidateKeys(recruiterId, job, query, sharedCount);
       while (keys.length > 0 && canReachPage({ ...keys[0], score: maxScore })) {
         if (scoredCount === MAX_SCORED_COUNT) return { best, exhaustive: false };
         const batch = keys.splice(0, Math.min(BATCH_SIZE, MAX_SCORED_COUNT - scoredCount));
@@ -106,17 +113,17 @@ export class MatchSearchService {
   }
 
   /** Returns the candidates who have exactly `sharedCount` of the job's skills, in the order of tied scores. */
-  private findCandidateKeys(job: Job, query: CandidateSearchQueryDto, sharedCount: number): Promise<CandidateKey[]> {
+  private findCandidateKeys(
+    recruiterId: string,
+    job: Job,
+    query: CandidateSearchQueryDto,
+    sharedCount: number,
+  ): Promise<CandidateKey[]> {
     const parameters = new SqlParameters();
-    const rankCondition = query.maxRank
-      ? `profile.user_id IN (
-           SELECT candidate_id FROM rank_standings WHERE track = 'overall' ORDER BY ${STANDING_ORDER_SQL} LIMIT ${parameters.add(query.maxRank)}
-         )`
-      : 'true';
     return this.dataSource.query(
       `SELECT profile.user_id AS id, COALESCE(standing.points, 0) AS points FROM candidate_profiles profile
-       LEFT JOIN rank_standings standing ON standing.candidate_id = profile.user_id AND standing.track = 'overall'
-       WHERE ${buildFilterSql(parameters.add(job.companyId), query, parameters)} AND ${rankCondition}
+       ${query.maxRank ? 'JOIN' : 'LEFT JOIN'} ${buildStandingsSql(query.maxRank, parameters)} ON standing.candidate_id = profile.user_id
+       WHERE ${buildFilterSql(recruiterId, query, parameters)}
          AND ${buildSharedCountSql(job.skills.map(getSkillKey), sharedCount, parameters)}
        ORDER BY points DESC, id LIMIT ${MAX_SCORED_COUNT + 1}`,
       parameters.values,
@@ -124,7 +131,8 @@ export class MatchSearchService {
   }
 
   private async scoreCandidates(keys: CandidateKey[], jobTable: JobTable): Promise<ScoredCandidate[]> {
-    const rows = await this.dataSource.query<(CandidateKey & { candidate: MatchCandidate })[]>(
+    const rows = await queryPrepared<CandidateKey & { candidate: MatchCandidate }>(
+      this.dataSource.manager,
       `SELECT batch.*, ${buildMatchCandidateSql('batch.id')} AS candidate
        FROM unnest($1::uuid[], $2::int[]) AS batch (id, points)`,
       [keys.map(({ id }) => id), keys.map(({ points }) => points)],

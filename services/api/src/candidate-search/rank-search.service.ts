@@ -4,10 +4,8 @@ import { z } from 'zod';
 import { Clock } from '../common/clock.js';
 import { createPage, decodeCursor, timeAndIdCursorSchema } from '../common/pagination.js';
 import { SqlParameters } from '../common/sql-parameters.js';
-import { queryPrepared } from '../database/query-prepared.js';
-import { buildCompanyIdSql } from '../jobs/job-ownership-sql.js';
 import { STANDING_ORDER_SQL } from '../rankings/rank-sql.js';
-import { buildCandidateColumnsSql, buildFilterSql, type CandidateRow } from './candidate-sql.js';
+import { buildFilterSql, buildStandingsSql, loadCandidateRows } from './candidate-sql.js';
 import type { CandidateResultPageDto, CandidateSearchQueryDto } from './dto/candidate-search.dto.js';
 
 const RANKED_CURSOR_SCHEMA = z.object({ points: z.int32(), tieBreakers: timeAndIdCursorSchema });
@@ -15,9 +13,12 @@ const RANKED_CURSOR_SCHEMA = z.object({ points: z.int32(), tieBreakers: timeAndI
 const CURSOR_SCHEMA = z.union([RANKED_CURSOR_SCHEMA, z.guid()]);
 
 type RankedCursor = z.infer<typeof RANKED_CURSOR_SCHEMA>;
-type RankedRow = CandidateRow & { points?: number; reachedAt?: Date };
+type CandidateKey = { id: string; points?: number; reachedAt?: Date };
 
-/** Lists candidates in leaderboard order, followed by the unranked ones. */
+/**
+ * Lists candidates in leaderboard order, followed by the unranked ones. The searches are not prepared: the best plan
+ * depends on how common the skill and the city are.
+ */
 @Injectable()
 export class RankSearchService {
   constructor(
@@ -28,51 +29,50 @@ export class RankSearchService {
   async searchCandidates(recruiterId: string, query: CandidateSearchQueryDto): Promise<CandidateResultPageDto> {
     const cursor = decodeCursor(query.cursor, CURSOR_SCHEMA);
     const isPastRanked = typeof cursor === 'string';
-    const rankedRows = isPastRanked ? [] : await this.findRanked(recruiterId, query, cursor);
-    // The rows are in rank order, so the cut-off needs no condition in the query.
-    const rows = rankedRows.filter(({ rank }) => !query.maxRank || (rank !== null && rank <= query.maxRank));
-    if (rows.length <= query.limit && !query.maxRank) {
-      rows.push(...(await this.findUnranked(recruiterId, query, isPastRanked ? cursor : undefined)));
+    const keys = isPastRanked ? [] : await this.findRanked(recruiterId, query, cursor);
+    if (keys.length <= query.limit && !query.maxRank) {
+      keys.push(...(await this.findUnranked(recruiterId, query, isPastRanked ? cursor : undefined)));
     }
 
-    const { items, nextCursor } = createPage(rows, query.limit, ({ id, points, reachedAt }) =>
+    const { items, nextCursor } = createPage(keys, query.limit, ({ id, points, reachedAt }) =>
       reachedAt ? { points, tieBreakers: [reachedAt, id] } : id,
     );
-    return {
-      items: items.map(({ points: _points, reachedAt: _reachedAt, ...row }) => ({ ...row, match: null })),
-      nextCursor,
-      exhaustive: true,
-    };
+    const rows = await loadCandidateRows(
+      this.dataSource.manager,
+      recruiterId,
+      items.map(({ id }) => id),
+      this.clock.now(),
+    );
+    return { items: rows.map((row) => ({ ...row, match: null })), nextCursor, exhaustive: true };
   }
 
-  private findRanked(recruiterId: string, query: CandidateSearchQueryDto, cursor?: RankedCursor): Promise<RankedRow[]> {
+  private findRanked(
+    recruiterId: string,
+    query: CandidateSearchQueryDto,
+    cursor?: RankedCursor,
+  ): Promise<CandidateKey[]> {
     const parameters = new SqlParameters();
-    const companyId = buildCompanyIdSql(parameters.add(recruiterId));
     let afterCursor = 'true';
     if (cursor) {
       const points = parameters.add(cursor.points);
       const tieBreakers = cursor.tieBreakers.map((value) => parameters.add(value)).join(', ');
       afterCursor = `points <= ${points} AND (points < ${points} OR (reached_at, candidate_id) > (${tieBreakers}))`;
     }
-    return queryPrepared(
-      this.dataSource.manager,
-      `SELECT ${buildCandidateColumnsSql(companyId, parameters.add(this.clock.now()))}, points, reached_at AS "reachedAt"
-       FROM rank_standings JOIN candidate_profiles profile ON profile.user_id = candidate_id
-       WHERE track = 'overall' AND ${afterCursor} AND ${buildFilterSql(companyId, query, parameters)}
+    return this.dataSource.query(
+      `SELECT candidate_id AS id, points, reached_at AS "reachedAt"
+       FROM ${buildStandingsSql(query.maxRank, parameters)} JOIN candidate_profiles profile ON profile.user_id = candidate_id
+       WHERE ${afterCursor} AND ${buildFilterSql(recruiterId, query, parameters)}
        ORDER BY ${STANDING_ORDER_SQL} LIMIT ${parameters.add(query.limit + 1)}`,
       parameters.values,
     );
   }
 
-  private findUnranked(recruiterId: string, query: CandidateSearchQueryDto, afterId?: string): Promise<CandidateRow[]> {
+  private findUnranked(recruiterId: string, query: CandidateSearchQueryDto, afterId?: string): Promise<CandidateKey[]> {
     const parameters = new SqlParameters();
-    const companyId = buildCompanyIdSql(parameters.add(recruiterId));
     const afterCursor = afterId ? `profile.user_id > ${parameters.add(afterId)}` : 'true';
-    return queryPrepared(
-      this.dataSource.manager,
-      `SELECT ${buildCandidateColumnsSql(companyId, parameters.add(this.clock.now()))}
-       FROM candidate_profiles profile
-       WHERE ${afterCursor} AND ${buildFilterSql(companyId, query, parameters)}
+    return this.dataSource.query(
+      `SELECT profile.user_id AS id FROM candidate_profiles profile
+       WHERE ${afterCursor} AND ${buildFilterSql(recruiterId, query, parameters)}
          AND NOT EXISTS (SELECT FROM rank_standings WHERE candidate_id = profile.user_id AND track = 'overall')
        ORDER BY profile.user_id LIMIT ${parameters.add(query.limit + 1)}`,
       parameters.values,

@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { addDays, addMonths, format, startOfDay, startOfMonth } from 'date-fns';
+import { addDays, addMonths, startOfDay, startOfMonth } from 'date-fns';
 
 export interface Period {
   start: Date;
@@ -30,9 +30,14 @@ export const getCalendarMonth: FindPeriod = reuseLatestPeriod((instant, timeZone
   return { start: new Date(start), end: new Date(addMonths(start, 1)) };
 });
 
+const dateFormatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
 /** Returns the date of `instant` in `timeZone` as YYYY-MM-DD. */
 export function formatCalendarDate(instant: Date, timeZone: string): string {
-  return format(new TZDate(instant, timeZone), 'yyyy-MM-dd');
+  // Swedish dates are in ISO 8601. A reused formatter is far faster than date-fns with a TZDate.
+  const dateFormat = dateFormatsByTimeZone.get(timeZone) ?? new Intl.DateTimeFormat('sv-SE', { timeZone });
+  dateFormatsByTimeZone.set(timeZone, dateFormat);
+  return dateFormat.format(instant);
 }
 
 export function getCalendarYear(instant: Date, timeZone: string): number {

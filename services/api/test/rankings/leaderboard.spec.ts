@@ -85,14 +85,16 @@ describe('leaderboard', () => {
       index: fc.nat(5),
       track: fc.constantFrom('java', 'react'),
       score: fc.constantFrom(0, 20, 40, 60),
+      // Ties are counted by week, so some must span weeks.
+      delaySeconds: fc.constantFrom(1, 3 * 24 * 3600),
     });
 
     const property = fc.asyncProperty(fc.array(scoreUpdate, { minLength: 5, maxLength: 25 }), async (updates) => {
       await clearScores();
       const models = candidates.map(() => ({ java: 0, react: 0, reachedAtStep: 0 }));
-      for (const [step, { index, track, score }] of updates.entries()) {
+      for (const [step, { index, track, score, delaySeconds }] of updates.entries()) {
         if (models[index][track] !== score) Object.assign(models[index], { [track]: score, reachedAtStep: step });
-        server.clock.advanceSeconds(1);
+        server.clock.advanceSeconds(delaySeconds);
         await setBestScore(server, candidates[index], track, score);
       }
       const sortedModels = models

@@ -54,11 +54,11 @@ function combineEvidence(first: number, second: number): number {
 }
 
 function getTrackResults(candidate: MatchCandidate): TrackResult[] {
-  return TRACK_VOCABULARY.map((track) => {
-    const testScore = candidate.testScores[track.id] ?? 0;
-    const labCount = candidate.labCounts[track.id] ?? 0;
+  return TRACK_VOCABULARY.map(({ id, label, skills }) => {
+    const testScore = candidate.testScores[id] ?? 0;
+    const labCount = candidate.labCounts[id] ?? 0;
     const testProof = Math.max(0, testScore - CHANCE_TEST_SCORE) / (100 - CHANCE_TEST_SCORE);
-    return { ...track, testScore, labCount, proof: combineEvidence(testProof, Math.min(1, labCount / WEEKS_PER_PATH)) };
+    return { id, label, skills, testScore, labCount, proof: combineEvidence(testProof, Math.min(1, labCount / WEEKS_PER_PATH)) };
   }).filter((result) => result.proof > 0);
 }
 

@@ -39,7 +39,8 @@ export class InvertedIndex {
   sumValues(valuesByKey: Iterable<[string, number]>): Float32Array {
     const sums = new Float32Array(this.postingsByRow.length);
     for (const [key, value] of valuesByKey) {
-      for (const row of this.getRows(key)) sums[row] += value;
+      const rows = this.getRows(key);
+      for (let index = 0; index < rows.length; index++) sums[rows[index]] += value;
     }
     return sums;
   }
@@ -48,7 +49,8 @@ export class InvertedIndex {
   countKeys(keys: string[]): Uint8ClampedArray {
     const counts = new Uint8ClampedArray(this.postingsByRow.length);
     for (const key of new Set(keys)) {
-      for (const row of this.getRows(key)) counts[row]++;
+      const rows = this.getRows(key);
+      for (let index = 0; index < rows.length; index++) counts[rows[index]]++;
     }
     return counts;
   }

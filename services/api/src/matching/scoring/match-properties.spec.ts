@@ -67,6 +67,19 @@ describe('for any candidate and job', () => {
     fc.assert(property, SETTINGS);
   });
 
+  it('the bound by which the feed skips jobs admits the real score', () => {
+    const property = fc.property(candidates, jobs, (candidate, job) => {
+      const scorer = new MatchScorer(
+        { ...candidate, skills: [...candidate.skills, job.skills[0]] },
+        createJobTable([job]),
+      );
+
+      expect(scorer.canReachScore(0, scorer.getScore(0))).toBe(true);
+    });
+
+    fc.assert(property, SETTINGS);
+  });
+
   it('name and college never change the match', () => {
     const property = fc.property(candidates, jobs, roleText, roleText, (candidate, job, name, college) => {
       expect(computeMatch({ ...candidate, name, college }, job)).toEqual(computeMatch(candidate, job));

@@ -20,6 +20,7 @@ export interface MatchScorerOptions {
 
 const OVERLAP_WEIGHT = 0.6;
 const FIT_WEIGHT = 0.4;
+const MAX_FIT_POINTS = 100 * FIT_WEIGHT;
 const FALLBACK_REASON = 'Skill overlap';
 
 const createVocabularyFit: FitFunction = (candidate, jobs) => new VocabularyFit(candidate, jobs);
@@ -68,7 +69,11 @@ export class MatchScorer {
 
   /** Returns false if the row's score is certainly below `score`. It costs a small part of `getScore`. */
   canReachScore(row: number, score: number): boolean {
-    return getMaxScore(this.sharedSkillCounts[row], this.jobs.getCell(row, Column.skillCount)) >= score;
+    const sharedCount = this.sharedSkillCounts[row];
+    // The inequality of `getMaxScore` without its division and rounding, with a margin of one point.
+    return (
+      100 * OVERLAP_WEIGHT * sharedCount >= (score - 1 - MAX_FIT_POINTS) * this.jobs.getCell(row, Column.skillCount)
+    );
   }
 
   getResult(row: number): MatchResult {
@@ -106,7 +111,7 @@ export class MatchScorer {
 
 /** Returns the highest score that a candidate with `sharedCount` of a job's `skillCount` skills can have. */
 export function getMaxScore(sharedCount: number, skillCount: number): number {
-  return Math.round(OVERLAP_WEIGHT * ((100 * sharedCount) / Math.max(1, skillCount)) + FIT_WEIGHT * 100);
+  return Math.round(OVERLAP_WEIGHT * ((100 * sharedCount) / Math.max(1, skillCount)) + MAX_FIT_POINTS);
 }
 
 export function createJobTable(jobs: MatchJob[]): JobTable {
