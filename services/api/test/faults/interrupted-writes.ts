@@ -1,8 +1,7 @@
 import { expect } from 'vitest';
 import { createApplicant, createPostedJob } from '../factories/applications.js';
 import { createCandidate } from '../factories/users.js';
-import type { TestServer } from '../support/test-server.js';
-import type { Replica } from './replica.js';
+import { createApiClient, type TestServer } from '../support/test-server.js';
 
 const WRITE_COUNT_PER_KIND = 15;
 const RESPONSE_COUNT_BEFORE_FAULT = 4;
@@ -17,7 +16,8 @@ export async function createWrites(server: TestServer) {
     const candidate = await createCandidate(server);
     writes.push(
       {
-        send: (replica: Replica) => replica.createClient(candidate).post(`/jobs/${job.id}/applications`).send({}),
+        send: (origin: string) =>
+          createApiClient(origin, candidate.sessionToken).post(`/jobs/${job.id}/applications`).send({}),
         countEffects: async () => [
           await countRows('SELECT FROM applications WHERE candidate_id = $1', candidate.id),
           await countRows(
@@ -27,8 +27,10 @@ export async function createWrites(server: TestServer) {
         ],
       },
       {
-        send: (replica: Replica) =>
-          replica.createClient(recruiter).put(`/applications/${application.id}/status`).send({ status: 'shortlisted' }),
+        send: (origin: string) =>
+          createApiClient(origin, recruiter.sessionToken)
+            .put(`/applications/${application.id}/status`)
+            .send({ status: 'shortlisted' }),
         countEffects: async () => [
           await countRows(
             `SELECT FROM applications, jsonb_array_elements(history) event WHERE id = $1 AND event->>'status' = 'shortlisted'`,
@@ -43,22 +45,22 @@ export async function createWrites(server: TestServer) {
 }
 
 /** Sends all writes at once, and calls `causeFault` after the first few responses. A lost response is `undefined`. */
-export function sendWithFault(writes, replica: Replica, causeFault: () => unknown) {
+export function sendWithFault(writes, origin: string, causeFault: () => unknown) {
   let responseCount = 0;
   return Promise.all(
     writes.map(async (write) => {
-      const response = await write.send(replica).catch(() => undefined);
+      const response = await write.send(origin).catch(() => undefined);
       if (++responseCount === RESPONSE_COUNT_BEFORE_FAULT) await causeFault();
       return response;
     }),
   );
 }
 
-/** Checks that acknowledged writes survived, and that repeating the others on `replica` stores each exactly once. */
-export async function expectEachWriteOnce(writes, responses, replica: Replica) {
+/** Checks that acknowledged writes survived, and that repeating the others at `origin` stores each exactly once. */
+export async function expectEachWriteOnce(writes, responses, origin: string) {
   expect(responses.some((response) => response?.ok)).toBe(true);
   for (const [index, write] of writes.entries()) {
-    if (!responses[index]?.ok) expect((await write.send(replica)).status).toBeOneOf([200, 201, 409]);
+    if (!responses[index]?.ok) expect((await write.send(origin)).status).toBeOneOf([200, 201, 409]);
     expect(await write.countEffects()).toEqual([1, 1]);
   }
 }

@@ -132,11 +132,11 @@ describe('a database outage', () => {
   it('loses no acknowledged write and duplicates none', async () => {
     const writes = await createWrites(server);
 
-    const responses = await sendWithFault(writes, replica, () => databaseProxy.cut());
+    const responses = await sendWithFault(writes, replica.origin, () => databaseProxy.cut());
     databaseProxy.restore();
 
     for (const response of responses) expect(response?.status).toBeOneOf([200, 201, 503]);
-    await expectEachWriteOnce(writes, responses, replica);
+    await expectEachWriteOnce(writes, responses, replica.origin);
   });
 
   it('resumes a task whose result could not be written', async () => {
