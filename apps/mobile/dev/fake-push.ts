@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { io } from 'socket.io-client';
-import { pushDataSchema, type Push, type PushPermission } from '@/adapters/push';
+import { PUSH_DATA_SCHEMA, type Push, type PushPermission } from '@/adapters/push';
 
 /** Set it to "blocked" to act as a user who refused. */
 const PERMISSION_KEY = 'dev:push-permission';
@@ -47,7 +47,7 @@ export function createFakePush(apiUrl: string): Push {
     onOpen(listener) {
       void AsyncStorage.getItem(LAUNCH_DATA_KEY).then(async (json) => {
         await AsyncStorage.removeItem(LAUNCH_DATA_KEY);
-        if (json) listener(pushDataSchema.parse(JSON.parse(json)));
+        if (json) listener(PUSH_DATA_SCHEMA.parse(JSON.parse(json)));
       });
       return () => undefined;
     },

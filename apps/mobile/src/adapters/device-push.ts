@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { pushDataSchema, type Push, type PushPermission } from './push';
+import { PUSH_DATA_SCHEMA, type Push, type PushPermission } from './push';
 
 /** The `defaultChannel` of the expo-notifications plugin in app.json. */
 const ANDROID_CHANNEL_ID = 'updates';
@@ -38,7 +38,7 @@ export const devicePush: Push = {
 
   onMessage(listener) {
     const subscription = Notifications.addNotificationReceivedListener(({ request: { content } }) => {
-      const { data } = pushDataSchema.safeParse(content.data);
+      const { data } = PUSH_DATA_SCHEMA.safeParse(content.data);
       if (data) listener({ title: content.title ?? '', body: content.body ?? '', data });
     });
     return () => subscription.remove();
@@ -47,7 +47,7 @@ export const devicePush: Push = {
   onOpen(listener) {
     function handleResponse({ notification }: Notifications.NotificationResponse): void {
       Notifications.clearLastNotificationResponse();
-      const { data } = pushDataSchema.safeParse(notification.request.content.data);
+      const { data } = PUSH_DATA_SCHEMA.safeParse(notification.request.content.data);
       if (data) listener(data);
     }
     const launchResponse = Notifications.getLastNotificationResponse();

@@ -4,7 +4,7 @@ import { NotificationType } from '@/api/generated/api.schemas';
 /** `blocked` means that only the system settings can grant it. */
 export type PushPermission = 'granted' | 'requestable' | 'blocked';
 
-export const pushDataSchema = z.object({
+export const PUSH_DATA_SCHEMA = z.object({
   id: z.string(),
   type: z.enum(NotificationType),
   applicationId: z.string().nullable(),
@@ -12,7 +12,7 @@ export const pushDataSchema = z.object({
 });
 
 /** Identifies an inbox item and the screen that it opens. */
-export type PushData = z.infer<typeof pushDataSchema>;
+export type PushData = z.infer<typeof PUSH_DATA_SCHEMA>;
 
 export interface PushMessage {
   title: string;

@@ -12,10 +12,10 @@ import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { updateCachedApplicant } from './queries';
 
 /** Unsaved notes by application id. They outlive the screen, so moving to the next applicant loses nothing. */
-const useNoteDrafts = createUserStore<Record<string, string | undefined>>('applicant-note-drafts', {});
+const useNoteDraftStore = createUserStore<Record<string, string | undefined>>('applicant-note-drafts', {});
 
 export function PrivateNote({ applicationId, savedNote }: { applicationId: string; savedNote: string }): ReactElement {
-  const note = useNoteDrafts((drafts) => drafts[applicationId]) ?? savedNote;
+  const note = useNoteDraftStore((drafts) => drafts[applicationId]) ?? savedNote;
   const hasChanges = note.trim() !== savedNote;
   const savedHint = savedNote ? 'Saved. Only you can see this.' : 'Only you can see this.';
   const isTooLong = note.trim().length > MAX_NOTE_LENGTH;
@@ -24,7 +24,8 @@ export function PrivateNote({ applicationId, savedNote }: { applicationId: strin
     mutationFn: (text: string) => saveApplicantNote(applicationId, { note: text }),
     onSuccess(saved, sentText) {
       updateCachedApplicant(applicationId, saved);
-      if (useNoteDrafts.getState()[applicationId] === sentText) useNoteDrafts.setState({ [applicationId]: undefined });
+      if (useNoteDraftStore.getState()[applicationId] === sentText)
+        useNoteDraftStore.setState({ [applicationId]: undefined });
     },
     meta: { skipsInvalidation: true },
   });
@@ -57,7 +58,7 @@ export function PrivateNote({ applicationId, savedNote }: { applicationId: strin
         error={isTooLong ? `Use at most ${MAX_NOTE_LENGTH} characters.` : undefined}
         characterLimit={MAX_NOTE_LENGTH}
         value={note}
-        onChangeText={(text) => useNoteDrafts.setState({ [applicationId]: text })}
+        onChangeText={(text) => useNoteDraftStore.setState({ [applicationId]: text })}
       />
     </Card>
   );

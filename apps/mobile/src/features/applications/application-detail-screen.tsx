@@ -20,7 +20,7 @@ import { spacing } from '@/theme';
 import { getApplicationNotice } from './application-notice';
 import { getCurrentInterview } from './interview';
 import { InterviewCard } from './interview-card';
-import { useApplicationQuery, useWithdrawal } from './queries';
+import { useApplicationQuery, useWithdrawApplication } from './queries';
 import { TextCard } from './text-card';
 import { Timeline } from './timeline';
 
@@ -43,7 +43,7 @@ function MessageCard({ companyName, event }: { companyName: string; event: Appli
 
 function WithdrawButton({ application }: { application: ApplicationDto }): ReactElement {
   const confirm = useConfirm();
-  const withdrawal = useWithdrawal(application.id);
+  const withdrawal = useWithdrawApplication(application.id);
 
   async function confirmWithdrawal(): Promise<void> {
     const isConfirmed = await confirm({

@@ -31,7 +31,7 @@ const APPLY_SCHEMA = z.object({
 });
 
 /** Unsent cover notes by job id. */
-const useCoverNoteDrafts = createUserStore<Record<string, string | undefined>>('cover-note-drafts', {});
+const useCoverNoteDraftStore = createUserStore<Record<string, string | undefined>>('cover-note-drafts', {});
 
 interface ApplyFormProps {
   job: JobDetailDto;
@@ -46,7 +46,7 @@ export function ApplyForm({ job, jobQuery, onSent }: ApplyFormProps): ReactEleme
   const missingFields = profileQuery.data?.missingFields ?? [];
   const form = useForm({
     resolver: zodResolver(APPLY_SCHEMA),
-    defaultValues: { coverNote: useCoverNoteDrafts.getState()[job.id] ?? '' },
+    defaultValues: { coverNote: useCoverNoteDraftStore.getState()[job.id] ?? '' },
   });
   const editProfile = (): void => navigation.navigate('ProfileEdit');
 
@@ -54,7 +54,7 @@ export function ApplyForm({ job, jobQuery, onSent }: ApplyFormProps): ReactEleme
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ values }) => useCoverNoteDrafts.setState({ [job.id]: values.coverNote }),
+        callback: ({ values }) => useCoverNoteDraftStore.setState({ [job.id]: values.coverNote }),
       }),
     [form, job.id],
   );
@@ -63,7 +63,7 @@ export function ApplyForm({ job, jobQuery, onSent }: ApplyFormProps): ReactEleme
   const apply = useFormMutation(form, {
     mutationFn: (values: z.infer<typeof APPLY_SCHEMA>) => applyToJob(job.id, values),
     onSuccess(application) {
-      useCoverNoteDrafts.setState({ [job.id]: undefined });
+      useCoverNoteDraftStore.setState({ [job.id]: undefined });
       playHaptic('success');
       onSent(application.id);
       requestPushPermission();

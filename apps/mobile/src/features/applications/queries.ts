@@ -58,7 +58,7 @@ export function useApplicationQuery(applicationId: string): UseQueryResult<Appli
   });
 }
 
-export function useWithdrawal(applicationId: string): UseMutationResult<ApplicationStatusDto, Error, void> {
+export function useWithdrawApplication(applicationId: string): UseMutationResult<ApplicationStatusDto, Error, void> {
   return useMutation({ mutationFn: () => changeApplicationStatus(applicationId, { status: 'withdrawn' }) });
 }
 

@@ -11,39 +11,39 @@ import { formatInterviewStart } from './interview';
 import { PROGRESS_STATUSES } from './statuses';
 import { STEP_MARKER_SIZE, StepMarker, type StepState } from './step-marker';
 
-interface StepLook {
+interface StepAppearance {
   state: StepState;
   color: ColorName;
   labelColor: ColorName;
 }
 
-const PAST_STEP: StepLook = { state: 'done', color: 'primary', labelColor: 'text' };
-const CURRENT_STEP: StepLook = { state: 'current', color: 'primary', labelColor: 'primary' };
-const UPCOMING_STEP: StepLook = { state: 'upcoming', color: 'outline', labelColor: 'textSecondary' };
-const FINAL_STEPS: Partial<Record<ApplicationStatus, StepLook>> = {
+const PAST_STEP: StepAppearance = { state: 'done', color: 'primary', labelColor: 'text' };
+const CURRENT_STEP: StepAppearance = { state: 'current', color: 'primary', labelColor: 'primary' };
+const UPCOMING_STEP: StepAppearance = { state: 'upcoming', color: 'outline', labelColor: 'textSecondary' };
+const FINAL_STEPS: Partial<Record<ApplicationStatus, StepAppearance>> = {
   offered: { state: 'done', color: 'success', labelColor: 'success' },
   rejected: { state: 'ended', color: 'danger', labelColor: 'danger' },
   withdrawn: { state: 'ended', color: 'textSecondary', labelColor: 'textSecondary' },
 };
 
 interface TimelineStepProps extends PropsWithChildren {
-  look: StepLook;
+  appearance: StepAppearance;
   label: string;
   at?: string;
   /** The colour of the line to the next step. The last step has none. */
   lineColor?: ColorName;
 }
 
-function TimelineStep({ look, label, at, lineColor, children }: TimelineStepProps): ReactElement {
+function TimelineStep({ appearance, label, at, lineColor, children }: TimelineStepProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <Row role="listitem" align="flex-start" style={lineColor && styles.linkedStep}>
       {lineColor && <View style={[styles.line, { backgroundColor: colors[lineColor] }]} />}
-      <StepMarker state={look.state} color={look.color} />
+      <StepMarker state={appearance.state} color={appearance.color} />
       <Column flex gap="xs">
         <Row justify="space-between" wrap style={styles.stepTitle}>
-          <Text variant="label" color={look.labelColor}>
+          <Text variant="label" color={appearance.labelColor}>
             {label}
           </Text>
           {at ? (
@@ -101,7 +101,7 @@ export function Timeline({ history, featuredEvent }: TimelineProps): ReactElemen
           return (
             <TimelineStep
               key={index}
-              look={isLatest ? (finalStep ?? CURRENT_STEP) : PAST_STEP}
+              appearance={isLatest ? (finalStep ?? CURRENT_STEP) : PAST_STEP}
               label={isReschedule ? 'Rescheduled' : STATUS_LABELS[event.status]}
               at={event.at}
               lineColor={isLatest ? lineAfterHistory : 'primary'}
@@ -113,7 +113,7 @@ export function Timeline({ history, featuredEvent }: TimelineProps): ReactElemen
         {upcomingStatuses.map((step) => (
           <TimelineStep
             key={step}
-            look={UPCOMING_STEP}
+            appearance={UPCOMING_STEP}
             label={STATUS_LABELS[step]}
             lineColor={step === 'offered' ? undefined : 'divider'}
           />

@@ -4,21 +4,21 @@ import { createUserStore } from '@/api/user-storage';
 export type AnswersByItemId = Record<string, number>;
 
 /** The answers that the server has not acknowledged yet. */
-export const useAnswerQueue = createUserStore<{ answers: AnswersByItemId }>('assessment-answers', { answers: {} });
+export const useAnswerQueueStore = createUserStore<{ answers: AnswersByItemId }>('assessment-answers', { answers: {} });
 
 export function queueAnswer(itemId: string, value: number): void {
-  useAnswerQueue.setState(({ answers }) => ({ answers: { ...answers, [itemId]: value } }));
+  useAnswerQueueStore.setState(({ answers }) => ({ answers: { ...answers, [itemId]: value } }));
 }
 
 /** An answer that changed while `sentAnswers` were in transit stays queued. */
 export function dequeueAnswers(sentAnswers: AnswersByItemId): void {
-  useAnswerQueue.setState(({ answers }) => ({
+  useAnswerQueueStore.setState(({ answers }) => ({
     answers: Object.fromEntries(Object.entries(answers).filter(([itemId, value]) => sentAnswers[itemId] !== value)),
   }));
 }
 
 export function useHasQueuedAnswers(): boolean {
-  return useAnswerQueue(({ answers }) => Object.keys(answers).length > 0);
+  return useAnswerQueueStore(({ answers }) => Object.keys(answers).length > 0);
 }
 
 export function applyAnswers(assessment: AssessmentDto, answers: AnswersByItemId): AssessmentDto {

@@ -13,7 +13,7 @@ import { Text } from '@/components/text';
 import { formatDate } from '@/lib/format-date';
 import { radii } from '@/theme';
 import { countAnswers } from './answer-queue';
-import { useAssessment } from './queries';
+import { useAssessmentQuery } from './queries';
 
 function AssessmentStatus({ assessment }: { assessment: AssessmentDto }): ReactElement {
   const navigation = useNavigation();
@@ -70,7 +70,7 @@ export function AssessmentCardSkeleton(): ReactElement {
 
 export function AssessmentCard(): ReactElement {
   return (
-    <QueryView query={useAssessment()} compact skeleton={<AssessmentCardSkeleton />}>
+    <QueryView query={useAssessmentQuery()} compact skeleton={<AssessmentCardSkeleton />}>
       {(assessment) => (
         <HeroCard>
           <Row>

@@ -20,7 +20,7 @@ import { TRAIT_LABELS } from '@/lib/labels';
 import { openTab } from '@/navigation/navigation-ref';
 import type { ScreenProps } from '@/navigation/route-params';
 import { radii, spacing } from '@/theme';
-import { useAssessment } from './queries';
+import { useAssessmentQuery } from './queries';
 import { TraitRadar } from './trait-radar';
 
 const TRAIT_ICONS: Record<Trait, IconName> = {
@@ -71,7 +71,7 @@ function ResultSkeleton(): ReactElement {
 }
 
 export function AssessmentResultScreen({ route, navigation }: ScreenProps<'AssessmentResult'>): ReactElement {
-  const query = useAssessment();
+  const query = useAssessmentQuery();
   const { result, retakeAt } = getVisibleData(query) ?? {};
   const pointsGained = route.params?.pointsGained;
   const openAssessment = (): void => navigation.replace('Assessment');

@@ -14,7 +14,7 @@ import type { ScreenProps } from '@/navigation/route-params';
 import { radii } from '@/theme';
 import { countAnswers, queueAnswer, useHasQueuedAnswers } from './answer-queue';
 import { LikelihoodScale } from './likelihood-scale';
-import { useAssessment, useSubmitAssessment } from './queries';
+import { useAssessmentQuery, useSubmitAssessment } from './queries';
 import { SituationCard } from './situation-card';
 
 const HEADER_PROPS = { title: 'Work-style assessment', leading: 'close', hidesBell: true } as const;
@@ -86,7 +86,7 @@ function Questionnaire({ assessment, isSubmitting, onSubmit }: QuestionnaireProp
 }
 
 export function AssessmentScreen({ navigation }: ScreenProps<'Assessment'>): ReactElement {
-  const query = useAssessment();
+  const query = useAssessmentQuery();
   const assessment = getVisibleData(query);
   const { mutate, isPending, data: submission } = useSubmitAssessment();
   const isFinished = Boolean(assessment?.retakeAt);

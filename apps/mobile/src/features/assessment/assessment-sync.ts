@@ -2,11 +2,11 @@ import { saveAssessmentAnswers } from '@/api/generated/assessment';
 import { queryClient } from '@/api/query-client';
 import { useBackgroundSync } from '@/api/use-background-sync';
 import { isRejectedRequest } from '@/lib/errors';
-import { dequeueAnswers, useAnswerQueue, useHasQueuedAnswers } from './answer-queue';
+import { dequeueAnswers, useAnswerQueueStore, useHasQueuedAnswers } from './answer-queue';
 import { cacheSavedAnswers } from './queries';
 
 async function sendQueuedAnswers(): Promise<void> {
-  const { answers } = useAnswerQueue.getState();
+  const { answers } = useAnswerQueueStore.getState();
   const entries = Object.entries(answers).map(([itemId, value]) => ({ itemId, value }));
   if (entries.length === 0) return;
   try {

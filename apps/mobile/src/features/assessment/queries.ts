@@ -2,13 +2,13 @@ import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } fr
 import type { AssessmentDto, AssessmentSubmissionDto } from '@/api/generated/api.schemas';
 import { getAssessment, submitAssessment } from '@/api/generated/assessment';
 import { queryClient } from '@/api/query-client';
-import { applyAnswers, useAnswerQueue, type AnswersByItemId } from './answer-queue';
+import { applyAnswers, useAnswerQueueStore, type AnswersByItemId } from './answer-queue';
 
 const ASSESSMENT_KEY = ['assessment'];
 
 /** Returns the assessment with the queued answers in place. */
-export function useAssessment(): UseQueryResult<AssessmentDto> {
-  const queuedAnswers = useAnswerQueue((state) => state.answers);
+export function useAssessmentQuery(): UseQueryResult<AssessmentDto> {
+  const queuedAnswers = useAnswerQueueStore((state) => state.answers);
   return useQuery({
     queryKey: ASSESSMENT_KEY,
     queryFn: () => getAssessment(),

@@ -15,7 +15,7 @@ export function SituationCard({ item }: { item: AssessmentItemDto }): ReactEleme
   const gap = isWindowShort ? 'xs' : 'md';
   return (
     <View aria-live="polite">
-      <HeroCard gap={gap} style={[!isWindowShort && styles.roomy, styles.situation]}>
+      <HeroCard gap={gap} style={[!isWindowShort && styles.largePadding, styles.situation]}>
         <IconText icon="people-outline" variant="label" color="brandMint">
           The situation
         </IconText>
@@ -23,7 +23,7 @@ export function SituationCard({ item }: { item: AssessmentItemDto }): ReactEleme
           {item.situation}
         </Text>
       </HeroCard>
-      <Card gap={gap} style={[!isWindowShort && styles.roomy, styles.response]}>
+      <Card gap={gap} style={[!isWindowShort && styles.largePadding, styles.response]}>
         <IconText icon="chatbubble-outline" variant="label" color="primary">
           One response
         </IconText>
@@ -34,7 +34,7 @@ export function SituationCard({ item }: { item: AssessmentItemDto }): ReactEleme
 }
 
 const useStyles = createStyles(({ shadows }) => ({
-  roomy: { padding: spacing.xl },
+  largePadding: { padding: spacing.xl },
   situation: { paddingBottom: spacing.xxl + spacing.lg },
   response: { marginTop: -spacing.xxl, marginHorizontal: spacing.md, boxShadow: shadows.floating },
 }));

@@ -26,14 +26,14 @@ function normalizeCode(text: string): string {
   return text.replace(/[\s-]/g, '').toUpperCase();
 }
 
-const codeSchema = z.object({
+const CODE_SCHEMA = z.object({
   code: z.string().overwrite(normalizeCode).length(CODE_LENGTH, `Enter the ${CODE_LENGTH} characters from the email.`),
 });
 
 export function CheckEmailScreen({ route, navigation }: ScreenProps<'CheckEmail'>): ReactElement {
   const { email } = route.params;
   const signIn = useSignIn();
-  const form = useForm({ resolver: zodResolver(codeSchema), defaultValues: { code: '' } });
+  const form = useForm({ resolver: zodResolver(CODE_SCHEMA), defaultValues: { code: '' } });
   const {
     field: { ref, value, onChange },
     fieldState,

@@ -8,7 +8,7 @@ import { Text } from '@/components/text';
 import { radii, spacing } from '@/theme';
 import { LadderArt } from './ladder-art';
 
-const MILESTONE_PITCH = 68;
+const MILESTONE_SPACING = 68;
 const MILESTONE_BOTTOM_MARGIN = 26;
 const HERO_MAX_FONT_SCALE = 1.3;
 
@@ -18,9 +18,9 @@ export function WelcomeHero(): ReactElement {
 
   return (
     <Gradient style={[styles.hero, { paddingTop: insets.top + spacing.lg }]}>
-      <LadderArt milestoneCount={Math.max(1, Math.floor((freeHeight - MILESTONE_BOTTOM_MARGIN) / MILESTONE_PITCH))} />
+      <LadderArt milestoneCount={Math.max(1, Math.floor((freeHeight - MILESTONE_BOTTOM_MARGIN) / MILESTONE_SPACING))} />
       <Logo size={40} color="onHero" />
-      <Column gap="sm" style={styles.pitch}>
+      <Column gap="sm" style={styles.headline}>
         <Text variant="display" color="onHero" role="heading" maxFontSizeMultiplier={HERO_MAX_FONT_SCALE}>
           Your first job is{'\n'}one step up.
         </Text>
@@ -35,6 +35,6 @@ export function WelcomeHero(): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, overflow: 'hidden', paddingHorizontal: spacing.xxl, paddingBottom: radii.sheet },
-  pitch: { marginTop: spacing.xxl },
-  freeSpace: { flexGrow: 1, minHeight: MILESTONE_PITCH + MILESTONE_BOTTOM_MARGIN },
+  headline: { marginTop: spacing.xxl },
+  freeSpace: { flexGrow: 1, minHeight: MILESTONE_SPACING + MILESTONE_BOTTOM_MARGIN },
 });

@@ -23,7 +23,7 @@ import { WelcomeHero } from './welcome-hero';
 
 const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 
-const emailSchema = z.object({
+const EMAIL_SCHEMA = z.object({
   email: z
     .string()
     .trim()
@@ -57,7 +57,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
-  const form = useForm({ resolver: zodResolver(emailSchema), defaultValues: { email: '' } });
+  const form = useForm({ resolver: zodResolver(EMAIL_SCHEMA), defaultValues: { email: '' } });
   const linkRequest = useFormMutation(form, {
     mutationFn: sendLoginLink,
     onSuccess: (_result, email) => navigation.navigate('CheckEmail', { email }),

@@ -15,7 +15,7 @@ import { radii, spacing } from '@/theme';
 import { LeaderCardEnd, LeaderRow, Podium, PODIUM_SIZE } from './leader-entries';
 import { OwnRankCard, UnrankedCard } from './own-rank-card';
 import { PointsCard } from './points-card';
-import { useLeaderboard, useRankSummary } from './queries';
+import { useLeaderboardQuery, useRankSummaryQuery } from './queries';
 
 const BOARD_LABELS: Record<RankTrack, string> = { overall: 'Overall', ...TRACK_LABELS };
 const BOARDS = Object.keys(BOARD_LABELS) as RankTrack[];
@@ -32,8 +32,8 @@ function RankSummary({ summary, track }: { summary: RankSummaryDto; track: RankT
 
 export function LeaderboardScreen(): ReactElement {
   const [track, setTrack] = useState<RankTrack>('overall');
-  const leaderboardQuery = useLeaderboard(track);
-  const summaryQuery = useRankSummary(track);
+  const leaderboardQuery = useLeaderboardQuery(track);
+  const summaryQuery = useRankSummaryQuery(track);
   const { refetch: refetchLeaderboard } = leaderboardQuery;
   const { refetch: refetchSummary } = summaryQuery;
   const refetchRanks = useCallback(

@@ -2,10 +2,10 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { LeaderboardDto, RankSummaryDto, RankTrack } from '@/api/generated/api.schemas';
 import { getLeaderboard, getRankSummary } from '@/api/generated/rankings';
 
-export function useRankSummary(track: RankTrack = 'overall'): UseQueryResult<RankSummaryDto> {
+export function useRankSummaryQuery(track: RankTrack = 'overall'): UseQueryResult<RankSummaryDto> {
   return useQuery({ queryKey: ['rank-summary', track], queryFn: () => getRankSummary({ track }) });
 }
 
-export function useLeaderboard(track: RankTrack): UseQueryResult<LeaderboardDto> {
+export function useLeaderboardQuery(track: RankTrack): UseQueryResult<LeaderboardDto> {
   return useQuery({ queryKey: ['leaderboard', track], queryFn: () => getLeaderboard({ track }) });
 }

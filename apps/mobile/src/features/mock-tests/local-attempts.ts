@@ -10,14 +10,14 @@ export interface LocalAttempt extends Pick<TestAttemptDto, 'id' | 'answers' | 'd
   isSubmissionRequested: boolean;
 }
 
-export const useLocalAttempts = createUserStore<{ attempts: LocalAttempt[] }>('test-attempts', { attempts: [] });
+export const useLocalAttemptStore = createUserStore<{ attempts: LocalAttempt[] }>('test-attempts', { attempts: [] });
 
 export function getLocalAttempt(id: string): LocalAttempt | undefined {
-  return useLocalAttempts.getState().attempts.find((attempt) => attempt.id === id);
+  return useLocalAttemptStore.getState().attempts.find((attempt) => attempt.id === id);
 }
 
 export function useLocalAttempt(id: string): LocalAttempt | undefined {
-  return useLocalAttempts(({ attempts }) => attempts.find((attempt) => attempt.id === id));
+  return useLocalAttemptStore(({ attempts }) => attempts.find((attempt) => attempt.id === id));
 }
 
 /** An attempt from an earlier launch is submitted without a request: the app was closed during the test. */
@@ -36,15 +36,15 @@ export function addLocalAttempt({ id, answers, deadline, answersDueAt }: TestAtt
     hasUnsentAnswers: false,
     isSubmissionRequested: false,
   };
-  useLocalAttempts.setState(({ attempts }) => ({ attempts: [...attempts, attempt] }));
+  useLocalAttemptStore.setState(({ attempts }) => ({ attempts: [...attempts, attempt] }));
 }
 
 export function removeLocalAttempt(id: string): void {
-  useLocalAttempts.setState(({ attempts }) => ({ attempts: attempts.filter((attempt) => attempt.id !== id) }));
+  useLocalAttemptStore.setState(({ attempts }) => ({ attempts: attempts.filter((attempt) => attempt.id !== id) }));
 }
 
 function updateLocalAttempt(id: string, getChanges: (attempt: LocalAttempt) => Partial<LocalAttempt>): void {
-  useLocalAttempts.setState(({ attempts }) => ({
+  useLocalAttemptStore.setState(({ attempts }) => ({
     attempts: attempts.map((attempt) => (attempt.id === id ? { ...attempt, ...getChanges(attempt) } : attempt)),
   }));
 }

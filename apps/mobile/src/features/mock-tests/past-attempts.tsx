@@ -10,11 +10,11 @@ import { SkeletonRows } from '@/components/skeleton';
 import { formatDateTime } from '@/lib/format-date';
 import { formatCount } from '@/lib/format-number';
 import { getPageItems } from '@/lib/page';
-import { useTestResults } from './queries';
+import { useTestResultsQuery } from './queries';
 
 export function PastAttempts({ track, attemptCount }: { track: Track; attemptCount: number }): ReactElement {
   const navigation = useNavigation();
-  const query = useTestResults(track);
+  const query = useTestResultsQuery(track);
   return (
     <>
       <SectionHeader title="Past attempts" trailing={formatCount(attemptCount, 'attempt')} />

@@ -23,11 +23,11 @@ import { setServerTime } from './server-clock';
 const getAttemptKey = (id: string): string[] => ['test-attempt', id];
 const getReviewKey = (id: string): string[] => ['test-review', id];
 
-export function useTestOverview(): UseQueryResult<TestOverviewDto> {
+export function useTestOverviewQuery(): UseQueryResult<TestOverviewDto> {
   return useQuery({ queryKey: ['test-overview'], queryFn: () => getTestOverview() });
 }
 
-export function useTestResults(track: Track): UseInfiniteQueryResult<InfiniteData<TestResultPageDto>> {
+export function useTestResultsQuery(track: Track): UseInfiniteQueryResult<InfiniteData<TestResultPageDto>> {
   return useInfiniteQuery({
     ...CURSOR_PAGING,
     queryKey: ['test-results', track],
@@ -35,7 +35,7 @@ export function useTestResults(track: Track): UseInfiniteQueryResult<InfiniteDat
   });
 }
 
-export function useTestAttempt(id: string): UseQueryResult<TestAttemptDto> {
+export function useTestAttemptQuery(id: string): UseQueryResult<TestAttemptDto> {
   return useQuery({
     queryKey: getAttemptKey(id),
     async queryFn() {
@@ -48,7 +48,7 @@ export function useTestAttempt(id: string): UseQueryResult<TestAttemptDto> {
   });
 }
 
-export function useTestReview(id: string): UseQueryResult<TestReviewDto> {
+export function useTestReviewQuery(id: string): UseQueryResult<TestReviewDto> {
   return useQuery({ queryKey: getReviewKey(id), queryFn: () => getTestReview(id) });
 }
 

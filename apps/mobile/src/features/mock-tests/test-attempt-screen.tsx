@@ -7,7 +7,7 @@ import { TRACK_LABELS } from '@/lib/labels';
 import type { ScreenProps } from '@/navigation/route-params';
 import { radii } from '@/theme';
 import { addLocalAttempt, isAwaitingSubmission, useLocalAttempt } from './local-attempts';
-import { useTestAttempt } from './queries';
+import { useTestAttemptQuery } from './queries';
 import { SubmissionProgress } from './submission-progress';
 import { TestRunner } from './test-runner';
 
@@ -24,7 +24,7 @@ function QuestionSkeleton(): ReactElement {
 
 export function TestAttemptScreen({ route, navigation }: ScreenProps<'TestAttempt'>): ReactElement {
   const { attemptId } = route.params;
-  const query = useTestAttempt(attemptId);
+  const query = useTestAttemptQuery(attemptId);
   const attempt = getVisibleData(query);
   const localAttempt = useLocalAttempt(attemptId);
   const isFinished = attempt?.submitted === true && !localAttempt;

@@ -17,7 +17,7 @@ import { TRACK_LABELS } from '@/lib/labels';
 import { openPlans } from '@/navigation/navigation-ref';
 import type { ScreenProps } from '@/navigation/route-params';
 import { PastAttempts } from './past-attempts';
-import { useStartTest, useTestOverview } from './queries';
+import { useStartTest, useTestOverviewQuery } from './queries';
 import { ScoreCard, ScoreCardSkeleton } from './score-card';
 
 interface TestProps {
@@ -111,7 +111,7 @@ function StartButton({ test, overview }: TestProps): ReactElement {
 }
 
 export function TestIntroScreen({ route }: ScreenProps<'TestIntro'>): ReactElement {
-  const query = useTestOverview();
+  const query = useTestOverviewQuery();
   const overview = getVisibleData(query);
   const test = overview?.items.find(({ track }) => track === route.params.track);
   return (

@@ -9,7 +9,7 @@ import { Screen } from '@/components/screen';
 import { SectionHeader } from '@/components/section-header';
 import { TRACK_LABELS } from '@/lib/labels';
 import type { ScreenProps } from '@/navigation/route-params';
-import { useTestReview } from './queries';
+import { useTestReviewQuery } from './queries';
 import { ReviewSummary } from './review-summary';
 import { ReviewedQuestion } from './reviewed-question';
 import { ScoreCardSkeleton } from './score-card';
@@ -81,7 +81,7 @@ function LoadedReview({ review, query }: { review: TestReviewDto; query: QuerySt
 }
 
 export function TestReviewScreen({ route }: ScreenProps<'TestReview'>): ReactElement {
-  const query = useTestReview(route.params.attemptId);
+  const query = useTestReviewQuery(route.params.attemptId);
   const review = getVisibleData(query);
   if (review) return <LoadedReview key={review.id} review={review} query={query} />;
   return (

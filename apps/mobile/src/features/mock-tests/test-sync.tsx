@@ -13,10 +13,10 @@ import {
   markAnswersSent,
   removeLocalAttempt,
   requestSubmission,
-  useLocalAttempts,
+  useLocalAttemptStore,
   type LocalAttempt,
 } from './local-attempts';
-import { cacheSubmission, useTestAttempt } from './queries';
+import { cacheSubmission, useTestAttemptQuery } from './queries';
 import { monitorSleep, setServerTime, useCountdown } from './server-clock';
 
 function announceSubmission({ id, track, score }: TestReviewDto): void {
@@ -51,9 +51,9 @@ async function sendLocalAttempt(id: string): Promise<void> {
   }
 }
 
-function DeadlineWatcher({ id, deadline }: Pick<LocalAttempt, 'id' | 'deadline'>): null {
+function DeadlineMonitor({ id, deadline }: Pick<LocalAttempt, 'id' | 'deadline'>): null {
   // Observing the query refetches it on every return to the foreground, which corrects the clock.
-  const isSubmitted = useTestAttempt(id).data?.submitted;
+  const isSubmitted = useTestAttemptQuery(id).data?.submitted;
   const { isExpired } = useCountdown(deadline);
   useEffect(() => {
     if (isExpired || isSubmitted) requestSubmission(id);
@@ -64,12 +64,12 @@ function DeadlineWatcher({ id, deadline }: Pick<LocalAttempt, 'id' | 'deadline'>
 function AttemptSync({ attempt }: { attempt: LocalAttempt }): ReactNode {
   const isSubmitting = isAwaitingSubmission(attempt);
   useBackgroundSync(isSubmitting || attempt.hasUnsentAnswers, () => sendLocalAttempt(attempt.id));
-  return isSubmitting ? null : <DeadlineWatcher id={attempt.id} deadline={attempt.deadline} />;
+  return isSubmitting ? null : <DeadlineMonitor id={attempt.id} deadline={attempt.deadline} />;
 }
 
 /** Sends the answers of this device's attempts and submits them when due, whichever screen is open. */
 export function TestSync(): ReactNode {
-  const attempts = useLocalAttempts((state) => state.attempts);
+  const attempts = useLocalAttemptStore((state) => state.attempts);
   useEffect(() => monitorSleep(), []);
   return attempts.map((attempt) => <AttemptSync key={attempt.id} attempt={attempt} />);
 }

@@ -8,12 +8,12 @@ import { SkeletonRows } from '@/components/skeleton';
 import { NotificationCard } from './notification-card';
 import { usePushPermission } from './push-permission';
 import { PushPermissionCallout } from './push-permission-callout';
-import { useMarkAllRead, useNotifications, useUnreadCount } from './queries';
+import { useMarkAllRead, useNotificationsQuery, useUnreadCount } from './queries';
 import { useOpenNotification } from './use-open-notification';
 
 export function InboxScreen(): ReactElement {
   const { role } = useCurrentUser();
-  const query = useNotifications();
+  const query = useNotificationsQuery();
   const unreadCount = useUnreadCount();
   const markAllRead = useMarkAllRead();
   const openNotification = useOpenNotification();

@@ -36,7 +36,7 @@ export function useUnreadCount(): number {
   return useQuery({ ...UNREAD_COUNT_QUERY, refetchOnMount: false }).data?.unreadCount ?? 0;
 }
 
-export function useNotifications(): UseInfiniteQueryResult<InfiniteData<NotificationPageDto>> {
+export function useNotificationsQuery(): UseInfiniteQueryResult<InfiniteData<NotificationPageDto>> {
   return useInfiniteQuery({
     ...CURSOR_PAGING,
     queryKey: [...NOTIFICATIONS_KEY, 'list'],

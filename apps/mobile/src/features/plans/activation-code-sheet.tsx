@@ -11,10 +11,10 @@ import { FormTextField } from '@/components/text-field';
 import { useContactSupport } from '@/features/settings/use-contact-support';
 import { PLAN_LABELS } from '@/lib/labels';
 
-const schema = z.object({ code: z.string().trim().min(1, 'Enter your activation code.') });
+const ACTIVATION_SCHEMA = z.object({ code: z.string().trim().min(1, 'Enter your activation code.') });
 
 function CodeForm({ prompt: { plan, submitCode, cancel } }: { prompt: CodePrompt }): ReactElement {
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { code: '' } });
+  const form = useForm({ resolver: zodResolver(ACTIVATION_SCHEMA), defaultValues: { code: '' } });
   const activation = useFormMutation(form, { mutationFn: submitCode, defaultErrorField: 'code' });
   const contactSupport = useContactSupport();
   const submitForm = form.handleSubmit(({ code }) => activation.mutate(code));

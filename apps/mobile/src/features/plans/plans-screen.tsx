@@ -19,7 +19,7 @@ import { PlanNotice } from './plan-notice';
 import { getUpgrades } from './plan-offers';
 import { PlanPicker } from './plan-picker';
 import { PlanUsage } from './plan-usage';
-import { usePlanOverview, usePurchase, useRestore } from './queries';
+import { usePlanOverviewQuery, usePurchasePlan, useRestorePurchases } from './queries';
 
 const INTRODUCTIONS: Record<Role, { title: string; message: string }> = {
   candidate: { title: 'Climb faster', message: 'Apply without limits and open every training week.' },
@@ -46,7 +46,7 @@ function PlansSkeleton(): ReactElement {
 export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactElement {
   const user = useCurrentUser();
   const { purchaseTerms } = useAdapters().billing;
-  const query = usePlanOverview();
+  const query = usePlanOverviewQuery();
   const [chosenPlan, setChosenPlan] = useState<Plan>();
 
   const role = user.role ?? 'candidate';
@@ -66,8 +66,8 @@ export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactE
     const unblocksAction = limitName && upgrades.some((upgrade) => upgrade.plan === plan);
     if (unblocksAction && navigation.isFocused()) navigation.goBack();
   }
-  const purchase = usePurchase(handleEntitlement);
-  const restore = useRestore(handleEntitlement);
+  const purchase = usePurchasePlan(handleEntitlement);
+  const restore = useRestorePurchases(handleEntitlement);
 
   return (
     <Screen

@@ -8,7 +8,7 @@ export interface PlanOverview extends PlanCatalogDto {
   entitlement: EntitlementDto;
 }
 
-export function usePlanOverview(): UseQueryResult<PlanOverview> {
+export function usePlanOverviewQuery(): UseQueryResult<PlanOverview> {
   const { billing } = useAdapters();
   return useQuery({
     queryKey: ['plans'],
@@ -20,7 +20,7 @@ export function usePlanOverview(): UseQueryResult<PlanOverview> {
 }
 
 /** A cancelled purchase is not an error: it succeeds with null and does not call `onPurchased`. */
-export function usePurchase(
+export function usePurchasePlan(
   onPurchased: (entitlement: EntitlementDto) => void,
 ): UseMutationResult<EntitlementDto | null, Error, Plan> {
   const { billing } = useAdapters();
@@ -36,7 +36,7 @@ export function usePurchase(
   });
 }
 
-export function useRestore(
+export function useRestorePurchases(
   onRestored: (entitlement: EntitlementDto) => void,
 ): UseMutationResult<EntitlementDto, Error, void> {
   const { billing } = useAdapters();

@@ -22,7 +22,7 @@ interface JobProps {
   job: OwnJobSummaryDto;
 }
 
-function JobHeading({ job }: JobProps): ReactElement {
+function OwnJobHeading({ job }: JobProps): ReactElement {
   const age = formatDaysAgo(job.publishedAt ?? job.createdAt).toLowerCase();
   return (
     <Column gap="xxs">
@@ -45,7 +45,7 @@ function DraftCard({ job }: JobProps): ReactElement {
   const opening = useOpenJob();
   return (
     <Card>
-      <JobHeading job={job} />
+      <OwnJobHeading job={job} />
       <Text variant="heading">{formatSalary(job)}</Text>
       <Row>
         <Button
@@ -108,7 +108,7 @@ function PublishedJobCard({ job }: JobProps): ReactElement {
       )}
       onPress={() => navigation.navigate('Applicants', { jobId: job.id })}
     >
-      <JobHeading job={job} />
+      <OwnJobHeading job={job} />
       <ApplicantTotal job={job} />
       {waitingText && (
         <IconText icon="time-outline" color="danger">

@@ -9,11 +9,11 @@ import type { ReferralPageDto, ReferralSummaryDto } from '@/api/generated/api.sc
 import { getReferralSummary, listReferrals } from '@/api/generated/referrals';
 import { CURSOR_PAGING } from '@/lib/page';
 
-export function useReferralSummary(): UseQueryResult<ReferralSummaryDto> {
+export function useReferralSummaryQuery(): UseQueryResult<ReferralSummaryDto> {
   return useQuery({ queryKey: ['referrals', 'summary'], queryFn: () => getReferralSummary() });
 }
 
-export function useReferrals(): UseInfiniteQueryResult<InfiniteData<ReferralPageDto>> {
+export function useReferralsQuery(): UseInfiniteQueryResult<InfiniteData<ReferralPageDto>> {
   return useInfiniteQuery({
     ...CURSOR_PAGING,
     queryKey: ['referrals', 'list'],

@@ -11,7 +11,7 @@ import { PointsBadge } from '@/components/tag';
 import { formatCount } from '@/lib/format-number';
 import { radii } from '@/theme';
 import { InviteCard } from './invite-card';
-import { useReferrals, useReferralSummary } from './queries';
+import { useReferralsQuery, useReferralSummaryQuery } from './queries';
 import { ReferralRow } from './referral-row';
 
 function ReferralsSkeleton(): ReactElement {
@@ -25,8 +25,8 @@ function ReferralsSkeleton(): ReactElement {
 }
 
 export function ReferralsScreen(): ReactElement {
-  const summaryQuery = useReferralSummary();
-  const listQuery = useReferrals();
+  const summaryQuery = useReferralSummaryQuery();
+  const listQuery = useReferralsQuery();
   const summary = summaryQuery.data;
 
   return (

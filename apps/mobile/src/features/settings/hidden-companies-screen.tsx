@@ -6,10 +6,10 @@ import { ListCardItem, ListRow } from '@/components/list-row';
 import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { SkeletonRows } from '@/components/skeleton';
-import { useHiddenCompanies, useUnhideCompany } from './queries';
+import { useHiddenCompaniesQuery, useUnhideCompany } from './queries';
 
 export function HiddenCompaniesScreen(): ReactElement {
-  const query = useHiddenCompanies();
+  const query = useHiddenCompaniesQuery();
   const unhide = useUnhideCompany();
   const pendingId = unhide.isPending ? unhide.variables.id : undefined;
 

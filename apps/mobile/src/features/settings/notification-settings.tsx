@@ -7,7 +7,7 @@ import { SwitchRow } from '@/components/selection';
 import { SkeletonRows } from '@/components/skeleton';
 import { PushPermissionCallout } from '@/features/notifications/push-permission-callout';
 import { useIsOffline } from '@/lib/use-is-offline';
-import { usePushSettings, useUpdatePushSetting } from './queries';
+import { usePushSettingsQuery, useUpdatePushSetting } from './queries';
 
 const CATEGORY_WORDING: Record<PushCategory, { title: string; subtitle: string }> = {
   applicationUpdates: { title: 'Application updates', subtitle: 'Shortlists, interviews and decisions' },
@@ -30,7 +30,7 @@ function PushToggle({ category, enabled }: PushSettingDto): ReactElement {
 }
 
 export function NotificationSettings(): ReactElement {
-  const query = usePushSettings();
+  const query = usePushSettingsQuery();
   return (
     <>
       <SectionHeader title="Push notifications" />

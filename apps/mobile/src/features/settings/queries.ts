@@ -21,7 +21,7 @@ import { showToast } from '@/lib/toast';
 
 const PUSH_SETTINGS_KEY = ['push-settings'];
 
-export function usePushSettings(): UseQueryResult<PushSettingsDto> {
+export function usePushSettingsQuery(): UseQueryResult<PushSettingsDto> {
   return useQuery({ queryKey: PUSH_SETTINGS_KEY, queryFn: () => getPushSettings() });
 }
 
@@ -44,7 +44,7 @@ export function useSetSearchable(): UseMutationResult<ProfileDto, Error, boolean
   });
 }
 
-export function useHiddenCompanies(): UseInfiniteQueryResult<InfiniteData<Page<CompanySummaryDto>>> {
+export function useHiddenCompaniesQuery(): UseInfiniteQueryResult<InfiniteData<Page<CompanySummaryDto>>> {
   return useInfiniteQuery({
     ...CURSOR_PAGING,
     queryKey: ['hidden-companies'],

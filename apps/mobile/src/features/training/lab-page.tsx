@@ -11,7 +11,7 @@ import { getLabDraft, saveLabDraft } from './lab-drafts';
 
 const LOAD_TIMEOUT_MS = 45_000;
 
-const messageSchema = z.discriminatedUnion('type', [
+const MESSAGE_SCHEMA = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready'), checkCount: z.number() }),
   z.object({ type: z.literal('draft'), code: z.string() }),
   z.object({ type: z.literal('passed'), completion: z.string() }),
@@ -57,7 +57,7 @@ export function LabPage({ session, onReady, onPassed, onReload }: LabPageProps):
   }, [status]);
 
   function handleMessage(data: string): void {
-    const message = messageSchema.safeParse(JSON.parse(data)).data;
+    const message = MESSAGE_SCHEMA.safeParse(JSON.parse(data)).data;
     switch (message?.type) {
       case 'ready':
         setStatus('ready');

@@ -13,7 +13,7 @@ import type { ScreenProps } from '@/navigation/route-params';
 import { createStyles, radii } from '@/theme';
 import { LabDoneSheet } from './lab-done-sheet';
 import { LabPage, LabSkeleton } from './lab-page';
-import { useCompleteLab, useLabSession, useTrainingPaths } from './queries';
+import { useCompleteLab, useLabSessionQuery, useTrainingPathsQuery } from './queries';
 import { UnavailableState } from './unavailable-state';
 
 function getFooterText(isDone: boolean, hasPassed: boolean, checkCount: number | undefined): string {
@@ -28,7 +28,7 @@ function OpenLab({ path, module }: { path: TrainingPathDto; module: TrainingModu
   const [loadCount, setLoadCount] = useState(0);
   const [checkCount, setCheckCount] = useState<number>();
   const [completion, setCompletion] = useState<string>();
-  const sessionQuery = useLabSession(path.id, module.week, loadCount);
+  const sessionQuery = useLabSessionQuery(path.id, module.week, loadCount);
   const completeLab = useCompleteLab(path.id, module.week);
   const reloadLab = (): void => setLoadCount(loadCount + 1);
 
@@ -82,7 +82,7 @@ function OpenLab({ path, module }: { path: TrainingPathDto; module: TrainingModu
 
 export function LabScreen({ route }: ScreenProps<'Lab'>): ReactElement {
   const { track, week } = route.params;
-  const query = useTrainingPaths();
+  const query = useTrainingPathsQuery();
   const path = query.data?.find((item) => item.track === track);
   const module = path?.modules.find((item) => item.week === week);
 

@@ -8,11 +8,11 @@ import { ScoreRing } from '@/components/score-ring';
 import { Text } from '@/components/text';
 import { joinDetails } from '@/lib/labels';
 import { spacing } from '@/theme';
-import { countDone, WEEKS_PER_MONTH } from './path-progress';
+import { countDoneModules, WEEKS_PER_MONTH } from './path-progress';
 import { HighlightedWeekRow, WEEK_ICON_SIZE, WeekRow } from './week-row';
 
 function MonthBadge({ month, modules }: { month: number; modules: TrainingModuleDto[] }): ReactElement {
-  const doneCount = countDone(modules);
+  const doneCount = countDoneModules(modules);
   if (doneCount === modules.length)
     return <IconTile icon="checkmark" tone="solidSuccess" size={WEEK_ICON_SIZE} round />;
   if (doneCount === 0 && modules.every((module) => module.locked)) {
@@ -57,8 +57,8 @@ export function MonthSection({ path, month, highlightedWeek }: MonthSectionProps
       />
       {isOpen &&
         modules.map((module) => {
-          const Row = module.week === highlightedWeek ? HighlightedWeekRow : WeekRow;
-          return <Row key={module.week} path={path} module={module} />;
+          const ModuleRow = module.week === highlightedWeek ? HighlightedWeekRow : WeekRow;
+          return <ModuleRow key={module.week} path={path} module={module} />;
         })}
     </View>
   );

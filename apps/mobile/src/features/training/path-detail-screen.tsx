@@ -18,7 +18,7 @@ import type { ScreenProps } from '@/navigation/route-params';
 import { radii } from '@/theme';
 import { MonthSection } from './month-section';
 import { formatProgress, PathProgress, WEEKS_PER_MONTH } from './path-progress';
-import { useDropPath, useEnroll, useTrainingPaths } from './queries';
+import { useDropPath, useEnrollInPath, useTrainingPathsQuery } from './queries';
 import { UnavailableState } from './unavailable-state';
 
 function PathSkeleton(): ReactElement {
@@ -79,7 +79,7 @@ function MonthList({ path, highlightedWeek, onHighlightLayout }: MonthListProps)
 }
 
 function EnrollButton({ path }: { path: TrainingPathDto }): ReactElement {
-  const enroll = useEnroll();
+  const enroll = useEnrollInPath();
   return (
     <Button
       label={path.enrollment ? 'Resume path' : 'Start this path'}
@@ -117,7 +117,7 @@ function DropButton({ path }: { path: TrainingPathDto }): ReactElement {
 
 export function PathDetailScreen({ route }: ScreenProps<'PathDetail'>): ReactElement {
   const { track, week: linkedWeek } = route.params;
-  const query = useTrainingPaths();
+  const query = useTrainingPathsQuery();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const hasScrolled = useRef(false);
   const path = query.data?.find((item) => item.track === track);

@@ -10,12 +10,12 @@ const SEGMENT_COLORS = {
   hero: { done: 'brandMint', next: 'onHero', remaining: 'heroRaised' },
 } satisfies Record<string, Record<string, ColorName>>;
 
-export function countDone(modules: TrainingModuleDto[]): number {
+export function countDoneModules(modules: TrainingModuleDto[]): number {
   return modules.filter((module) => module.done).length;
 }
 
 export function formatProgress({ modules }: TrainingPathDto): string {
-  return `${countDone(modules)} of ${modules.length} weeks done`;
+  return `${countDoneModules(modules)} of ${modules.length} weeks done`;
 }
 
 export function getNextModule({ modules, nextWeek }: TrainingPathDto): TrainingModuleDto | undefined {

@@ -11,7 +11,7 @@ import { queryClient } from '@/api/query-client';
 const PATHS_KEY = ['training-paths'];
 
 /** One query serves every training screen, so each path opens at once and offline. */
-export function useTrainingPaths(): UseQueryResult<TrainingPathDto[]> {
+export function useTrainingPathsQuery(): UseQueryResult<TrainingPathDto[]> {
   return useQuery({ queryKey: PATHS_KEY, queryFn: () => listTrainingPaths(), select: (page) => page.items });
 }
 
@@ -22,7 +22,7 @@ function cachePath(path: TrainingPathDto): void {
   );
 }
 
-export function useEnroll(): UseMutationResult<TrainingPathDto, Error, string> {
+export function useEnrollInPath(): UseMutationResult<TrainingPathDto, Error, string> {
   return useMutation({ mutationFn: (pathId) => enrollInPath(pathId), onSuccess: cachePath });
 }
 
@@ -31,7 +31,7 @@ export function useDropPath(): UseMutationResult<TrainingPathDto, Error, string>
 }
 
 /** A new token reloads the lab page, so only a new `loadCount` fetches one. */
-export function useLabSession(pathId: string, week: number, loadCount: number): UseQueryResult<LabSessionDto> {
+export function useLabSessionQuery(pathId: string, week: number, loadCount: number): UseQueryResult<LabSessionDto> {
   return useQuery({
     queryKey: ['lab-session', pathId, week, loadCount],
     queryFn: () => createLabSession(pathId, week),

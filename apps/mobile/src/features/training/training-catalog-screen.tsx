@@ -11,7 +11,7 @@ import { Text } from '@/components/text';
 import { joinDetails } from '@/lib/labels';
 import type { ScreenProps } from '@/navigation/route-params';
 import { formatProgress, PathProgress } from './path-progress';
-import { useTrainingPaths } from './queries';
+import { useTrainingPathsQuery } from './queries';
 import { UnavailableState } from './unavailable-state';
 
 const STATE_LABELS: Record<EnrollmentState, string> = {
@@ -45,7 +45,7 @@ function PathCard({ path, onPress }: { path: TrainingPathDto; onPress: () => voi
 }
 
 export function TrainingCatalogScreen({ navigation }: ScreenProps<'TrainingCatalog'>): ReactElement {
-  const query = useTrainingPaths();
+  const query = useTrainingPathsQuery();
   return (
     <Screen title="Training paths" subtitle="Six months, one lab a week" query={query}>
       <QueryView query={query} isEmpty={(paths) => paths.length === 0} empty={<UnavailableState />}>

@@ -13,7 +13,7 @@ import { joinDetails } from '@/lib/labels';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { openLab } from './open-lab';
 import { getNextModule, PathProgress } from './path-progress';
-import { useTrainingPaths } from './queries';
+import { useTrainingPathsQuery } from './queries';
 
 function EnrolledPathCard({ path }: { path: TrainingPathDto }): ReactElement {
   const navigation = useNavigation();
@@ -47,7 +47,7 @@ function EnrolledPathCard({ path }: { path: TrainingPathDto }): ReactElement {
 /** The Learn tab's summary: the paths in progress, or else the completed ones, or else an invitation. */
 export function TrainingSection(): ReactElement {
   const navigation = useNavigation();
-  const query = useTrainingPaths();
+  const query = useTrainingPathsQuery();
   const openCatalog = (): void => navigation.navigate('TrainingCatalog');
   const activePaths = query.data?.filter((path) => path.enrollment?.state === 'active') ?? [];
   const completedPaths = query.data?.filter((path) => path.enrollment?.state === 'completed') ?? [];

@@ -14,7 +14,7 @@ import type { ProfileEditor } from './use-profile-editor';
 
 const MAX_RELATED_SKILL_COUNT = 6;
 
-function SkillOffers({
+function SkillSuggestions({
   label,
   names,
   onAdd,
@@ -74,9 +74,9 @@ export function SkillsSection({ editor: { form, autofill, skillsFieldRef } }: { 
           error={fieldState.error?.message}
         />
       </Card>
-      <SkillOffers label="Also in your résumé" names={resumeSkills} onAdd={addSkill} />
+      <SkillSuggestions label="Also in your résumé" names={resumeSkills} onAdd={addSkill} />
       {skills.length < saveProfileBodySkillsMax && (
-        <SkillOffers
+        <SkillSuggestions
           label="Often listed with these"
           names={relatedSkills.slice(0, MAX_RELATED_SKILL_COUNT)}
           onAdd={addSkill}

@@ -7,7 +7,7 @@ import { IconText } from '@/components/icon-text';
 import { Column, Divider, Row } from '@/components/layout';
 import { ProBadge } from '@/components/pro-badge';
 import { Text } from '@/components/text';
-import { useRankSummary } from '@/features/leaderboard/queries';
+import { useRankSummaryQuery } from '@/features/leaderboard/queries';
 import { formatNumber } from '@/lib/format-number';
 import { joinDetails } from '@/lib/labels';
 import { type ColorName, radii } from '@/theme';
@@ -31,7 +31,7 @@ function Statistic({ label, value, color }: { label: string; value?: string; col
 export function ProfileHero({ profile }: { profile: ProfileDto }): ReactElement {
   const { name, degree, college, gradYear, city, completionPercent } = profile;
   const { plan } = useCurrentUser();
-  const rankSummary = useRankSummary().data;
+  const rankSummary = useRankSummaryQuery().data;
   const standing = rankSummary?.standing;
   const details = joinDetails(gradYear !== null && `Class of ${gradYear}`, city);
 

@@ -9,8 +9,8 @@ import { ScoreBar } from '@/components/progress';
 import { QueryView } from '@/components/query-view';
 import { SkeletonRows } from '@/components/skeleton';
 import { Text } from '@/components/text';
-import { useAssessment } from '@/features/assessment/queries';
-import { useTestOverview } from '@/features/mock-tests/queries';
+import { useAssessmentQuery } from '@/features/assessment/queries';
+import { useTestOverviewQuery } from '@/features/mock-tests/queries';
 import { TRACK_LABELS, TRAIT_LABELS } from '@/lib/labels';
 import { openTab } from '@/navigation/navigation-ref';
 
@@ -61,7 +61,7 @@ function ScoresCard({
 
 export function TestScoresCard(): ReactElement {
   return (
-    <QueryView query={useTestOverview()} skeleton={<SkeletonRows count={1} />} compact>
+    <QueryView query={useTestOverviewQuery()} skeleton={<SkeletonRows count={1} />} compact>
       {({ items }) => (
         <ScoresCard
           title="Mock tests"
@@ -86,7 +86,7 @@ export function TestScoresCard(): ReactElement {
 export function WorkStyleCard(): ReactElement {
   const navigation = useNavigation();
   return (
-    <QueryView query={useAssessment()} skeleton={<SkeletonRows count={1} />} compact>
+    <QueryView query={useAssessmentQuery()} skeleton={<SkeletonRows count={1} />} compact>
       {({ result }) => (
         <ScoresCard
           title="Work style"
