@@ -27,6 +27,16 @@ interface CandidateJobRow extends JobDetailRow {
   trainingWeeks: SkillTrainingWeekRow[];
 }
 
+// $1 is the candidate's id, $2 the job's id, $3 the current time and $4 the start of the quota period.
+const CANDIDATE_JOB_SQL = `
+  SELECT ${JOB_COLUMNS_SQL}, ${buildMatchCandidateSql('$1')} AS candidate, ${IS_SAVED_SQL} AS saved,
+    ${buildCompanyRowSql('$3')} AS company, ${buildApplicationCountSql('$1', '$4')} AS "applicationCount",
+    (SELECT json_build_object('id', id, 'status', status) FROM applications
+     WHERE candidate_id = $1 AND job_id = jobs.id) AS application,
+    (SELECT COALESCE(json_agg(weeks), '[]') FROM (${buildTrainingWeeksSql('jobs.skills')}) weeks) AS "trainingWeeks"
+  FROM jobs JOIN companies ON companies.id = jobs.company_id
+  WHERE jobs.id = $2 AND (${IS_PUBLISHED_SQL} OR ${IS_APPLIED_SQL})`;
+
 @Injectable()
 export class JobDetailService {
   constructor(
@@ -61,17 +71,12 @@ export class JobDetailService {
 
   private async getJobForCandidate(user: SessionUser, jobId: string): Promise<JobDetailDto> {
     const quotaPeriod = this.quotasService.getApplicationPeriod();
-    const [row] = await queryPrepared<CandidateJobRow>(
-      this.dataSource.manager,
-      `SELECT ${JOB_COLUMNS_SQL}, ${buildMatchCandidateSql('$1')} AS candidate, ${IS_SAVED_SQL} AS saved,
-         ${buildCompanyRowSql('$3')} AS company, ${buildApplicationCountSql('$1', '$4')} AS "applicationCount",
-         (SELECT json_build_object('id', id, 'status', status) FROM applications
-          WHERE candidate_id = $1 AND job_id = jobs.id) AS application,
-         (SELECT COALESCE(json_agg(weeks), '[]') FROM (${buildTrainingWeeksSql('jobs.skills')}) weeks) AS "trainingWeeks"
-       FROM jobs JOIN companies ON companies.id = jobs.company_id
-       WHERE jobs.id = $2 AND (${IS_PUBLISHED_SQL} OR ${IS_APPLIED_SQL})`,
-      [user.id, jobId, this.clock.now(), quotaPeriod.start],
-    );
+    const [row] = await queryPrepared<CandidateJobRow>(this.dataSource.manager, CANDIDATE_JOB_SQL, [
+      user.id,
+      jobId,
+      this.clock.now(),
+      quotaPeriod.start,
+    ]);
     if (!row) throw new NotFoundError('Job', jobId);
     return {
       ...toJobDto(row),

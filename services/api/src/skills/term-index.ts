@@ -109,7 +109,8 @@ export class TermIndex<Entry> {
     for (let wordIndex = firstIndex; wordIndex < words.length; wordIndex++) {
       const word = words[wordIndex];
       key += word.key;
-      if (!this.keyPrefixes.has(key) || !WORD_JOINER_PATTERN.test(text.slice(end, word.start))) break;
+      if (!this.keyPrefixes.has(key)) break;
+      if (wordIndex > firstIndex && !WORD_JOINER_PATTERN.test(text.slice(end, word.start))) break;
       end = word.end;
       const entry = word.key === '' ? undefined : this.entriesByKey.get(key);
       if (entry) longestMatch = { entry, key, start, end };

@@ -19,7 +19,8 @@ export interface ApplicationEvent {
 
 @Entity('applications')
 @Unique(['candidateId', 'jobId'])
-@Index(['jobId', 'status'])
+// Covers the filters and sort keys of a job's applicants.
+@Index('applications_by_job_status', ['jobId', 'status', 'createdAt', 'candidateId', 'id'])
 // Covers the reply statistics, which then read no table rows.
 @Index('applications_reply_statistics', ['jobId', 'createdAt', 'firstReplyAt', 'status', 'updatedAt'])
 @EnumCheck('status', APPLICATION_STATUSES)

@@ -1,8 +1,10 @@
-import { Check, Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
+import { Check, Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { Application } from './application.entity.js';
 
 /** The match score of an application's candidate and job. */
 @Entity('matches')
+// Covers the sort of a job's applicants by match.
+@Index('matches_scores', ['applicationId', 'score'])
 @Check('"score" BETWEEN 0 AND 100')
 export class Match {
   @PrimaryColumn('uuid')

@@ -1,4 +1,5 @@
 import type { MigrationInterface } from 'typeorm';
+import { CoverApplicantSorts1799593400000 } from './1799593400000-CoverApplicantSorts.js';
 import { CountRankTiesByWeek1799592300000 } from './1799592300000-CountRankTiesByWeek.js';
 import { IndexReplyStatistics1799590092878 } from './1799590092878-IndexReplyStatistics.js';
 import { AddMockTests1799589488369 } from './1799589488369-AddMockTests.js';
@@ -23,4 +24,5 @@ export const MIGRATIONS: (new () => MigrationInterface)[] = [
   AddTakedownNotifications1799589716868,
   IndexReplyStatistics1799590092878,
   CountRankTiesByWeek1799592300000,
+  CoverApplicantSorts1799593400000,
 ];

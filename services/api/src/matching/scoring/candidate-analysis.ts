@@ -58,7 +58,14 @@ function getTrackResults(candidate: MatchCandidate): TrackResult[] {
     const testScore = candidate.testScores[id] ?? 0;
     const labCount = candidate.labCounts[id] ?? 0;
     const testProof = Math.max(0, testScore - CHANCE_TEST_SCORE) / (100 - CHANCE_TEST_SCORE);
-    return { id, label, skills, testScore, labCount, proof: combineEvidence(testProof, Math.min(1, labCount / WEEKS_PER_PATH)) };
+    return {
+      id,
+      label,
+      skills,
+      testScore,
+      labCount,
+      proof: combineEvidence(testProof, Math.min(1, labCount / WEEKS_PER_PATH)),
+    };
   }).filter((result) => result.proof > 0);
 }
 
@@ -88,11 +95,12 @@ function getListedSkills(skills: string[]): string[] {
 
 export function analyzeCandidate(candidate: MatchCandidate): CandidateAnalysis {
   const trackResults = getTrackResults(candidate);
+  const bioSkills = extractSkills(candidate.bio);
   const rolesBySkillKey = new Map(candidate.skills.map((name) => [getSkillKey(name), getRolesOfSkill(name)]));
   const roleEvidence = {
     degree: getRolesOfDegree(candidate.degree),
     skills: sumRoleVectors([...rolesBySkillKey.values()].map((roles) => [1, roles])),
-    bio: getRolesOfFreeText(candidate.bio),
+    bio: getRolesOfFreeText(candidate.bio, bioSkills),
   };
   const trackRoles = sumRoleVectors(trackResults.map(({ proof, skills }) => [proof, getRolesOfSkill(skills[0])]));
   const background = sumRoleVectors([
@@ -105,7 +113,7 @@ export function analyzeCandidate(candidate: MatchCandidate): CandidateAnalysis {
     [ROLE_EVIDENCE_WEIGHTS.skills, roleEvidence.skills],
   ]);
   return {
-    skillCredits: getSkillCredits(getListedSkills(candidate.skills), extractSkills(candidate.bio), trackResults),
+    skillCredits: getSkillCredits(getListedSkills(candidate.skills), bioSkills, trackResults),
     roleStrengths: addTransferredFit(total),
     backgroundStrength: Math.max(...background),
     skillStrengths: new Map(

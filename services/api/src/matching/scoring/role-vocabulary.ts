@@ -104,9 +104,9 @@ export function getRolesOfText(text: string): RoleVector {
   return sumWeights([...entries].map(([, weights]) => weights));
 }
 
-/** Reads both the role terms and the skills of `text`. */
-export function getRolesOfFreeText(text: string): RoleVector {
-  const skillRoles = getRolesOfSkills(extractSkills(text));
+/** Reads both the role terms and the `skills` of `text`. */
+export function getRolesOfFreeText(text: string, skills: string[] = extractSkills(text)): RoleVector {
+  const skillRoles = getRolesOfSkills(skills);
   return getRolesOfText(text).map((weight, roleIndex) => Math.max(weight, skillRoles[roleIndex]));
 }
 
