@@ -42,17 +42,12 @@ async function prepareAdapters({ user = createUser(), adapters: overrides }: Ren
   return adapters;
 }
 
-async function renderAndSettle(element) {
-  render(element);
-  await act(async () => undefined);
-}
-
 /** Renders the whole app, as an entry point does. */
 export async function renderApp(options: RenderOptions = {}) {
   // Loaded on demand, so that a test of one screen does not load every feature.
   const { App } = jest.requireActual('@/app');
   const adapters = await prepareAdapters(options);
-  await renderAndSettle(<App adapters={adapters} />);
+  render(<App adapters={adapters} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   await act(async () => undefined);
   return { adapters };
@@ -88,7 +83,8 @@ export async function renderScreen(
   { params, user = createUser(), ...options }: RenderOptions & { params?: object } = {},
 ) {
   const adapters = await prepareAdapters({ user, ...options });
-  await renderAndSettle(<ScreenHost adapters={adapters} user={user} component={component} params={params} />);
+  render(<ScreenHost adapters={adapters} user={user} component={component} params={params} />);
+  await act(async () => undefined);
   return { adapters };
 }
 

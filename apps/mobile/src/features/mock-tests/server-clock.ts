@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 const TICK_INTERVAL_MS = 250;
@@ -44,17 +44,14 @@ function getCountdown(deadline: string): Countdown {
   return { remainingSeconds: Math.max(0, Math.ceil((remainingMs - sleepMs) / 1000)), isExpired: remainingMs <= 0 };
 }
 
+function subscribeToTicks(onTick: () => void): () => void {
+  const timer = setInterval(onTick, TICK_INTERVAL_MS);
+  return () => clearInterval(timer);
+}
+
 /** Counts down to `deadline` on the server's clock. */
 export function useCountdown(deadline: string): Countdown {
-  const [remainingSeconds, setRemainingSeconds] = useState(() => getCountdown(deadline).remainingSeconds);
-  const [isExpired, setIsExpired] = useState(() => getCountdown(deadline).isExpired);
-  useEffect(() => {
-    const timer = setInterval(() => {
-      const countdown = getCountdown(deadline);
-      setRemainingSeconds(countdown.remainingSeconds);
-      setIsExpired(countdown.isExpired);
-    }, TICK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [deadline]);
+  const remainingSeconds = useSyncExternalStore(subscribeToTicks, () => getCountdown(deadline).remainingSeconds);
+  const isExpired = useSyncExternalStore(subscribeToTicks, () => getCountdown(deadline).isExpired);
   return { remainingSeconds, isExpired };
 }
