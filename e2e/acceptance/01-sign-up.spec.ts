@@ -2,8 +2,7 @@ import { openApp } from '../support/app';
 import { createJob, createRecruiter } from '../support/factories';
 import { chooseFile, RESUME_PATH } from '../support/files';
 import { expect, test } from '../support/fixtures';
-import { getEmailLink, waitForEmail } from '../support/inbox';
-import { followLink, requestLink } from '../support/sign-in';
+import { signInByEmail } from '../support/sign-in';
 import { generateEmail } from '../support/users';
 
 test.use({ isolatesDatabase: true });
@@ -13,11 +12,9 @@ test('Acceptance check 1: a new email signs in, completes a candidate profile an
   server,
 }) => {
   await createJob(await createRecruiter(server), { title: 'Graduate Java Developer' });
-  const email = generateEmail();
 
   await openApp(page, null);
-  await requestLink(page, email);
-  await followLink(page, getEmailLink(await waitForEmail(server, email)));
+  await signInByEmail(page, server, generateEmail());
   await page.getByRole('button', { name: 'Continue as a candidate' }).click();
   await page.getByRole('button', { name: 'Yes, continue' }).click();
 

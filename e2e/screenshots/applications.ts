@@ -8,6 +8,7 @@ import { capture, captureStates } from '../support/screenshots';
 import type { Server } from '../support/server';
 
 const INTERVIEW_START = set(addDays(new Date(), 3), { hours: 5, minutes: 30, seconds: 0 }).toISOString();
+const FREE_APPLICATION_LIMIT = 10;
 const LONG_TITLE = 'Graduate Engineer Trainee, Payments Infrastructure and Site Reliability (Rotational Programme)';
 
 async function createPosting(server: Server, companyName: string, fields: Partial<CreateJobDto>) {
@@ -105,6 +106,14 @@ test('Apply', async ({ page, server }) => {
   await page.getByRole('button', { name: 'Send application' }).click();
   await expect(page.getByText('Application sent')).toBeVisible();
   await capture(page, 'applications/apply-sent');
+
+  const limitedCandidate = await createCandidate(server);
+  const proRecruiter = await createRecruiter(server, { plan: 'pro' });
+  for (let index = 0; index < FREE_APPLICATION_LIMIT; index++)
+    await applyToJob(limitedCandidate, await createJob(proRecruiter));
+  await openApp(page, limitedCandidate, path);
+  await expect(page.getByRole('button', { name: 'See plans' })).toBeVisible();
+  await capture(page, 'applications/apply-plan-limit');
 
   const incompleteCandidate = await createCandidate(server, { college: '', city: '' });
   await openApp(page, incompleteCandidate, path);

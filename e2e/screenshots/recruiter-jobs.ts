@@ -103,4 +103,12 @@ test('Job Editor', async ({ page, server }) => {
     loaded: page.getByText('15 of 15'),
   });
   await capture(page, 'recruiter-jobs/editor-longest', { height: 1500 });
+
+  await createJob(user);
+  await openApp(page, user, '/job-editor');
+  await fillJobForm(page, 'Data Analyst');
+  await page.getByRole('button', { name: 'Publish' }).click();
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await expect(page.getByText('Saved as a draft.')).toBeVisible();
+  await capture(page, 'recruiter-jobs/editor-plan-limit');
 });

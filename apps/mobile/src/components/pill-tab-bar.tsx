@@ -44,7 +44,13 @@ export function PillTabBar({ state, descriptors, navigation, insets }: BottomTab
               size: isActive ? 20 : 24,
             })}
             {isActive && (
-              <Text variant="label" color="onPrimary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              <Text
+                variant="label"
+                color="onPrimary"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.2}
+              >
                 {title}
               </Text>
             )}

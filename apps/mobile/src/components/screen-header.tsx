@@ -4,9 +4,11 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
-import { Text } from './text';
+import { MaxFontScaleContext, Text } from './text';
 
+export const HEADER_HEIGHT = 56;
 const HEADER_MAX_FONT_SCALE = 1.4;
+const CONTROL_MAX_FONT_SCALE = 1.2;
 
 /** The bell at the end of every header. The navigator provides it, because components import no feature. */
 export const HeaderBellContext = createContext<ReactNode>(null);
@@ -60,13 +62,13 @@ export function ScreenHeader({
           </Text>
         ) : null}
       </Column>
-      {headerRight}
+      <MaxFontScaleContext value={CONTROL_MAX_FONT_SCALE}>{headerRight}</MaxFontScaleContext>
       {!hidesBell && bell}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, marginBottom: spacing.xs, paddingHorizontal: spacing.lg },
+  header: { minHeight: HEADER_HEIGHT, marginBottom: spacing.xs, paddingHorizontal: spacing.lg },
   titles: { paddingLeft: spacing.xs },
 });

@@ -11,11 +11,12 @@ import { createStyles, spacing, type SpacingName } from '@/theme';
 import { OfflineBanner } from './offline-banner';
 import type { QueryState } from './query-view';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
-import { Text } from './text';
+import { MaxFontScaleContext, Text } from './text';
 import { useRefreshControl } from './use-refresh-control';
 
 // Leaves room below the caret for a field's error or its row of suggestions.
 const FOCUSED_FIELD_CLEARANCE = 72;
+const FOOTER_MAX_FONT_SCALE = 1.5;
 
 /** The padding that keeps the end of a screen's scrolling content clear of the home indicator. */
 export const ContentBottomPaddingContext = createContext<number>(spacing.lg);
@@ -89,12 +90,14 @@ export function Screen({
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom: footerBottomPadding }]}
           >
-            {footerNote ? (
-              <Text variant="caption" color="textSecondary" align="center">
-                {footerNote}
-              </Text>
-            ) : null}
-            {footer}
+            <MaxFontScaleContext value={FOOTER_MAX_FONT_SCALE}>
+              {footerNote ? (
+                <Text variant="caption" color="textSecondary" align="center">
+                  {footerNote}
+                </Text>
+              ) : null}
+              {footer}
+            </MaxFontScaleContext>
           </View>
         </KeyboardStickyView>
       ) : null}

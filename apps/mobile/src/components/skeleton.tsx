@@ -74,3 +74,19 @@ export function SkeletonRows({ count = 6 }: { count?: number }): ReactElement {
     </Card>
   );
 }
+
+const FIELD_HEIGHTS = [52, 52, 52, 128];
+
+/** A loading state shaped like labelled text fields. */
+export function SkeletonForm(): ReactElement {
+  return (
+    <Card gap="lg">
+      {FIELD_HEIGHTS.map((height, index) => (
+        <Column key={index} gap="sm">
+          <Skeleton width={96} />
+          <Skeleton height={height} radius={radii.medium} />
+        </Column>
+      ))}
+    </Card>
+  );
+}

@@ -8,7 +8,10 @@ import { Button } from './button';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
 import { Column } from './layout';
-import { Text } from './text';
+import { HEADER_HEIGHT } from './screen-header';
+import { MaxFontScaleContext, Text } from './text';
+
+const TOAST_MAX_FONT_SCALE = 1.4;
 
 interface ToastCardProps extends ToastConfigParams<{ action?: ToastAction }> {
   icon: IconName;
@@ -30,18 +33,18 @@ function ToastCard({
     <View style={styles.toast}>
       <IconTile icon={icon} tone={tone} size={36} round />
       <Column flex>
-        <Text variant="label" role="alert">
+        <Text variant="label" color="onHero" role="alert">
           {text1}
         </Text>
         {text2 ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={3}>
+          <Text variant="caption" color="onHeroSecondary" numberOfLines={3}>
             {text2}
           </Text>
         ) : null}
       </Column>
       {action && (
         <Button
-          variant="secondary"
+          variant="light"
           size="small"
           label={action.label}
           onPress={() => {
@@ -62,7 +65,13 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   useEffect(() => transferVisibleToast, []);
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+  // Below the header, so that a toast never covers Back.
+  const topOffset = useSafeAreaInsets().top + HEADER_HEIGHT + spacing.xs;
+  return (
+    <MaxFontScaleContext value={TOAST_MAX_FONT_SCALE}>
+      <Toast config={TOAST_CONFIG} topOffset={topOffset} />
+    </MaxFontScaleContext>
+  );
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
@@ -72,11 +81,12 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     alignSelf: 'stretch',
     gap: spacing.md,
     marginHorizontal: spacing.lg,
-    padding: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
+    borderColor: colors.heroRaised,
+    backgroundColor: colors.heroStart,
     boxShadow: shadows.floating,
   },
 }));

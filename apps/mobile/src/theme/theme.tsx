@@ -6,7 +6,7 @@ import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palette';
 export interface Theme {
   scheme: 'light' | 'dark';
   colors: Palette;
-  /** Values for the `boxShadow` style. The dark theme separates surfaces by colour alone. */
+  /** Values for the `boxShadow` style. The dark theme has only a hairline, which separates a bar from the cards below it. */
   shadows: { card?: string; bar?: string; floating?: string };
 }
 
@@ -20,7 +20,7 @@ const THEMES: Record<Theme['scheme'], Theme> = {
       floating: '0px 8px 24px rgba(20, 35, 63, 0.2)',
     },
   },
-  dark: { scheme: 'dark', colors: DARK_PALETTE, shadows: {} },
+  dark: { scheme: 'dark', colors: DARK_PALETTE, shadows: { bar: `0px -1px 0px ${DARK_PALETTE.divider}` } },
 };
 
 const ThemeContext = createContext(THEMES.light);

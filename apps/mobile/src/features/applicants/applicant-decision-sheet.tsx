@@ -32,7 +32,7 @@ export function ApplicantDecisionSheet({ applicant, decisions, onClose }: Applic
     return WORDINGS[decision === 'interview' && applicant.status === 'interview' ? 'reschedule' : decision];
   }
 
-  // The screen itself confirms the change, because a toast would cover the Next button.
+  // The screen's status notice confirms the change, so there is no toast.
   async function changeStatus(change: DecisionChange): Promise<void> {
     const { status, nextStatuses } = await changeApplicationStatus(applicant.id, change);
     const history = [...applicant.history, { ...change, at: new Date().toISOString() }];

@@ -16,7 +16,7 @@ import { getFirstName } from '@/lib/get-first-name';
 import { joinDetails, STATUS_LABELS } from '@/lib/labels';
 import { useLastDefined } from '@/lib/use-last-defined';
 import type { ScreenProps } from '@/navigation/route-params';
-import { spacing } from '@/theme';
+import { spacing, useIsTextLarge } from '@/theme';
 import { ApplicantDecisionSheet } from './applicant-decision-sheet';
 import { getApplicantName } from './applicant-filters';
 import { endSequence, useSequencePosition } from './applicant-sequence';
@@ -91,6 +91,7 @@ function ApplicantProfile({ applicant, onDecide }: ApplicantProps): ReactElement
 }
 
 function DecisionButtons({ applicant: { status, nextStatuses }, onDecide }: ApplicantProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const forwardDecisions = getForwardDecisions(nextStatuses).filter((decision) => decision !== status);
   return (
     <Row align="stretch">
@@ -103,7 +104,7 @@ function DecisionButtons({ applicant: { status, nextStatuses }, onDecide }: Appl
       />
       <Button
         label={`Move to ${STATUS_LABELS[forwardDecisions[0]]}`}
-        trailingIcon="arrow-forward"
+        trailingIcon={isTextLarge ? undefined : 'arrow-forward'}
         flex
         requiresNetwork
         onPress={() => onDecide(forwardDecisions)}

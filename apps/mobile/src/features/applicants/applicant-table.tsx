@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/layout';
 import { ProBadge } from '@/components/pro-badge';
 import { ScoreRing } from '@/components/score-ring';
 import { CheckboxMark } from '@/components/selection';
-import { Text, type TextProps } from '@/components/text';
+import { MaxFontScaleContext, Text, type TextProps } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { formatNumber } from '@/lib/format-number';
 import { joinDetails, TRACK_LABELS } from '@/lib/labels';
@@ -17,6 +17,8 @@ const COLUMN_WIDTHS = { rank: 52, testScore: 60, match: 48 };
 const SORTABLE_COLUMNS = ['rank', 'testScore', 'match'] as const;
 const CHECKBOX_WIDTH = MIN_TOUCH_SIZE;
 const HIGHLIGHT_WIDTH = 4;
+// Beside the fixed columns, a larger name would break in the middle of a word.
+const IDENTITY_MAX_FONT_SCALE = 1.4;
 
 const STATUS_COLORS: Record<ApplicationStatus, ColorName> = {
   applied: 'primary',
@@ -121,24 +123,26 @@ export function ApplicantRow({
         <CheckboxMark checked={selected} />
       </Touchable>
       <Touchable aria-label={describeApplicant(applicant)} onPress={onPress} style={styles.cells}>
-        <Column flex style={styles.identity}>
-          <Text variant="subheading" color={candidate ? 'text' : 'textSecondary'} numberOfLines={2}>
-            {name}
-          </Text>
-          {candidate && (
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {joinDetails(candidate.degree, candidate.city)}
+        <MaxFontScaleContext value={IDENTITY_MAX_FONT_SCALE}>
+          <Column flex style={styles.identity}>
+            <Text variant="subheading" color={candidate ? 'text' : 'textSecondary'} numberOfLines={2}>
+              {name}
             </Text>
-          )}
-          <Row gap="xs">
-            {candidate?.highlighted && <ProBadge />}
-            {showsStatus && (
-              <Text variant="caption" color={STATUS_COLORS[status]} numberOfLines={1}>
-                {APPLICANT_STATUS_LABELS[status]}
+            {candidate && (
+              <Text variant="caption" color="textSecondary" numberOfLines={1}>
+                {joinDetails(candidate.degree, candidate.city)}
               </Text>
             )}
-          </Row>
-        </Column>
+            <Row gap="xs">
+              {candidate?.highlighted && <ProBadge />}
+              {showsStatus && (
+                <Text variant="caption" color={STATUS_COLORS[status]} numberOfLines={1}>
+                  {APPLICANT_STATUS_LABELS[status]}
+                </Text>
+              )}
+            </Row>
+          </Column>
+        </MaxFontScaleContext>
         <View style={{ width: COLUMN_WIDTHS.rank }}>
           {candidate?.rank ? (
             <CellText color="accentText" adjustsFontSizeToFit>

@@ -11,6 +11,7 @@ import { countApplications } from '@/features/applications/statuses';
 import { isRejectedRequest } from '@/lib/errors';
 import { getPageItems } from '@/lib/page';
 import { useLastDefined } from '@/lib/use-last-defined';
+import { openTab } from '@/navigation/navigation-ref';
 import type { ScreenProps } from '@/navigation/route-params';
 import { APPLICANT_STATUS_LABELS, describeFilters, type ApplicantListParams } from './applicant-filters';
 import { startSequence } from './applicant-sequence';
@@ -96,6 +97,12 @@ export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'
       badgeIcon="time"
       title="No applicants yet"
       message="They appear here the moment they apply, best match first."
+      action={{
+        label: 'Find matching candidates',
+        variant: 'secondary',
+        icon: 'search-outline',
+        onPress: () => openTab('Search', { jobId }),
+      }}
     />
   );
 

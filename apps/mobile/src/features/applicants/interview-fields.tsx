@@ -7,7 +7,7 @@ import { useAdapters } from '@/adapters/adapters';
 import type { DateTimePickerProps } from '@/adapters/date-time-picker';
 import { Field, useInputBoxStyles } from '@/components/field';
 import { Icon, type IconName } from '@/components/icon';
-import { Row } from '@/components/layout';
+import { AdaptiveRow } from '@/components/layout';
 import { SegmentedControl } from '@/components/segmented-control';
 import { Text } from '@/components/text';
 import { FormTextField } from '@/components/text-field';
@@ -41,7 +41,7 @@ function StartField({ control }: { control: Control<DecisionValues> }): ReactEle
 
   return (
     <Field label="When" error={fieldState.error?.message}>
-      <Row align="stretch">
+      <AdaptiveRow align="stretch">
         {START_PARTS.map(({ mode, label, icon, formatValue }) => (
           <Touchable
             key={mode}
@@ -59,7 +59,7 @@ function StartField({ control }: { control: Control<DecisionValues> }): ReactEle
             <Text>{formatValue(start)}</Text>
           </Touchable>
         ))}
-      </Row>
+      </AdaptiveRow>
       {openMode && (
         <DateTimePicker
           mode={openMode}

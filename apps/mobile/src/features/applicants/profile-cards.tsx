@@ -6,7 +6,7 @@ import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
 import { IconText } from '@/components/icon-text';
 import { IconTile } from '@/components/icon-tile';
-import { Column, Row } from '@/components/layout';
+import { AdaptiveRow, Column, Row } from '@/components/layout';
 import { ListCard, ListRow } from '@/components/list-row';
 import { ProBadge } from '@/components/pro-badge';
 import { ScoreRing } from '@/components/score-ring';
@@ -29,23 +29,25 @@ export function IdentityCard({ candidate, match }: ProfileProps): ReactElement {
   const { name, degree, gradYear, city, rank, highlighted } = candidate;
   return (
     <Card style={highlighted && styles.highlighted}>
-      <Row gap="md">
-        <Avatar name={name} size={48} />
-        <Column flex gap="xxs">
-          <Text variant="heading" role="heading">
-            {name}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {joinDetails(`${degree} ${gradYear ?? ''}`.trim(), city)}
-          </Text>
-          {highlighted && (
-            <Row>
-              <ProBadge />
-            </Row>
-          )}
-        </Column>
+      <AdaptiveRow gap="md" align="flex-start">
+        <Row flex gap="md" align="flex-start">
+          <Avatar name={name} size={48} />
+          <Column flex gap="xxs">
+            <Text variant="heading" role="heading">
+              {name}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {joinDetails(`${degree} ${gradYear ?? ''}`.trim(), city)}
+            </Text>
+            {highlighted && (
+              <Row>
+                <ProBadge />
+              </Row>
+            )}
+          </Column>
+        </Row>
         {rank !== null && <PointsBadge icon="trophy" label={`#${formatNumber(rank)}`} />}
-      </Row>
+      </AdaptiveRow>
       {match && (
         <Row gap="md" style={styles.match}>
           <ScoreRing value={match.score} label={`${match.score}% match`} showsPercent trackColor="surface" />

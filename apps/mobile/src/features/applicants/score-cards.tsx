@@ -59,13 +59,15 @@ export function TestsCard({ tests }: Pick<ApplicantProfileDto, 'tests'>): ReactE
 export function TraitsCard({ traits }: Pick<ApplicantProfileDto, 'traits'>): ReactElement {
   return (
     <Card gap="sm">
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <Text variant="subheading" role="heading">
           Work style
         </Text>
-        <Text variant="caption" color="textSecondary">
-          Self-reported
-        </Text>
+        {traits && (
+          <Text variant="caption" color="textSecondary">
+            Self-reported
+          </Text>
+        )}
       </Row>
       {traits ? (
         [...TRAITS]

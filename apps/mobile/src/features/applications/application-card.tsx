@@ -74,4 +74,4 @@ export function ApplicationCard({ application, now, onPress }: ApplicationCardPr
   );
 }
 
-const styles = StyleSheet.create({ age: { alignSelf: 'flex-start', maxWidth: '28%', marginTop: spacing.xxs } });
+const styles = StyleSheet.create({ age: { alignSelf: 'flex-start', marginTop: spacing.xxs } });

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { ApplicationDto, ApplicationEventDto } from '@/api/generated/api.schemas';
-import { Avatar } from '@/components/avatar';
+import type { ApplicationDto, ApplicationEventDto, CompanySummaryDto } from '@/api/generated/api.schemas';
+import { CompanyAvatar } from '@/components/avatar';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
 import { Card } from '@/components/card';
@@ -15,6 +15,7 @@ import { JobHeading } from '@/features/discovery/job-heading';
 import { formatDateTime } from '@/lib/format-date';
 import { joinDetails } from '@/lib/labels';
 import { showToast } from '@/lib/toast';
+import { openTab } from '@/navigation/navigation-ref';
 import type { ScreenProps } from '@/navigation/route-params';
 import { spacing } from '@/theme';
 import { getApplicationNotice } from './application-notice';
@@ -24,13 +25,13 @@ import { useApplicationQuery, useWithdrawApplication } from './queries';
 import { TextCard } from './text-card';
 import { Timeline } from './timeline';
 
-function MessageCard({ companyName, event }: { companyName: string; event: ApplicationEventDto }): ReactElement {
+function MessageCard({ company, event }: { company: CompanySummaryDto; event: ApplicationEventDto }): ReactElement {
   return (
     <Card gap="sm">
       <Row gap="md">
-        <Avatar name={companyName} />
+        <CompanyAvatar name={company.name} logoUrl={company.logoUrl} size={40} />
         <Column flex gap="xxs">
-          <Text variant="subheading">{companyName}</Text>
+          <Text variant="subheading">{company.name}</Text>
           <Text variant="caption" color="textSecondary">
             {joinDetails('Hiring team', formatDateTime(event.at))}
           </Text>
@@ -69,7 +70,7 @@ function WithdrawButton({ application }: { application: ApplicationDto }): React
 
 function ApplicationDetail({ application }: { application: ApplicationDto }): ReactElement {
   const navigation = useNavigation();
-  const { job, history, coverNote, nextStatuses } = application;
+  const { job, status, history, coverNote, nextStatuses } = application;
   const interview = getCurrentInterview(history);
   const notice = getApplicationNotice(application);
   const messageEvent = history.slice(-1).find(({ message }) => message);
@@ -93,10 +94,13 @@ function ApplicationDetail({ application }: { application: ApplicationDto }): Re
       </View>
       {notice && <Callout {...notice} />}
       {interview && <InterviewCard interview={interview} />}
-      {messageEvent && <MessageCard companyName={job.company.name} event={messageEvent} />}
+      {messageEvent && <MessageCard company={job.company} event={messageEvent} />}
       <Timeline history={history} featuredEvent={messageEvent} />
       {coverNote ? <TextCard title="Your cover note" text={coverNote} /> : null}
       {nextStatuses.includes('withdrawn') && <WithdrawButton application={application} />}
+      {(status === 'rejected' || status === 'withdrawn') && (
+        <Button label="See more jobs" onPress={() => openTab('Home')} />
+      )}
     </>
   );
 }

@@ -105,7 +105,7 @@ export function ApplyForm({ job, jobQuery, onSent }: ApplyFormProps): ReactEleme
           label="Cover note"
           optional
           multiline
-          placeholder="Why this role? One project that shows you can do it says more than adjectives."
+          placeholder="Why this role? Name a project that shows you can do it."
           hint="Your draft is kept on this phone."
           characterLimit={MAX_NOTE_LENGTH}
         />

@@ -5,7 +5,7 @@ import type { InterviewDto } from '@/api/generated/api.schemas';
 import { Button, type ButtonProps } from '@/components/button';
 import { HeroCard } from '@/components/card';
 import { IconText } from '@/components/icon-text';
-import { Column, Row } from '@/components/layout';
+import { AdaptiveRow, Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { copyText } from '@/lib/copy-text';
 import { formatUrl } from '@/lib/labels';
@@ -81,10 +81,10 @@ export function InterviewCard({ interview, secondAction }: InterviewCardProps): 
           ) : null}
         </Column>
       </Row>
-      <Row align="stretch">
+      <AdaptiveRow align="stretch">
         <Button variant="light" size="medium" flex {...openAction} />
         <Button variant="hero" size="medium" flex {...(secondAction ?? copyAction)} />
-      </Row>
+      </AdaptiveRow>
     </HeroCard>
   );
 }

@@ -10,7 +10,7 @@ import { createStyles, radii, spacing, useTheme } from '@/theme';
 
 const ART_WIDTH = 390;
 const ART_HEIGHT = 548;
-const RAIL_TOP = { x: 292, y: 112 };
+const RAIL_TOP = { x: 302, y: 112 };
 const RAIL_SLOPE = -72 / 404;
 const RAIL_GAP = 76;
 const RUNG_YS = [152, 214, 276, 338, 400];
@@ -93,7 +93,7 @@ export function LadderArt({ milestoneCount }: { milestoneCount: number }): React
         {RUNG_YS.map((y) => (
           <Line key={y} x1={getRailX(y)} y1={y} x2={getRailX(y) + RAIL_GAP} y2={y} {...stroke} />
         ))}
-        <Rect x={204} y={454} width={128} height={16} rx={8} fill={colors.brandMint} />
+        <Rect x={212} y={454} width={128} height={16} rx={8} fill={colors.brandMint} />
       </Svg>
       {milestones.slice(0, milestoneCount).map((milestone) => (
         <Milestone key={milestone.title} {...milestone} />

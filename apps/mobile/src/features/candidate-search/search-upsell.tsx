@@ -16,13 +16,13 @@ const BENEFITS = [
     icon: 'options-outline',
     tone: 'primary',
     title: 'Filter by skill, rank and city',
-    subtitle: 'Every result chose to be found by recruiters',
+    subtitle: 'Everyone here wants to be found',
   },
   {
     icon: 'sparkles-outline',
     tone: 'success',
     title: 'Sort by match to your job',
-    subtitle: 'With test scores and the reason for each match',
+    subtitle: 'With test scores and reasons',
   },
   {
     icon: 'paper-plane-outline',

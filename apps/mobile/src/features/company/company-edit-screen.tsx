@@ -3,6 +3,7 @@ import type { CompanyDto } from '@/api/generated/api.schemas';
 import { Button } from '@/components/button';
 import { getVisibleData, QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
+import { SkeletonForm } from '@/components/skeleton';
 import { useCloseAfterSave } from '@/components/use-close-after-save';
 import { CompanyFields } from './company-fields';
 import { useOwnCompanyQuery } from './queries';
@@ -36,7 +37,9 @@ export function CompanyEditScreen(): ReactElement {
   if (company) return <CompanyEditForm company={company} />;
   return (
     <Screen title={TITLE} hidesBell>
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={query} skeleton={<SkeletonForm />}>
+        {() => null}
+      </QueryView>
     </Screen>
   );
 }

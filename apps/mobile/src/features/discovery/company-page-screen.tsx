@@ -4,17 +4,15 @@ import { CompanyAvatar } from '@/components/avatar';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
-import { Column, Row } from '@/components/layout';
-import { QueryView } from '@/components/query-view';
+import { AdaptiveRow, Column, Row } from '@/components/layout';
+import { getVisibleData, QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { SectionHeader } from '@/components/section-header';
-import { SkeletonCards } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { formatCount } from '@/lib/format-number';
 import { formatSizeBand } from '@/lib/labels';
 import { openLink } from '@/lib/open-link';
 import type { ScreenProps } from '@/navigation/route-params';
-import { spacing } from '@/theme';
 import { CompanySignals } from './company-signals';
 import { JobList } from './job-list';
 import { useCompanyJobsQuery, useCompanyQuery, useHideCompany } from './queries';
@@ -34,7 +32,7 @@ function CompanyCard({ company }: { company: CompanyDto }): ReactElement {
         </Column>
       </Row>
       <CompanySignals {...company} />
-      <Row>
+      <AdaptiveRow>
         {website && (
           <Button
             flex
@@ -55,7 +53,7 @@ function CompanyCard({ company }: { company: CompanyDto }): ReactElement {
           loading={hideMutation.isPending}
           onPress={() => hideMutation.mutate()}
         />
-      </Row>
+      </AdaptiveRow>
     </Card>
   );
 }
@@ -64,17 +62,11 @@ export function CompanyPageScreen({ route }: ScreenProps<'CompanyPage'>): ReactE
   const companyQuery = useCompanyQuery(route.params.companyId);
   const jobsQuery = useCompanyJobsQuery(route.params.companyId);
   const totalCount = jobsQuery.data?.pages[0].totalCount;
+  const isLoaded = getVisibleData(companyQuery) !== undefined;
 
   return (
-    <Screen title="Company" query={companyQuery} scroll={false}>
-      <QueryView
-        query={companyQuery}
-        skeleton={
-          <Column style={{ paddingHorizontal: spacing.lg }}>
-            <SkeletonCards />
-          </Column>
-        }
-      >
+    <Screen title="Company" query={companyQuery} scroll={!isLoaded}>
+      <QueryView query={companyQuery}>
         {(company) => (
           <JobList
             compact

@@ -8,6 +8,7 @@ import { ScoreRing } from '@/components/score-ring';
 import { Tag } from '@/components/tag';
 import { MIN_PARTIAL_MATCH_SCORE } from '@/lib/labels';
 import type { StackNavigation } from '@/navigation/route-params';
+import { useIsTextLarge } from '@/theme';
 import { JobHeading } from './job-heading';
 import { JobTerms } from './job-terms';
 
@@ -15,9 +16,11 @@ export function JobCard({ item: { job, score, reason, applied, saved } }: { item
   const navigation = useNavigation<StackNavigation>();
   const isOpen = job.state === 'open';
   const isLowMatch = score < MIN_PARTIAL_MATCH_SCORE;
+  const isTinted = isOpen && !isLowMatch;
+  const isTextLarge = useIsTextLarge();
   return (
     <Card
-      background={isOpen ? 'jobCard' : 'surface'}
+      background={isTinted ? 'jobCard' : 'surface'}
       gap="sm"
       onPress={() => navigation.push('JobDetail', { jobId: job.id })}
     >
@@ -29,7 +32,7 @@ export function JobCard({ item: { job, score, reason, applied, saved } }: { item
             value={score}
             label={`${score}% match`}
             showsPercent
-            trackColor={isOpen ? 'jobCardRaised' : 'surfaceMuted'}
+            trackColor={isTinted ? 'jobCardRaised' : 'surfaceMuted'}
           />
         }
       />
@@ -37,7 +40,7 @@ export function JobCard({ item: { job, score, reason, applied, saved } }: { item
         icon={isLowMatch ? 'information-circle-outline' : 'sparkles'}
         variant="label"
         color={isLowMatch ? 'textSecondary' : 'success'}
-        numberOfLines={2}
+        numberOfLines={isTextLarge ? undefined : 2}
       >
         {reason}
       </IconText>

@@ -22,6 +22,7 @@ import { listSavedJobs, saveJob, unsaveJob } from '@/api/generated/saved-jobs';
 import { queryClient } from '@/api/query-client';
 import { CURSOR_PAGING } from '@/lib/page';
 import { showToast } from '@/lib/toast';
+import { openTab } from '@/navigation/navigation-ref';
 
 function getJobKey(jobId: string): readonly unknown[] {
   return ['job', jobId];
@@ -75,12 +76,14 @@ export function useSetJobSaved(jobId: string): UseMutationResult<void, Error, bo
   });
 }
 
-/** Hides a company's jobs from the feed, and offers to undo it. */
+/** Hides a company's jobs from the feed, returns to the feed and offers to undo it. */
 export function useHideCompany({ id, name }: Pick<CompanyDto, 'id' | 'name'>): UseMutationResult<void, Error, void> {
   const unhideMutation = useMutation({ mutationFn: () => unhideCompany(id) });
   return useMutation({
     mutationFn: () => hideCompany(id),
-    onSuccess: () =>
-      showToast(`Jobs from ${name} are hidden`, { action: { label: 'Undo', onPress: () => unhideMutation.mutate() } }),
+    onSuccess() {
+      openTab('Home');
+      showToast(`Jobs from ${name} are hidden`, { action: { label: 'Undo', onPress: () => unhideMutation.mutate() } });
+    },
   });
 }

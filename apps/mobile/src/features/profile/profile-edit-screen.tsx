@@ -3,6 +3,7 @@ import type { ProfileDto } from '@/api/generated/api.schemas';
 import { Button } from '@/components/button';
 import { getVisibleData, QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
+import { SkeletonForm } from '@/components/skeleton';
 import { useCloseAfterSave } from '@/components/use-close-after-save';
 import { AboutFields } from './form/about-fields';
 import { BioFields } from './form/bio-fields';
@@ -51,7 +52,9 @@ export function ProfileEditScreen(): ReactElement {
   if (profile) return <ProfileEditForm profile={profile} />;
   return (
     <Screen title={TITLE} hidesBell>
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={query} skeleton={<SkeletonForm />}>
+        {() => null}
+      </QueryView>
     </Screen>
   );
 }

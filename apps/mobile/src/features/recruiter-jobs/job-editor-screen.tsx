@@ -2,16 +2,14 @@ import { type ReactElement, useRef, useState } from 'react';
 import type { JobState, OwnJobDto } from '@/api/generated/api.schemas';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
-import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
-import { Column, Row } from '@/components/layout';
+import { Row } from '@/components/layout';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
-import { Skeleton } from '@/components/skeleton';
+import { SkeletonForm } from '@/components/skeleton';
 import type { SkillsFieldHandle } from '@/features/skills/skills-field';
 import { useIsOffline } from '@/lib/use-is-offline';
 import type { ScreenProps } from '@/navigation/route-params';
-import { radii } from '@/theme';
 import { RequiredSkillsFields, RoleFields } from './job-fields';
 import { JobMenu } from './job-menu';
 import { useEditableJobQuery } from './queries';
@@ -23,8 +21,6 @@ const STATE_WORDING: Record<JobState, { subtitle: string; saveLabel: string; pub
   open: { subtitle: 'Open to applications', saveLabel: 'Save changes' },
   closed: { subtitle: 'Closed', saveLabel: 'Save', publishLabel: 'Save and reopen' },
 };
-
-const SKELETON_FIELD_HEIGHTS = [52, 44, 52, 128];
 
 function JobForm({ job }: { job?: OwnJobDto }): ReactElement {
   const { form, pendingAction, isKeptAsDraft, hasRestoredEdits, submit, discardRestoredEdits, leave } =
@@ -69,7 +65,7 @@ function JobForm({ job }: { job?: OwnJobDto }): ReactElement {
       }
       footerNote={getFooterNote()}
       footer={
-        <Row>
+        <Row align="stretch">
           {renderButton('save', saveLabel, !publishLabel)}
           {publishLabel && renderButton('publish', publishLabel, true)}
         </Row>
@@ -90,26 +86,13 @@ function JobForm({ job }: { job?: OwnJobDto }): ReactElement {
   );
 }
 
-function FormSkeleton(): ReactElement {
-  return (
-    <Card gap="lg">
-      {SKELETON_FIELD_HEIGHTS.map((height, index) => (
-        <Column key={index} gap="sm">
-          <Skeleton width={96} />
-          <Skeleton height={height} radius={radii.medium} />
-        </Column>
-      ))}
-    </Card>
-  );
-}
-
 function ExistingJobEditor({ jobId }: { jobId: string }): ReactElement {
   const query = useEditableJobQuery(jobId);
   // Once loaded, the form stays, so that a failed refresh loses nothing that was typed.
   if (query.data) return <JobForm job={query.data} />;
   return (
     <Screen hidesBell title="Edit job" query={query}>
-      <QueryView query={query} skeleton={<FormSkeleton />}>
+      <QueryView query={query} skeleton={<SkeletonForm />}>
         {() => null}
       </QueryView>
     </Screen>

@@ -14,6 +14,7 @@ import { formatDaysAgo } from '@/lib/format-date';
 import { formatCount, formatNumber } from '@/lib/format-number';
 import { formatSalary } from '@/lib/format-salary';
 import { formatJobLocation, JOB_TYPE_LABELS, joinDetails } from '@/lib/labels';
+import { openTab } from '@/navigation/navigation-ref';
 import { createStyles, radii, spacing } from '@/theme';
 import { ApplicantFunnel, describeFunnel } from './applicant-funnel';
 import { useOpenJob } from './queries';
@@ -42,7 +43,7 @@ function OwnJobHeading({ job }: JobProps): ReactElement {
 
 function DraftCard({ job }: JobProps): ReactElement {
   const navigation = useNavigation();
-  const opening = useOpenJob();
+  const opening = useOpenJob(() => openTab('Jobs', { state: 'open' }));
   return (
     <Card>
       <OwnJobHeading job={job} />

@@ -68,7 +68,7 @@ export function RecruiterHomeScreen(): ReactElement {
   // The counts come from one list that stays mounted, so they hold still while another segment loads.
   const openJobsQuery = useOwnJobsQuery('open');
   const summary = openJobsQuery.data?.pages[0];
-  const opening = useOpenJob();
+  const opening = useOpenJob(() => selectState('open'));
   const [menuJob, setMenuJob] = useState<OwnJobSummaryDto>();
   const hasNoJobs = summary !== undefined && SEGMENTS.every(({ value }) => summary.stateCounts[value] === 0);
   const hasWaitingApplicants = summary !== undefined && summary.waitingCounts.open + summary.waitingCounts.closed > 0;

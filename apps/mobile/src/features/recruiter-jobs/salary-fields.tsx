@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type Control, useFormState, useWatch } from 'react-hook-form';
 import { Card } from '@/components/card';
 import { IconText } from '@/components/icon-text';
-import { Column, Row } from '@/components/layout';
+import { AdaptiveRow, Column } from '@/components/layout';
 import { SectionHeader } from '@/components/section-header';
 import { FormTextField } from '@/components/text-field';
 import { getErrorMessage } from '@/lib/error-messages';
@@ -50,14 +50,14 @@ export function SalaryFields({ control }: SalaryProps): ReactElement {
     <>
       <SectionHeader title={title} trailing="Optional" />
       <Card>
-        <Row gap="md" align="flex-start">
+        <AdaptiveRow gap="md" align="flex-start">
           <Column flex>
             <FormTextField name="salaryMin" label="Minimum" placeholder={`e.g. ${minExample}`} {...inputProps} />
           </Column>
           <Column flex>
             <FormTextField name="salaryMax" label="Maximum" placeholder={`e.g. ${maxExample}`} {...inputProps} />
           </Column>
-        </Row>
+        </AdaptiveRow>
         <SalaryPreview control={control} />
       </Card>
     </>

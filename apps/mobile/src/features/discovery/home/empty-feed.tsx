@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/empty-state';
-import { useProfileQuery } from '@/features/profile/queries';
 import { openTab } from '@/navigation/navigation-ref';
 
-export function EmptyFeed({ isFiltered, onClear }: { isFiltered: boolean; onClear: () => void }): ReactElement {
-  const navigation = useNavigation();
-  const profile = useProfileQuery().data;
+interface EmptyFeedProps {
+  lacksSkills: boolean;
+  isFiltered: boolean;
+  onClear: () => void;
+}
 
-  if (profile?.skills.length === 0) {
+export function EmptyFeed({ lacksSkills, isFiltered, onClear }: EmptyFeedProps): ReactElement {
+  const navigation = useNavigation();
+
+  if (lacksSkills) {
     return (
       <EmptyState
         compact

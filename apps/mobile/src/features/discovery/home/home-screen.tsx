@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useCurrentUser } from '@/api/current-user';
@@ -6,6 +5,7 @@ import { refetchActiveQueries } from '@/api/query-client';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
 import { SectionHeader } from '@/components/section-header';
+import { useProfileQuery } from '@/features/profile/queries';
 import { formatCount } from '@/lib/format-number';
 import { getFirstName } from '@/lib/get-first-name';
 import { useNow } from '@/lib/use-now';
@@ -28,7 +28,6 @@ function getGreeting(hour: number): string {
 }
 
 export function HomeScreen(): ReactElement {
-  const navigation = useNavigation();
   const { displayName } = useCurrentUser();
   const hour = new Date(useNow(GREETING_REFRESH_MS)).getHours();
   const [searchText, setSearchText] = useState('');
@@ -36,6 +35,8 @@ export function HomeScreen(): ReactElement {
   const [filters, setFilters] = useState<FeedFilters>({});
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const query = useMatchesQuery({ ...filters, query: searchQuery || undefined });
+  // Without skills the feed is empty under every filter.
+  const lacksSkills = useProfileQuery().data?.skills.length === 0;
   const totalCount = query.data?.pages[0].totalCount;
 
   function clearSearch(): void {
@@ -43,9 +44,8 @@ export function HomeScreen(): ReactElement {
     setFilters({});
   }
 
-  const header = (
+  const searchControls = (
     <>
-      <Shortcuts />
       <SearchField
         placeholder="Search roles, skills or companies"
         maxLength={MAX_SEARCH_LENGTH}
@@ -58,7 +58,6 @@ export function HomeScreen(): ReactElement {
       <SectionHeader
         title={filters.sort === 'date' ? 'Newest jobs' : 'Best matches'}
         trailing={totalCount ? formatCount(totalCount, 'job') : undefined}
-        action={{ label: 'Saved', onPress: () => navigation.navigate('SavedJobs') }}
       />
     </>
   );
@@ -75,8 +74,19 @@ export function HomeScreen(): ReactElement {
       <JobList
         compact
         query={query}
-        header={header}
-        empty={<EmptyFeed isFiltered={searchQuery !== '' || hasActiveFilter(filters)} onClear={clearSearch} />}
+        header={
+          <>
+            <Shortcuts />
+            {!lacksSkills && searchControls}
+          </>
+        }
+        empty={
+          <EmptyFeed
+            lacksSkills={lacksSkills}
+            isFiltered={searchQuery !== '' || hasActiveFilter(filters)}
+            onClear={clearSearch}
+          />
+        }
         onRefresh={refetchActiveQueries}
       />
       {isFilterSheetOpen && (

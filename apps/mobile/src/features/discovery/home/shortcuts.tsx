@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/icon';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { openTab } from '@/navigation/navigation-ref';
-import { spacing, type ColorName } from '@/theme';
+import { spacing, useIsTextLarge, type ColorName } from '@/theme';
 
 interface ShortcutProps {
   icon: IconName;
@@ -16,8 +16,9 @@ interface ShortcutProps {
 }
 
 function Shortcut({ icon, color, label, onPress }: ShortcutProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
-    <Card gap="xs" aria-label={label} onPress={onPress} style={styles.shortcut}>
+    <Card gap="xs" aria-label={label} onPress={onPress} style={[styles.shortcut, isTextLarge && styles.halfWidth]}>
       <Icon name={icon} size={24} color={color} />
       <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
         {label}
@@ -29,7 +30,7 @@ function Shortcut({ icon, color, label, onPress }: ShortcutProps): ReactElement 
 export function Shortcuts(): ReactElement {
   const navigation = useNavigation();
   return (
-    <Row align="stretch">
+    <Row wrap align="stretch">
       <Shortcut icon="timer-outline" color="primary" label="Tests" onPress={() => openTab('Learn')} />
       <Shortcut
         icon="map-outline"
@@ -43,10 +44,12 @@ export function Shortcuts(): ReactElement {
         label="Referrals"
         onPress={() => navigation.navigate('Referrals')}
       />
+      <Shortcut icon="bookmark-outline" color="text" label="Saved" onPress={() => navigation.navigate('SavedJobs')} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  shortcut: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xs, paddingVertical: 11 },
+  shortcut: { flexGrow: 1, flexBasis: '20%', alignItems: 'center', paddingHorizontal: spacing.xs, paddingVertical: 11 },
+  halfWidth: { flexBasis: '40%' },
 });

@@ -5,7 +5,7 @@ import { CompanyAvatar } from '@/components/avatar';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconTile } from '@/components/icon-tile';
-import { Row } from '@/components/layout';
+import { AdaptiveRow } from '@/components/layout';
 import { ListCard, ListRow } from '@/components/list-row';
 import { SectionHeader } from '@/components/section-header';
 import { Text } from '@/components/text';
@@ -28,12 +28,11 @@ function SafetyCard({ job }: { job: JobDetailDto }): ReactElement {
         leading={<IconTile icon="shield-outline" tone="danger" />}
         style={{ paddingTop: 0 }}
       />
-      <Row>
+      <AdaptiveRow>
         <Button
           flex
           variant="danger"
           size="medium"
-          icon="flag-outline"
           label="Report job"
           requiresNetwork
           onPress={() => setIsReportOpen(true)}
@@ -42,13 +41,13 @@ function SafetyCard({ job }: { job: JobDetailDto }): ReactElement {
           flex
           variant="secondary"
           size="medium"
-          icon="eye-off-outline"
+
           label="Hide company"
           requiresNetwork
           loading={hideMutation.isPending}
           onPress={() => hideMutation.mutate()}
         />
-      </Row>
+      </AdaptiveRow>
       <ReportSheet jobId={job.id} visible={isReportOpen} onClose={() => setIsReportOpen(false)} />
     </Card>
   );

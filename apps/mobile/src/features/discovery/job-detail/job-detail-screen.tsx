@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import type { JobDetailDto } from '@/api/generated/api.schemas';
+import { Callout } from '@/components/callout';
 import { IconButton } from '@/components/icon-button';
 import { getVisibleData, QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
@@ -55,9 +56,13 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>): ReactEleme
       footerNote={job && getApplyNote(job, isOffline)}
     >
       {preview && <JobPreview {...preview} />}
-      <QueryView query={query} compact={Boolean(preview)} skeleton={<SkeletonCards count={preview ? 1 : 3} />}>
-        {(loadedJob) => <JobContent job={loadedJob} />}
-      </QueryView>
+      {preview && isOffline ? (
+        <Callout icon="cloud-offline-outline" tone="neutral" title="The description loads when you reconnect" />
+      ) : (
+        <QueryView query={query} compact={Boolean(preview)} skeleton={<SkeletonCards count={preview ? 1 : 3} />}>
+          {(loadedJob) => <JobContent job={loadedJob} />}
+        </QueryView>
+      )}
     </Screen>
   );
 }

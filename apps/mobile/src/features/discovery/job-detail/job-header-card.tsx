@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import type { JobSummaryDto } from '@/api/generated/api.schemas';
 import { CompanyAvatar } from '@/components/avatar';
 import { Card } from '@/components/card';
-import { Column, Row } from '@/components/layout';
+import { AdaptiveRow, Column } from '@/components/layout';
 import { Text } from '@/components/text';
 import { joinDetails } from '@/lib/labels';
 import { JobTerms } from '../job-terms';
@@ -11,7 +11,7 @@ export function JobHeaderCard({ job, children }: PropsWithChildren<{ job: JobSum
   const isRemoteUnstated = job.remote && !/remote/i.test(job.location);
   return (
     <Card background="jobCard">
-      <Row gap="md" align="flex-start">
+      <AdaptiveRow gap="md" align="flex-start">
         <CompanyAvatar name={job.company.name} logoUrl={job.company.logoUrl} />
         <Column flex gap="xxs">
           <Text variant="heading" role="heading">
@@ -19,7 +19,7 @@ export function JobHeaderCard({ job, children }: PropsWithChildren<{ job: JobSum
           </Text>
           <Text color="textSecondary">{joinDetails(job.company.name, job.location, isRemoteUnstated && 'Remote')}</Text>
         </Column>
-      </Row>
+      </AdaptiveRow>
       <JobTerms job={job} variant="title" />
       {children}
     </Card>

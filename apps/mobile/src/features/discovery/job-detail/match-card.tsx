@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { JobMatchDto, MissingSkillDto } from '@/api/generated/api.schemas';
 import { Callout } from '@/components/callout';
 import { Card } from '@/components/card';
-import { Column, Row } from '@/components/layout';
+import { AdaptiveRow, Column, Row } from '@/components/layout';
 import { ScoreRing } from '@/components/score-ring';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
@@ -44,13 +44,13 @@ type MatchCardProps = Pick<JobMatchDto, 'score' | 'reason'> & Partial<JobMatchDt
 export function MatchCard({ score, reason, sharedSkills = [], missingSkills = [] }: MatchCardProps): ReactElement {
   return (
     <Card>
-      <Row gap="md">
+      <AdaptiveRow gap="md">
         <ScoreRing size={68} value={score} label={`${score}% match`} showsPercent />
         <Column flex gap="xxs">
           <Text variant="subheading">{getMatchLabel(score)}</Text>
           <Text color="textSecondary">{reason}</Text>
         </Column>
-      </Row>
+      </AdaptiveRow>
       {sharedSkills.length > 0 && (
         <Column gap="sm">
           <Text variant="label">Skills you have</Text>

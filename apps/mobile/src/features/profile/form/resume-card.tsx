@@ -4,7 +4,7 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconText } from '@/components/icon-text';
 import { IconTile } from '@/components/icon-tile';
-import { Column, Row } from '@/components/layout';
+import { AdaptiveRow, Column, Row } from '@/components/layout';
 import { ProgressBar } from '@/components/progress';
 import { Text } from '@/components/text';
 import { FileField } from '@/features/uploads/file-field';
@@ -38,16 +38,18 @@ function PendingResume({ fileName, sentFraction }: NonNullable<ResumeUpload['pen
 
 function StoredResume({ resume, onReplace }: { resume: ResumeDto; onReplace: () => void }): ReactElement {
   return (
-    <Row gap="md">
-      <IconTile icon="document-text-outline" tone="success" size={44} />
-      <Column flex gap="xxs">
-        <FileName>{resume.fileName}</FileName>
-        <IconText icon="checkmark-circle" color="success">
-          {joinDetails('Uploaded', formatFileSize(resume.sizeBytes))}
-        </IconText>
-      </Column>
+    <AdaptiveRow>
+      <Row flex gap="md">
+        <IconTile icon="document-text-outline" tone="success" size={44} />
+        <Column flex gap="xxs">
+          <FileName>{resume.fileName}</FileName>
+          <IconText icon="checkmark-circle" color="success">
+            {joinDetails('Uploaded', formatFileSize(resume.sizeBytes))}
+          </IconText>
+        </Column>
+      </Row>
       <Button variant="link" label="Replace" accessibilityLabel="Replace résumé" requiresNetwork onPress={onReplace} />
-    </Row>
+    </AdaptiveRow>
   );
 }
 

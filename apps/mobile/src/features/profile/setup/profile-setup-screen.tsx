@@ -6,6 +6,7 @@ import { Button } from '@/components/button';
 import { getVisibleData, QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { PageIntro } from '@/components/section-header';
+import { SkeletonForm } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { useAndroidBack } from '@/components/use-android-back';
 import { useSignOutPrompt } from '@/features/auth/use-sign-out-prompt';
@@ -69,7 +70,7 @@ function ProfileSetupForm({ profile, onClose }: { profile: ProfileDto; onClose: 
       leading={stepIndex === 0 ? 'close' : 'back'}
       onLeadingPress={stepIndex === 0 ? onClose : () => setStepIndex(stepIndex - 1)}
       headerRight={
-        <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.2}>
+        <Text variant="label" color="textSecondary">
           Step {stepIndex + 1} of {SETUP_STEPS.length}
         </Text>
       }
@@ -101,7 +102,9 @@ export function ProfileSetupScreen(): ReactElement {
   if (profile) return <ProfileSetupForm profile={profile} onClose={confirmSignOut} />;
   return (
     <Screen title={TITLE} hidesBell leading="close" onLeadingPress={confirmSignOut}>
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={query} skeleton={<SkeletonForm />}>
+        {() => null}
+      </QueryView>
     </Screen>
   );
 }

@@ -3,8 +3,10 @@ import { StyleSheet } from 'react-native';
 import { IconText } from '@/components/icon-text';
 import { Column, Row } from '@/components/layout';
 import { SegmentedProgress } from '@/components/progress';
-import { Text } from '@/components/text';
+import { MaxFontScaleContext, Text } from '@/components/text';
 import { type ColorName, spacing } from '@/theme';
+
+const STEP_NAME_MAX_FONT_SCALE = 1.3;
 
 export function StepIndicator({ names, currentIndex }: { names: string[]; currentIndex: number }): ReactElement {
   function getSegmentColor(index: number): ColorName {
@@ -18,21 +20,23 @@ export function StepIndicator({ names, currentIndex }: { names: string[]; curren
         segments={names.map((_name, index) => getSegmentColor(index))}
         label={`Current step: ${names[currentIndex]}`}
       />
-      <Row gap="xs" align="flex-start" aria-hidden>
-        {names.map((name, index) => (
-          <Column key={name} flex>
-            {index < currentIndex ? (
-              <IconText icon="checkmark-circle" color="success">
-                {name}
-              </IconText>
-            ) : (
-              <Text variant="caption" color={index === currentIndex ? 'primary' : 'textSecondary'}>
-                {name}
-              </Text>
-            )}
-          </Column>
-        ))}
-      </Row>
+      <MaxFontScaleContext value={STEP_NAME_MAX_FONT_SCALE}>
+        <Row gap="xs" align="flex-start" aria-hidden>
+          {names.map((name, index) => (
+            <Column key={name} flex>
+              {index < currentIndex ? (
+                <IconText icon="checkmark-circle" color="success">
+                  {name}
+                </IconText>
+              ) : (
+                <Text variant="caption" color={index === currentIndex ? 'primary' : 'textSecondary'}>
+                  {name}
+                </Text>
+              )}
+            </Column>
+          ))}
+        </Row>
+      </MaxFontScaleContext>
     </Column>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/card';
 import { Icon, type IconName } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
-import { Row } from '@/components/layout';
+import { AdaptiveRow, Row } from '@/components/layout';
 import { ListCard, ListRow } from '@/components/list-row';
 import { ScoreBar } from '@/components/progress';
 import { QueryView } from '@/components/query-view';
@@ -43,15 +43,17 @@ function ScoresCard({
       onPress={onPress}
       aria-label={`${title}: ${scores.map(({ label, value }) => `${label} ${value}`).join(', ')}`}
     >
-      <Row gap="xs">
+      <AdaptiveRow gap="xs">
         <Text variant="subheading" flex>
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {caption}
-        </Text>
-        <Icon name="chevron-forward" size={16} color="textSecondary" />
-      </Row>
+        <Row gap="xs">
+          <Text variant="caption" color="textSecondary">
+            {caption}
+          </Text>
+          <Icon name="chevron-forward" size={16} color="textSecondary" />
+        </Row>
+      </AdaptiveRow>
       {scores.map((score) => (
         <ScoreBar key={score.label} {...score} />
       ))}
