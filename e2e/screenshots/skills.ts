@@ -47,7 +47,9 @@ test('test', async ({ page, server, advanceClock }) => {
   const user = await createCandidate(server);
   await openApp(page, user, '/tests/datascience');
   const { id, questions } = await pressStartTest(page);
-  await capture(page, 'skills/question-first');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await capture(page, 'skills/question-leave');
+  await page.getByRole('button', { name: 'Keep going' }).click();
 
   await captureStates(page, 'skills/question', {
     user,

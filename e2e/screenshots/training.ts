@@ -43,9 +43,15 @@ test('Free plan', async ({ page, server }) => {
 });
 
 test('lab', async ({ page, server }) => {
-  await openApp(page, await createCandidate(server, { plan: 'premium' }), '/training/java/weeks/14');
-  await expect(getLabEditor(page)).toBeVisible();
-  await capture(page, 'training/lab-lesson');
+  await captureStates(page, 'training/lab', {
+    user: await createCandidate(server, { plan: 'premium' }),
+    path: '/training/java/weeks/14',
+    requestUrl: '**/lab-session',
+    loaded: getLabEditor(page),
+  });
+
+  await runChecks(page);
+  await capture(page, 'training/lab-failed');
 
   await replaceCode(page, readLabFile('java', 14, 'solution.txt'));
   await runChecks(page);
@@ -54,4 +60,8 @@ test('lab', async ({ page, server }) => {
   await page.getByRole('button', { name: 'Mark as done' }).click();
   await expect(page.getByText('+10 points')).toBeVisible();
   await capture(page, 'training/lab-done');
+
+  await page.getByRole('button', { name: 'Back to the path' }).click();
+  await page.getByRole('button', { name: 'Drop this path' }).click();
+  await capture(page, 'training/path-drop');
 });

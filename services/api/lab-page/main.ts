@@ -48,7 +48,10 @@ async function runChecks(code: string): Promise<void> {
   try {
     const { completion, ...result } = await runCode(code);
     showRunResult(result);
-    if (completion) postToApp({ type: 'passed', completion });
+    if (completion) {
+      getElement('next-hint').hidden = true;
+      postToApp({ type: 'passed', completion });
+    }
   } catch (error) {
     const { message, code: errorCode } = error as LabRequestError;
     showProblem({ title: "The checks didn't run", detail: message, needsReload: errorCode === 'unauthenticated' });

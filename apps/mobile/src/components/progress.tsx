@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { durations, radii, spacing, useEasedValue, useIsTextLarge, useTheme, type ColorName } from '@/theme';
-import { Row } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 
 interface ProgressBarProps {
@@ -47,19 +47,33 @@ interface ScoreBarProps extends ProgressBarProps {
 
 /** A row of label, bar and value. */
 export function ScoreBar({ valueText, labelWidth = '35%', ...props }: ScoreBarProps): ReactElement {
-  const isTextLarge = useIsTextLarge();
+  const value = (
+    <Text variant="label" align="right" style={styles.scoreValue}>
+      {valueText ?? props.value}
+    </Text>
+  );
+  if (useIsTextLarge()) {
+    return (
+      <Column gap="xs">
+        <Row>
+          <Text variant="label" flex>
+            {props.label}
+          </Text>
+          {value}
+        </Row>
+        <ProgressBar {...props} />
+      </Column>
+    );
+  }
   return (
-    <Row gap="md" wrap={isTextLarge} style={styles.scoreRow}>
-      
-      <Text variant="label" style={{ width: isTextLarge ? '100%' : labelWidth }}>
+    <Row gap="md">
+      <Text variant="label" style={{ width: labelWidth }}>
         {props.label}
       </Text>
       <View style={styles.flex}>
         <ProgressBar {...props} />
       </View>
-      <Text variant="label" align="right" style={styles.scoreValue}>
-        {valueText ?? props.value}
-      </Text>
+      {value}
     </Row>
   );
 }
@@ -98,7 +112,7 @@ export function SegmentedProgress({ segments, label, groupSize }: SegmentedProgr
 const styles = StyleSheet.create({
   bar: { height: 6, borderRadius: radii.pill },
   flex: { flex: 1 },
-  scoreRow: { rowGap: 0 },
+
   scoreValue: { minWidth: 28, flexShrink: 0 },
   segments: { flexDirection: 'row' },
   groupStart: { marginLeft: spacing.xs },

@@ -30,7 +30,6 @@ export function StepButtons({
   } as const;
   return (
     <Row>
-      
       {isTextLarge ? (
         <IconButton background="primarySoft" color="primary" {...previousProps} />
       ) : (

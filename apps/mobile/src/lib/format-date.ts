@@ -22,6 +22,12 @@ export function formatDateTime(date: DateInput, now: DateInput = new Date()): st
   return `${isSameDay(date, now) ? 'Today' : formatDate(date, now)}, ${formatTime(date)}`;
 }
 
+/** When a quota resets: "at midnight" or "at 6:30 pm" within a day, otherwise "on 1 Feb". */
+export function formatResetTime(date: DateInput, now: DateInput = new Date()): string {
+  if (differenceInMinutes(date, now) > 24 * 60) return `on ${formatDate(date, now)}`;
+  return `at ${format(date, 'HH:mm') === '00:00' ? 'midnight' : formatTime(date)}`;
+}
+
 /** "Today", "Yesterday", "8 days ago", "2 weeks ago" or "3 months ago" */
 export function formatDaysAgo(date: DateInput, now: DateInput = new Date()): string {
   const dayCount = differenceInCalendarDays(now, date);

@@ -1,4 +1,4 @@
-import { formatDate, formatDateTime, formatDaysAgo, formatTimeAgo } from './format-date';
+import { formatDate, formatDateTime, formatDaysAgo, formatResetTime, formatTimeAgo } from './format-date';
 import { formatCount, formatFileSize, formatNumber } from './format-number';
 import { formatSalary } from './format-salary';
 
@@ -68,5 +68,13 @@ describe('dates', () => {
     ['2027-01-05T14:40:00', '5 Jan, 2:40 pm'],
   ])('formats the date and time %s as %s', (date, expected) => {
     expect(formatDateTime(date, now)).toBe(expected);
+  });
+
+  it.each([
+    ['2027-03-21T00:00:00', 'at midnight'],
+    ['2027-03-20T18:30:00', 'at 6:30 pm'],
+    ['2027-04-01T00:00:00', 'on 1 Apr'],
+  ])('formats the reset time %s as %s', (date, expected) => {
+    expect(formatResetTime(date, now)).toBe(expected);
   });
 });

@@ -25,12 +25,13 @@ export function renderDeletionEmail(to: string, linkUrl: string): MailMessage {
 export function renderRequestPage(typedEmail = '', errorMessage = ''): string {
   return renderPage(
     'Delete your account',
-    html`<p>We'll email you a link to confirm. You can also delete your account in the app, under Settings.</p>
+    html`${errorMessage ? html`<p class="error" role="alert">${errorMessage}</p>` : html``}
+      <p>We'll email you a link to confirm. You can also delete your account in the app, under Settings.</p>
       ${CONSEQUENCES}
       <form method="post" action="delete-account">
         <label for="email">The email you sign in with</label>
         <input id="email" name="email" type="email" autocomplete="email" required value="${typedEmail}" />
-        ${errorMessage ? html`<p class="error" role="alert">${errorMessage}</p>` : html``}
+
         <button class="button">Email me a link</button>
       </form>
       <p>The <a href="privacy">privacy policy</a> lists the little that we keep.</p>`,
@@ -41,9 +42,10 @@ export function renderEmailSentPage(email: string): string {
   return renderPage(
     'Check your email',
     html`<p>
-      If <b>${email}</b> has a Firstrung account, a link is on its way. It works for ${DELETION_LINK_LIFETIME_MINUTES}
-      minutes.
-    </p>`,
+        If <b>${email}</b> has a Firstrung account, a link is on its way. It works for ${DELETION_LINK_LIFETIME_MINUTES}
+        minutes.
+      </p>
+      <p>No email? Check your spam folder, or <a href="delete-account">try another address</a>.</p>`,
   );
 }
 

@@ -7,7 +7,7 @@ export function renderInvitePage(code: string, config: Config): string {
   const storeLinks = [
     { label: 'Get it on Google Play', url: config.PLAY_STORE_URL },
     { label: 'Get it on the App Store', url: config.APP_STORE_URL },
-  ].flatMap(({ label, url }) => (url ? [html`<p><a href="${url}">${label}</a></p>`] : []));
+  ].flatMap(({ label, url }) => (url ? [html`<a class="button secondary" href="${url}">${label}</a>`] : []));
 
   return renderPage(
     'A friend invited you',

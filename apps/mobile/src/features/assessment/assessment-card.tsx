@@ -4,7 +4,7 @@ import type { AssessmentDto } from '@/api/generated/api.schemas';
 import { Button } from '@/components/button';
 import { HeroCard } from '@/components/card';
 import { IconText } from '@/components/icon-text';
-import { Column, Row } from '@/components/layout';
+import { AdaptiveRow, Column } from '@/components/layout';
 import { ProgressBar } from '@/components/progress';
 import { QueryView } from '@/components/query-view';
 import { Skeleton } from '@/components/skeleton';
@@ -22,7 +22,7 @@ function AssessmentStatus({ assessment }: { assessment: AssessmentDto }): ReactE
 
   if (result && (retakeAt || answerCount === 0)) {
     return (
-      <Row gap="lg" justify="space-between">
+      <AdaptiveRow gap="lg" justify="space-between">
         <IconText icon="checkmark-circle" color="onHeroSecondary" iconColor="brandMint">
           {retakeAt ? `Done. Retake from ${formatDate(retakeAt)}` : 'Done. You can retake it now'}
         </IconText>
@@ -32,12 +32,12 @@ function AssessmentStatus({ assessment }: { assessment: AssessmentDto }): ReactE
           label="See result"
           onPress={() => navigation.navigate('AssessmentResult')}
         />
-      </Row>
+      </AdaptiveRow>
     );
   }
   const label = answerCount > 0 ? 'Continue' : 'Start';
   return (
-    <Row gap="lg">
+    <AdaptiveRow gap="lg">
       <Column flex gap="sm">
         <Text variant="caption" color="onHeroSecondary">
           {answerCount > 0
@@ -60,7 +60,7 @@ function AssessmentStatus({ assessment }: { assessment: AssessmentDto }): ReactE
         style={{ minWidth: 92 }}
         onPress={() => navigation.navigate('Assessment')}
       />
-    </Row>
+    </AdaptiveRow>
   );
 }
 
@@ -73,7 +73,7 @@ export function AssessmentCard(): ReactElement {
     <QueryView query={useAssessmentQuery()} compact skeleton={<AssessmentCardSkeleton />}>
       {(assessment) => (
         <HeroCard>
-          <Row>
+          <AdaptiveRow>
             <Column flex gap="xxs">
               <Text variant="heading" color="onHero" role="heading">
                 Work-style assessment
@@ -81,7 +81,7 @@ export function AssessmentCard(): ReactElement {
               <Text color="onHeroSecondary">{assessment.result?.headline ?? 'Show recruiters how you work.'}</Text>
             </Column>
             {assessment.availablePoints > 0 && <PointsBadge label={`+${assessment.availablePoints}`} />}
-          </Row>
+          </AdaptiveRow>
           <AssessmentStatus assessment={assessment} />
         </HeroCard>
       )}

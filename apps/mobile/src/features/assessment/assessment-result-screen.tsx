@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/empty-state';
 import type { IconName } from '@/components/icon';
 import { IconText } from '@/components/icon-text';
 import { IconTile } from '@/components/icon-tile';
-import { Column, Row } from '@/components/layout';
+import { AdaptiveRow, Column } from '@/components/layout';
 import { ListCard, ListRow } from '@/components/list-row';
 import { ScoreBar } from '@/components/progress';
 import { getVisibleData, QueryView } from '@/components/query-view';
@@ -19,7 +19,7 @@ import { formatDate } from '@/lib/format-date';
 import { TRAIT_LABELS } from '@/lib/labels';
 import { openTab } from '@/navigation/navigation-ref';
 import type { ScreenProps } from '@/navigation/route-params';
-import { radii, spacing } from '@/theme';
+import { radii, spacing, useIsTextLarge } from '@/theme';
 import { useAssessmentQuery } from './queries';
 import { TraitRadar } from './trait-radar';
 
@@ -73,6 +73,7 @@ function ResultSkeleton(): ReactElement {
 export function AssessmentResultScreen({ route, navigation }: ScreenProps<'AssessmentResult'>): ReactElement {
   const query = useAssessmentQuery();
   const { result, retakeAt } = getVisibleData(query) ?? {};
+  const isTextLarge = useIsTextLarge();
   const pointsGained = route.params?.pointsGained;
   const openAssessment = (): void => navigation.replace('Assessment');
 
@@ -82,14 +83,16 @@ export function AssessmentResultScreen({ route, navigation }: ScreenProps<'Asses
       leading="close"
       hidesBell
       query={query}
-      headerRight={pointsGained ? <PointsBadge size="large" label={`+${pointsGained} points`} /> : null}
+      headerRight={
+        pointsGained ? <PointsBadge size="large" label={`+${pointsGained}${isTextLarge ? '' : ' points'}`} /> : null
+      }
       footerNote={retakeAt && `You can retake this from ${formatDate(retakeAt)}`}
       footer={
         result && (
-          <Row>
+          <AdaptiveRow>
             {!retakeAt && <Button flex variant="secondary" label="Retake" onPress={openAssessment} />}
             <Button flex label="See my matches" onPress={() => openTab('Home')} />
-          </Row>
+          </AdaptiveRow>
         )
       }
     >

@@ -11,7 +11,8 @@ const MIN_WINDOW_HEIGHT_FOR_LARGE_TYPE = 800;
 
 export function SituationCard({ item }: { item: AssessmentItemDto }): ReactElement {
   const styles = useStyles();
-  const isWindowShort = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_LARGE_TYPE;
+  const { height, fontScale } = useWindowDimensions();
+  const isWindowShort = height / fontScale < MIN_WINDOW_HEIGHT_FOR_LARGE_TYPE;
   const gap = isWindowShort ? 'xs' : 'md';
   return (
     <View aria-live="polite">

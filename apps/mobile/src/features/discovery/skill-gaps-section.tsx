@@ -29,7 +29,7 @@ export function SkillGapsSection(): ReactElement | null {
               .filter(Boolean)
               .join('\n')}
             leading={trainingWeek ? <TrackTile track={trainingWeek.track} /> : <IconTile icon="bulb-outline" />}
-            trailing={<Tag tone="success" label={`+${scoreGain}%`} />}
+            action={<Tag tone="success" label={`+${scoreGain}%`} />}
             onPress={
               trainingWeek
                 ? () => navigation.navigate('PathDetail', { track: trainingWeek.track, week: trainingWeek.week })

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { LeaderboardEntryDto } from '@/api/generated/api.schemas';
 import { Avatar } from '@/components/avatar';
 import { Icon } from '@/components/icon';
-import { Column, Row } from '@/components/layout';
+import { AdaptiveRow, Column, Row } from '@/components/layout';
 import { ProBadge } from '@/components/pro-badge';
 import { Text } from '@/components/text';
 import { formatCount, formatNumber } from '@/lib/format-number';
@@ -69,11 +69,11 @@ export function Podium({ entries }: { entries: LeaderboardEntryDto[] }): ReactEl
   );
 }
 
-export function LeaderRow({ entry }: { entry: LeaderboardEntryDto }): ReactElement {
+export function LeaderRow({ entry, hasDivider }: { entry: LeaderboardEntryDto; hasDivider: boolean }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.rowBackground}>
-      {entry.rank > PODIUM_SIZE + 1 && <View style={styles.divider} />}
+      {hasDivider && <View style={styles.divider} />}
       <Row
         accessible
         role="listitem"
@@ -85,18 +85,25 @@ export function LeaderRow({ entry }: { entry: LeaderboardEntryDto }): ReactEleme
           {entry.rank}
         </Text>
         <Avatar name={entry.name} />
-        <Row flex>
-          <Text variant="subheading" numberOfLines={2}>
-            {getName(entry)}
+        <AdaptiveRow flex gap="xs">
+          <Row flex>
+            <Text variant="subheading" numberOfLines={2}>
+              {getName(entry)}
+            </Text>
+            {entry.highlighted && <ProBadge />}
+          </Row>
+          <Text variant="label" color="accentText">
+            {formatNumber(entry.points)} pts
           </Text>
-          {entry.highlighted && <ProBadge />}
-        </Row>
-        <Text variant="label" color="accentText">
-          {formatNumber(entry.points)} pts
-        </Text>
+        </AdaptiveRow>
       </Row>
     </View>
   );
+}
+
+/** The top of the card when large text replaces the podium with rows. */
+export function LeaderCardStart(): ReactElement {
+  return <View style={useStyles().cardStart} />;
 }
 
 export function LeaderCardEnd(): ReactElement {
@@ -139,6 +146,12 @@ const useStyles = createStyles(({ colors }) => ({
   ownRow: { backgroundColor: colors.primarySoft },
   proBorder: { borderColor: colors.violet },
   rank: { minWidth: 24, flexShrink: 0 },
+  cardStart: {
+    height: radii.card,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
   cardEnd: {
     height: radii.card,
     borderBottomLeftRadius: radii.card,

@@ -11,8 +11,8 @@ import { Screen } from '@/components/screen';
 import { Skeleton, SkeletonRows } from '@/components/skeleton';
 import { useRefreshControl } from '@/components/use-refresh-control';
 import { TRACK_LABELS } from '@/lib/labels';
-import { radii, spacing } from '@/theme';
-import { LeaderCardEnd, LeaderRow, Podium, PODIUM_SIZE } from './leader-entries';
+import { radii, spacing, useIsTextLarge } from '@/theme';
+import { LeaderCardEnd, LeaderCardStart, LeaderRow, Podium, PODIUM_SIZE } from './leader-entries';
 import { OwnRankCard, UnrankedCard } from './own-rank-card';
 import { PointsCard } from './points-card';
 import { useLeaderboardQuery, useRankSummaryQuery } from './queries';
@@ -42,9 +42,11 @@ export function LeaderboardScreen(): ReactElement {
   );
   const refreshControl = useRefreshControl(refetchRanks);
   const entries = getVisibleData(leaderboardQuery)?.items ?? [];
+  const podiumSize = useIsTextLarge() ? 0 : PODIUM_SIZE;
   // The tab stays mounted, and other candidates' results move the ranks without any event.
   useFocusEffect(useCallback(() => void refetchRanks(), [refetchRanks]));
 
+  const cardTop = podiumSize > 0 ? <Podium entries={entries.slice(0, podiumSize)} /> : <LeaderCardStart />;
   const summarySkeleton = <Skeleton height={176} radius={radii.card} />;
   const header = (
     <QueryView
@@ -62,7 +64,7 @@ export function LeaderboardScreen(): ReactElement {
             {(summary) => <RankSummary summary={summary} track={track} />}
           </QueryView>
           {entries.length > 0 ? (
-            <Podium entries={entries.slice(0, PODIUM_SIZE)} />
+            cardTop
           ) : (
             <EmptyState
               icon="podium-outline"
@@ -92,9 +94,9 @@ export function LeaderboardScreen(): ReactElement {
     >
       <FlashList
         key={track}
-        data={entries.slice(PODIUM_SIZE)}
+        data={entries.slice(podiumSize)}
         keyExtractor={({ rank }) => String(rank)}
-        renderItem={({ item }) => <LeaderRow entry={item} />}
+        renderItem={({ item, index }) => <LeaderRow entry={item} hasDivider={index > 0} />}
         ListHeaderComponent={header}
         ListFooterComponent={entries.length > 0 ? <LeaderCardEnd /> : null}
         refreshControl={refreshControl}

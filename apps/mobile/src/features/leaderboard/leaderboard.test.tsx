@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { mockApi } from '@test/mock-api';
 import { getCurrentRoute, renderScreen } from '@test/render-app';
 import { LeaderboardScreen } from './leaderboard-screen';
@@ -35,6 +36,17 @@ beforeEach(async () => {
 it('marks Pro candidates and the own entry', () => {
   expect(screen.getByLabelText('Rank 2, Rohan I., 300 points, Pro')).toBeOnTheScreen();
   expect(screen.getByLabelText('Rank 4, Ananya R. (you), 100 points')).toBeOnTheScreen();
+});
+
+it('lists the top three as rows when text is large', async () => {
+  const window = Dimensions.get('window');
+  screen.unmount();
+  Dimensions.set({ window: { ...window, width: 360, fontScale: 2 } });
+  await renderScreen(LeaderboardScreen);
+  const labels = (await screen.findAllByLabelText(/^Rank \d/)).map(({ props }) => props['aria-label']);
+  act(() => Dimensions.set({ window }));
+
+  expect(labels).toEqual([1, 2, 3, 4].map((rank) => expect.stringContaining(`Rank ${rank},`)));
 });
 
 it('describes the chart and the places gained', () => {

@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { formatNumber } from '@/lib/format-number';
 import { TRACK_LABELS } from '@/lib/labels';
+import { useIsTextLarge } from '@/theme';
 
 const SOURCE_LABELS: Record<PointSource, string> = {
   tests: 'Tests',
@@ -46,9 +47,10 @@ function NextStep({ source, track, points }: NextStepDto): ReactElement {
 }
 
 export function PointsCard({ breakdown, nextStep }: Pick<RankSummaryDto, 'breakdown' | 'nextStep'>): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <Card>
-      <Row wrap justify="space-around">
+      <Row wrap>
         {breakdown.map(({ source, points }) => (
           <Column
             key={source}
@@ -56,6 +58,7 @@ export function PointsCard({ breakdown, nextStep }: Pick<RankSummaryDto, 'breakd
             role="img"
             aria-label={`${SOURCE_LABELS[source]}: ${points} points`}
             align="center"
+            style={{ flexGrow: 1, flexBasis: isTextLarge ? '45%' : '22%' }}
           >
             <Text variant="heading" color={points > 0 ? 'text' : 'textSecondary'}>
               {formatNumber(points)}

@@ -15,15 +15,18 @@ export function InlineCodeText({
   codeColor,
   ...props
 }: TextProps & { children: string; codeColor?: TextProps['color'] }): ReactElement {
-  const { fontSize, lineHeight } = typography[variant];
-  const codeStyle = { fontSize: Math.round(fontSize * CODE_FONT_SCALE), lineHeight };
+  const codeStyle = {
+    fontFamily: typography.code.fontFamily,
+    fontSize: Math.round(typography[variant].fontSize * CODE_FONT_SCALE),
+    letterSpacing: 0,
+  };
   return (
     <Text variant={variant} {...props}>
       {children.split(/`([^`]+)`/).map((part, index) =>
         index % 2 === 0 ? (
           part
         ) : (
-          <Text key={index} variant="code" color={codeColor ?? props.color} style={codeStyle}>
+          <Text key={index} variant={variant} color={codeColor ?? props.color} style={codeStyle}>
             {part}
           </Text>
         ),

@@ -44,7 +44,7 @@ export function ReviewedQuestion({ question, questionNumber, track }: ReviewedQu
   const { text, code, options, answer, lateAnswer, correct, explanation } = question;
   return (
     <Card gap="sm">
-      <Row justify="space-between">
+      <Row wrap gap="xs" justify="space-between">
         <Text variant="caption" color="primary">
           {question.topic}
         </Text>

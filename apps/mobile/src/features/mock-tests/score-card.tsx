@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { HeroCard } from '@/components/card';
-import { Column, Row } from '@/components/layout';
+import { AdaptiveRow, Column } from '@/components/layout';
 import { ScoreRing } from '@/components/score-ring';
 import { Skeleton, SkeletonRows } from '@/components/skeleton';
 import { Text } from '@/components/text';
@@ -16,7 +16,7 @@ interface ScoreCardProps extends PropsWithChildren {
 export function ScoreCard({ score, title, message, children }: ScoreCardProps): ReactElement {
   return (
     <HeroCard>
-      <Row gap="lg">
+      <AdaptiveRow gap="lg">
         <ScoreRing
           size={104}
           value={score ?? 0}
@@ -40,7 +40,7 @@ export function ScoreCard({ score, title, message, children }: ScoreCardProps): 
           </Column>
           {children}
         </Column>
-      </Row>
+      </AdaptiveRow>
     </HeroCard>
   );
 }

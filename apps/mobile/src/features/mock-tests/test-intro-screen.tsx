@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { QuotaDto, TestOverviewDto, TrackTestDto } from '@/api/generated/api.schemas';
+import type { TestOverviewDto, TrackTestDto } from '@/api/generated/api.schemas';
 import { refetchActiveQueries } from '@/api/query-client';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
@@ -12,7 +12,8 @@ import { getVisibleData, QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { PointsBadge } from '@/components/tag';
 import { Text } from '@/components/text';
-import { formatTime } from '@/lib/format-date';
+import { formatResetTime } from '@/lib/format-date';
+import { formatCount } from '@/lib/format-number';
 import { TRACK_LABELS } from '@/lib/labels';
 import { openPlans } from '@/navigation/navigation-ref';
 import type { ScreenProps } from '@/navigation/route-params';
@@ -29,9 +30,11 @@ function isLimitReached({ quota, openAttemptId }: TrackTestDto): boolean {
   return quota.remaining === 0 && !openAttemptId;
 }
 
-function describeQuota({ remaining, limit, resetsAt }: QuotaDto): string {
-  const reset = resetsAt ? ` · Resets at ${formatTime(resetsAt)}` : '';
-  return `${remaining} of ${limit} left today${reset}`;
+function getFooterNote({ quota: { remaining, resetsAt }, openAttemptId }: TrackTestDto): string {
+  if (openAttemptId) return 'Your test has started and the timer is running';
+  if (remaining === null) return 'Unlimited attempts';
+  const reset = resetsAt ? ` · Resets ${formatResetTime(resetsAt)}` : '';
+  return `${remaining > 0 ? formatCount(remaining, 'attempt') : 'No attempts'} left today${reset}`;
 }
 
 function TestRules({ overview }: { overview: TestOverviewDto }): ReactElement {
@@ -119,7 +122,7 @@ export function TestIntroScreen({ route }: ScreenProps<'TestIntro'>): ReactEleme
       title={`${TRACK_LABELS[route.params.track] ?? 'Mock'} test`}
       query={query}
       onRefresh={refetchActiveQueries}
-      footerNote={test && describeQuota(test.quota)}
+      footerNote={test && getFooterNote(test)}
       footer={overview && test && <StartButton test={test} overview={overview} />}
     >
       <QueryView query={query} skeleton={<ScoreCardSkeleton />}>

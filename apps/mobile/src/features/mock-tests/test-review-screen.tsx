@@ -3,7 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { TestReviewDto } from '@/api/generated/api.schemas';
 import { Button } from '@/components/button';
-import { Column, Row } from '@/components/layout';
+import { AdaptiveRow, Column } from '@/components/layout';
 import { getVisibleData, QueryView, type QueryState } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { SectionHeader } from '@/components/section-header';
@@ -44,7 +44,7 @@ function LoadedReview({ review, query }: { review: TestReviewDto; query: QuerySt
       query={query}
       scrollRef={scrollRef}
       footer={
-        <Row>
+        <AdaptiveRow>
           {hasMistakes && (
             <Button
               flex
@@ -62,7 +62,7 @@ function LoadedReview({ review, query }: { review: TestReviewDto; query: QuerySt
           ) : (
             <Button flex label="Done" onPress={navigation.goBack} />
           )}
-        </Row>
+        </AdaptiveRow>
       }
     >
       <ReviewSummary review={review} />

@@ -31,7 +31,7 @@ function getSubmitConfirmation(unansweredCount: number): ConfirmOptions {
     title: 'Submit your test?',
     message:
       unansweredCount > 0
-        ? `You have ${formatCount(unansweredCount, 'unanswered question')}. Unanswered questions score 0.`
+        ? `You have ${formatCount(unansweredCount, 'unanswered question')}, which will score 0.`
         : 'You’ve answered every question. You can’t change your answers after this.',
     confirmLabel: 'Submit',
     cancelLabel: 'Keep going',
@@ -88,10 +88,7 @@ export function TestRunner({ attempt, answers }: TestRunnerProps): ReactElement 
       }
       scrollRef={scrollRef}
       gap="lg"
-      footerNote={
-        isOffline &&
-        `Answers are saved on this phone. Reconnect by ${formatTime(attempt.answersDueAt)} for them to count.`
-      }
+      footerNote={isOffline && `Reconnect by ${formatTime(attempt.answersDueAt)} for your answers to count`}
       footer={
         <StepButtons
           index={index}

@@ -30,7 +30,7 @@ function TestRow({ test, overview }: { test: TrackTestDto; overview: TestOvervie
         {...rowProps}
         aria-label={`${title} test, in progress`}
         subtitle="In progress"
-        trailing={<Tag size="large" tone="solidPrimary" label="Continue" />}
+        action={<Tag size="large" tone="solidPrimary" label="Continue" />}
         onPress={() => navigation.navigate('TestAttempt', { attemptId: openAttemptId })}
       />
     );
@@ -41,7 +41,7 @@ function TestRow({ test, overview }: { test: TrackTestDto; overview: TestOvervie
         {...rowProps}
         aria-label={`${title} test, not taken yet`}
         subtitle={joinDetails(`${overview.questionCount} questions`, `${overview.durationMinutes} min`)}
-        trailing={<Tag size="large" label="Start" />}
+        action={<Tag size="large" label="Start" />}
       />
     );
   }
@@ -70,9 +70,10 @@ export function TestsSection({ overview }: { overview: TestOverviewDto }): React
   const tests = [...overview.items].sort(
     (left, right) => TRACK_ORDER.indexOf(left.track) - TRACK_ORDER.indexOf(right.track),
   );
+  const hasScores = tests.some(({ bestScore }) => bestScore !== null);
   return (
     <>
-      <SectionHeader title="Mock tests" trailing="Best score out of 100" />
+      <SectionHeader title="Mock tests" trailing={hasScores && 'Best score out of 100'} />
       <ListCard>
         {tests.map((test) => (
           <TestRow key={test.track} test={test} overview={overview} />

@@ -2,20 +2,31 @@ import type { ReactElement } from 'react';
 import { useCurrentUser } from '@/api/current-user';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
+import { IconButton } from '@/components/icon-button';
 import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { SkeletonRows } from '@/components/skeleton';
+import { useIsTextLarge } from '@/theme';
 import { NotificationCard } from './notification-card';
 import { usePushPermission } from './push-permission';
 import { PushPermissionCallout } from './push-permission-callout';
 import { useMarkAllRead, useNotificationsQuery, useUnreadCount } from './queries';
 import { useOpenNotification } from './use-open-notification';
 
+function MarkAllReadButton(): ReactElement {
+  const markAllRead = useMarkAllRead();
+  const props = { label: 'Mark all read', requiresNetwork: true, onPress: () => markAllRead.mutate() };
+  return useIsTextLarge() ? (
+    <IconButton icon="checkmark-done" color="primary" {...props} />
+  ) : (
+    <Button variant="link" {...props} />
+  );
+}
+
 export function InboxScreen(): ReactElement {
   const { role } = useCurrentUser();
   const query = useNotificationsQuery();
   const unreadCount = useUnreadCount();
-  const markAllRead = useMarkAllRead();
   const openNotification = useOpenNotification();
   const canPush = usePushPermission() === 'granted';
 
@@ -25,11 +36,7 @@ export function InboxScreen(): ReactElement {
       hidesBell
       query={query}
       scroll={false}
-      headerRight={
-        unreadCount > 0 && (
-          <Button variant="link" label="Mark all read" requiresNetwork onPress={() => markAllRead.mutate()} />
-        )
-      }
+      headerRight={unreadCount > 0 && <MarkAllReadButton />}
     >
       <PagedList
         query={query}

@@ -4,7 +4,7 @@ import type { ApplicationStatus, NotificationDto, NotificationType } from '@/api
 import { Card } from '@/components/card';
 import type { IconName } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
-import { Column, Row } from '@/components/layout';
+import { AdaptiveRow, Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { formatTimeAgo } from '@/lib/format-date';
 import { useNow } from '@/lib/use-now';
@@ -50,15 +50,17 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
       <Row gap="md" align="flex-start">
         <IconTile {...tile} />
         <Column flex gap="xxs">
-          <Row>
+          <AdaptiveRow gap="xs">
             <Text variant="subheading" color={read ? 'textSecondary' : 'text'} flex>
               {title}
             </Text>
-            <Text variant="caption" color="textSecondary">
-              {timeAgo}
-            </Text>
-            {!read && <View style={styles.unreadDot} />}
-          </Row>
+            <Row>
+              <Text variant="caption" color="textSecondary">
+                {timeAgo}
+              </Text>
+              {!read && <View style={styles.unreadDot} />}
+            </Row>
+          </AdaptiveRow>
           <Text color="textSecondary">{body}</Text>
         </Column>
       </Row>

@@ -29,7 +29,7 @@ export const LIMIT_WORDING: Record<PlanLimitName, LimitWording> = {
     formatReason: (planLabel, limit) => `${planLabel} includes ${formatCount(limit, 'application')} a month.`,
   },
   testAttempts: {
-    label: 'Daily attempts for each test',
+    label: 'Attempts a day, per test',
     formatValue: formatLimit,
     reasonTitle: 'No attempts left today',
     formatReason: (planLabel, limit) => `${planLabel} includes ${formatCount(limit, 'attempt')} a day for each test.`,

@@ -5,7 +5,7 @@ import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { PLAN_LABELS } from '@/lib/labels';
-import { createStyles, spacing } from '@/theme';
+import { createStyles, spacing, useIsTextLarge } from '@/theme';
 import { LIMIT_WORDING, type ComparisonValue } from './limit-wording';
 import { getLimit } from './plan-offers';
 
@@ -40,7 +40,14 @@ function renderValue(value: ComparisonValue, isSelected: boolean): ReactNode {
   if (value === true) return <Icon name="checkmark-circle" size={20} color="primary" />;
   if (value === false) return <Icon name="remove" size={18} color="textSecondary" />;
   return (
-    <Text variant="label" align="center" color={isSelected ? 'primary' : 'text'} numberOfLines={1} adjustsFontSizeToFit>
+    <Text
+      variant="label"
+      align="center"
+      color={isSelected ? 'primary' : 'text'}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1.4}
+    >
       {value}
     </Text>
   );
@@ -54,19 +61,22 @@ interface PlanComparisonProps {
 
 export function PlanComparison({ offers, role, selectedPlan }: PlanComparisonProps): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
+  const rowDirection = { flexDirection: isTextLarge ? 'column' : 'row' } as const;
 
-  function renderCells(getValue: Feature['getValue']): ReactElement[] {
-    return offers.map((offer) => (
+  function renderCells(getValue: Feature['getValue']): ReactElement {
+    const cells = offers.map((offer) => (
       <View key={offer.plan} style={[styles.cell, offer.plan === selectedPlan && styles.selectedCell]}>
         {renderValue(getValue(offer), offer.plan === selectedPlan)}
       </View>
     ));
+    return <View style={[styles.cells, !isTextLarge && { flex: offers.length }]}>{cells}</View>;
   }
 
   return (
     <Card style={styles.table}>
-      <View aria-hidden style={styles.headerRow}>
-        <View style={styles.labelCell} />
+      <View aria-hidden style={rowDirection}>
+        {!isTextLarge && <View style={styles.labelCell} />}
         {renderCells(({ plan }) => PLAN_LABELS[plan])}
       </View>
       {listFeatures(offers, role).map(({ label, getValue }) => (
@@ -74,9 +84,9 @@ export function PlanComparison({ offers, role, selectedPlan }: PlanComparisonPro
           key={label}
           accessible
           aria-label={`${label}. ${offers.map((offer) => `${PLAN_LABELS[offer.plan]}: ${describeValue(getValue(offer))}`).join('. ')}`}
-          style={styles.row}
+          style={[styles.row, rowDirection]}
         >
-          <View style={styles.labelCell}>
+          <View style={isTextLarge ? styles.labelLine : styles.labelCell}>
             <Text>{label}</Text>
           </View>
           {renderCells(getValue)}
@@ -88,9 +98,10 @@ export function PlanComparison({ offers, role, selectedPlan }: PlanComparisonPro
 
 const useStyles = createStyles(({ colors }) => ({
   table: { gap: 0, paddingVertical: 0, paddingRight: spacing.sm, overflow: 'hidden' },
-  headerRow: { flexDirection: 'row', minHeight: 44 },
-  row: { flexDirection: 'row', minHeight: 60, borderTopWidth: 1, borderTopColor: colors.divider },
+  row: { minHeight: 60, borderTopWidth: 1, borderTopColor: colors.divider },
   labelCell: { flex: 1.3, justifyContent: 'center', paddingVertical: spacing.sm },
-  cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  labelLine: { paddingVertical: spacing.sm },
+  cells: { flexDirection: 'row' },
+  cell: { flex: 1, minHeight: 44, alignItems: 'center', justifyContent: 'center' },
   selectedCell: { backgroundColor: colors.primarySoft },
 }));

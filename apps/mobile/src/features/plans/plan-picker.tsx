@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Plan, PlanOfferDto } from '@/api/generated/api.schemas';
 import { Card, HeroCard } from '@/components/card';
 import { Icon } from '@/components/icon';
-import { Row } from '@/components/layout';
+import { AdaptiveRow, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { formatRupees } from '@/lib/format-number';
@@ -21,7 +21,8 @@ interface PlanTileProps {
 function PlanTile({ offer: { plan, monthlyPrice }, isCurrent, isSelected, onSelect }: PlanTileProps): ReactElement {
   const Surface = isSelected ? HeroCard : Card;
   const price = formatRupees(monthlyPrice);
-  const caption = isCurrent ? 'Current plan' : 'a month';
+  const pricePeriod = monthlyPrice > 0 ? 'a month' : 'always';
+  const caption = isCurrent ? 'Current plan' : pricePeriod;
   const tile = (
     <Surface gap="xxs" style={styles.tile}>
       <Row gap="xxs" justify="space-between" style={styles.titleRow}>
@@ -70,7 +71,7 @@ interface PlanPickerProps {
 export function PlanPicker({ offers, currentPlan, selectedPlan, onSelect }: PlanPickerProps): ReactElement {
   const currentIndex = offers.findIndex(({ plan }) => plan === currentPlan);
   return (
-    <Row role="radiogroup" aria-label="Plan" align="stretch">
+    <AdaptiveRow role="radiogroup" aria-label="Plan" align="stretch">
       {offers.map((offer, index) => (
         <PlanTile
           key={offer.plan}
@@ -80,7 +81,7 @@ export function PlanPicker({ offers, currentPlan, selectedPlan, onSelect }: Plan
           onSelect={offer.plan !== 'free' && index >= currentIndex ? () => onSelect(offer.plan) : undefined}
         />
       ))}
-    </Row>
+    </AdaptiveRow>
   );
 }
 

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import type { PlanLimitName, PlanUsageDto } from '@/api/generated/api.schemas';
 import { Card } from '@/components/card';
-import { Column, Row } from '@/components/layout';
+import { AdaptiveRow, Column } from '@/components/layout';
 import { ProgressBar } from '@/components/progress';
 import { SectionHeader } from '@/components/section-header';
 import { Text } from '@/components/text';
-import { formatDateTime } from '@/lib/format-date';
+import { formatResetTime } from '@/lib/format-date';
 
 const USAGE_LABELS: Partial<Record<PlanLimitName, string>> = {
   applications: 'Applications this month',
-  testAttempts: 'Attempts today at one test',
+  testAttempts: 'Test attempts today',
   openJobs: 'Jobs open now',
 };
 
@@ -17,16 +17,16 @@ function UsageMeter({ name, used, limit, resetsAt }: PlanUsageDto): ReactElement
   const label = USAGE_LABELS[name] ?? '';
   return (
     <Column gap="sm">
-      <Row>
+      <AdaptiveRow>
         <Text variant="label" flex>
           {label}
         </Text>
-        <Text variant="label">{limit === null ? `${used} used, no limit` : `${used} of ${limit}`}</Text>
-      </Row>
+        <Text variant="label">{limit === null ? 'Unlimited' : `${used} of ${limit}`}</Text>
+      </AdaptiveRow>
       {limit !== null && <ProgressBar label={label} value={used} max={limit} />}
       {limit !== null && resetsAt !== null && (
         <Text variant="caption" color="textSecondary">
-          Resets {formatDateTime(resetsAt)}
+          {name === 'testAttempts' && 'For each test · '}Resets {formatResetTime(resetsAt)}
         </Text>
       )}
     </Column>

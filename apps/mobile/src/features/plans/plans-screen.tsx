@@ -22,8 +22,8 @@ import { PlanUsage } from './plan-usage';
 import { usePlanOverviewQuery, usePurchasePlan, useRestorePurchases } from './queries';
 
 const INTRODUCTIONS: Record<Role, { title: string; message: string }> = {
-  candidate: { title: 'Climb faster', message: 'Apply without limits and open every training week.' },
-  recruiter: { title: 'Hire faster', message: 'Keep more jobs open and find graduates yourself.' },
+  candidate: { title: 'Climb faster', message: 'Apply without limits and open every lab.' },
+  recruiter: { title: 'Hire faster', message: 'Open more jobs and search for graduates.' },
 };
 
 function PlansSkeleton(): ReactElement {
@@ -100,7 +100,7 @@ export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactE
       <QueryView query={query} skeleton={<PlansSkeleton />}>
         {(overview) => (
           <>
-            {!limitName && <PageIntro {...INTRODUCTIONS[role]} />}
+            {!limitName && currentPlan === 'free' && <PageIntro {...INTRODUCTIONS[role]} />}
             <PlanNotice overview={overview} limitName={limitName} />
             <PlanPicker
               offers={offers}

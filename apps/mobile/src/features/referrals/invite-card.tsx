@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { copyText } from '@/lib/copy-text';
 import { formatCount } from '@/lib/format-number';
-import { createStyles, radii, spacing } from '@/theme';
+import { createStyles, radii, spacing, useIsTextLarge } from '@/theme';
 
 function getInviteMessage({ code, inviteUrl }: ReferralSummaryDto): string {
   return `I’m using Firstrung to practise for tests and find fresher jobs. Join with my code ${code}: ${inviteUrl}`;
@@ -17,6 +17,7 @@ function getInviteMessage({ code, inviteUrl }: ReferralSummaryDto): string {
 
 export function InviteCard({ summary }: { summary: ReferralSummaryDto }): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { textSharer } = useAdapters();
   return (
     <>
@@ -31,9 +32,11 @@ export function InviteCard({ summary }: { summary: ReferralSummaryDto }): ReactE
             </Text>
             <Text color="onHeroSecondary">They join with your code, complete a profile and take one test.</Text>
           </Column>
-          <View style={styles.gift}>
-            <Icon name="gift-outline" size={28} color="onAccent" />
-          </View>
+          {!isTextLarge && (
+            <View style={styles.gift}>
+              <Icon name="gift-outline" size={28} color="onAccent" />
+            </View>
+          )}
         </Row>
         <Row wrap justify="space-between" style={styles.codePanel}>
           <Column>

@@ -54,22 +54,22 @@ export function ReferralRow({ referral }: { referral: ReferralDto }): ReactEleme
       leading={name ? <Avatar name={name} /> : <IconTile icon="person-outline" tone="neutral" round />}
       style={{ minHeight: 64 }}
       trailing={
-        <>
-          {state === 'qualified' && (
-            <Text variant="heading" color="accentText">
-              +{formatNumber(rewardPoints)}
-            </Text>
-          )}
-          {remainingSteps.length > 0 && (
-            <Button
-              variant="secondary"
-              size="small"
-              label="Remind"
-              accessibilityLabel={`Remind ${name ?? 'your friend'}`}
-              onPress={() => void textSharer.shareOnWhatsApp(getReminderMessage(remainingSteps))}
-            />
-          )}
-        </>
+        state === 'qualified' && (
+          <Text variant="heading" color="accentText">
+            +{formatNumber(rewardPoints)}
+          </Text>
+        )
+      }
+      action={
+        remainingSteps.length > 0 && (
+          <Button
+            variant="secondary"
+            size="small"
+            label="Remind"
+            accessibilityLabel={`Remind ${name ?? 'your friend'}`}
+            onPress={() => void textSharer.shareOnWhatsApp(getReminderMessage(remainingSteps))}
+          />
+        )
       }
     />
   );

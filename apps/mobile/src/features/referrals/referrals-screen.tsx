@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/empty-state';
+import { IconText } from '@/components/icon-text';
 import { Column } from '@/components/layout';
 import { ListCardItem } from '@/components/list-row';
 import { PagedList } from '@/components/paged-list';
@@ -51,6 +52,13 @@ export function ReferralsScreen(): ReactElement {
                 <ReferralRow referral={referral} />
               </ListCardItem>
             )}
+            footer={
+              loadedSummary.earnedPoints > 0 && (
+                <IconText icon="information-circle-outline" centered>
+                  Referral points don’t count toward your rank
+                </IconText>
+              )
+            }
             ItemSeparatorComponent={null}
             skeleton={<SkeletonRows count={3} />}
             compact

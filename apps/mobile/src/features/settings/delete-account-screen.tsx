@@ -46,16 +46,16 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const consequences = [...CONSEQUENCES[role ?? 'candidate']];
   if (plan !== 'free') {
     consequences.push({
-      icon: 'rocket-outline',
+      icon: 'diamond-outline',
       title: `${PLAN_LABELS[plan]} ends now`,
-      subtitle: 'Unused days don’t carry over to a new account',
+      subtitle: 'Unused days don’t carry over',
     });
   }
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Delete for good?',
-      message: `This deletes the account of ${email}. It can’t be undone.`,
+      message: `This can’t be undone. The account is ${email}.`,
       confirmLabel: 'Delete for good',
       destructive: true,
     });

@@ -24,7 +24,7 @@ export function HiddenCompaniesScreen(): ReactElement {
             <ListRow
               title={company.name}
               leading={<CompanyAvatar name={company.name} logoUrl={company.logoUrl} size={40} />}
-              trailing={
+              action={
                 <Button
                   variant="secondary"
                   size="small"

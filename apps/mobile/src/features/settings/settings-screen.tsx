@@ -65,7 +65,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <ListRow
           title={`${PLAN_LABELS[plan]} plan`}
           subtitle="Usage and upgrades"
-          leading={<IconTile icon="rocket-outline" />}
+          leading={<IconTile icon="diamond-outline" tone="violet" />}
           onPress={() => openPlans()}
         />
       </ListCard>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -24,6 +25,7 @@ function getFooterText(isDone: boolean, hasPassed: boolean, checkCount: number |
 
 function OpenLab({ path, module }: { path: TrainingPathDto; module: TrainingModuleDto }): ReactElement {
   const styles = useStyles();
+  const navigation = useNavigation();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const [loadCount, setLoadCount] = useState(0);
   const [checkCount, setCheckCount] = useState<number>();
@@ -50,16 +52,18 @@ function OpenLab({ path, module }: { path: TrainingPathDto; module: TrainingModu
       }
       // While typing, the editor needs the room more than the footer does.
       footer={
-        keyboardHeight === 0 && (
+        keyboardHeight === 0 &&
+        (module.done ? (
+          <Button variant="secondary" label="Close lab" onPress={navigation.goBack} />
+        ) : (
           <Button
-            label={module.done ? 'Done' : 'Mark as done'}
-            icon={module.done ? 'checkmark' : undefined}
+            label="Mark as done"
             requiresNetwork
-            disabled={module.done || !completion}
+            disabled={!completion}
             loading={completeLab.isPending}
             onPress={() => completion && completeLab.mutate(completion)}
           />
-        )
+        ))
       }
     >
       <View style={[styles.page, { marginBottom: keyboardHeight }]}>

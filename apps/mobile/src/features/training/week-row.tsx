@@ -7,7 +7,7 @@ import type { TrainingModuleDto, TrainingPathDto } from '@/api/generated/api.sch
 import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
-import { Column, Row } from '@/components/layout';
+import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { formatDate } from '@/lib/format-date';
@@ -32,26 +32,33 @@ export function HighlightedWeekRow({ path, module }: WeekRowProps): ReactElement
   const styles = useStyles();
   const target = formatTarget(module);
   return (
-    <Row gap="md" style={styles.highlightedRow}>
-      <IconTile icon={module.done ? 'checkmark' : 'code-slash'} tone="solidPrimary" size={WEEK_ICON_SIZE} round />
-      <Column flex gap="xxs">
-        <Text variant="subheading">{module.title}</Text>
-        <Text variant="caption" color="primary">
-          {joinDetails(`Week ${module.week}`, module.done ? 'Done' : `${module.minutes} min`)}
-        </Text>
-        {target && (
-          <Text variant="caption" color="textSecondary">
-            {target}
+    <ListRow
+      title={module.title}
+      style={styles.highlightedRow}
+      leading={
+        <IconTile icon={module.done ? 'checkmark' : 'code-slash'} tone="solidPrimary" size={WEEK_ICON_SIZE} round />
+      }
+      subtitle={
+        <>
+          <Text variant="caption" color="primary">
+            {joinDetails(`Week ${module.week}`, module.done ? 'Done' : `${module.minutes} min`)}
           </Text>
-        )}
-      </Column>
-      <Button
-        label={module.locked ? 'Unlock' : 'Open lab'}
-        variant="primary"
-        size="medium"
-        onPress={() => openLab(path.track, module)}
-      />
-    </Row>
+          {target && (
+            <Text variant="caption" color="textSecondary">
+              {target}
+            </Text>
+          )}
+        </>
+      }
+      action={
+        <Button
+          label={module.locked ? 'Unlock' : 'Open lab'}
+          variant="primary"
+          size="medium"
+          onPress={() => openLab(path.track, module)}
+        />
+      }
+    />
   );
 }
 

@@ -73,6 +73,13 @@ const STYLES = html`<style>
     margin: 24px 0 4px;
     font-size: 18px;
   }
+  h2 + p,
+  h2 + ul {
+    margin-top: 8px;
+  }
+  main > :last-child {
+    margin-bottom: 0;
+  }
   p,
   li {
     color: var(--secondary);
@@ -132,7 +139,13 @@ const STYLES = html`<style>
   .button.danger {
     background: var(--danger);
   }
+  .button.secondary {
+    margin: 8px 0;
+    background: var(--background);
+    color: var(--primary);
+  }
   .error {
+    font-weight: 700;
     color: var(--danger);
   }
 </style>`;
@@ -144,6 +157,8 @@ export function renderPage(title: string, content: Html): string {
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta property="og:title" content="${title} · Firstrung" />
+        <meta property="og:description" content="Prove your skills and find your first job." />
         <title>${title} · Firstrung</title>
         ${STYLES}
       </head>
