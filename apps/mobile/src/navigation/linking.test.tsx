@@ -7,6 +7,9 @@ import { startSession } from '@/api/session';
 
 const LINKED_ROUTE = { name: 'JobDetail', params: { jobId: 'job-1' } };
 
+// The tab navigator updates from a timer after it mounts.
+beforeEach(() => jest.useFakeTimers());
+
 function launchWithJobLink(user) {
   jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('firstrung://jobs/job-1');
   return renderApp({ user });

@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createApplicant } from '@test/application-factories';
 import { emitSocketEvent, mockApi } from '@test/mock-api';
 import { renderScreen } from '@test/render-app';
+import { BackHandler, Platform } from 'react-native';
 import { ApplicantEvents } from './applicant-events';
 import { ApplicantsScreen } from './applicants-screen';
 
@@ -99,6 +100,19 @@ it('clears the selection when the filter changes', async () => {
   await press('New 480');
 
   await screen.findByText('Asha');
+  expect(screen.queryByText('1 selected')).toBeNull();
+});
+
+it("clears the selection on Android's back button", async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderApplicants();
+  toggle('Asha');
+  await screen.findByText('1 selected');
+
+  await act(async () => addListener.mock.lastCall[1]());
+  platform.restore();
+
   expect(screen.queryByText('1 selected')).toBeNull();
 });
 
