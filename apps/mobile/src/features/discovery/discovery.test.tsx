@@ -121,6 +121,16 @@ describe('Job Detail', () => {
     expect(getCurrentRoute().params).toEqual({ applicationId: 'application-1' });
   });
 
+  it('shows a hidden company again after Undo', async () => {
+    mockApi.onAny('/me/hidden-companies/company-1').reply(204);
+    await renderJobDetail();
+    fireEvent.press(await screen.findByRole('button', { name: 'Hide company' }));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
+
+    await waitFor(() => expect(mockApi.history.delete).toMatchObject([{ url: '/me/hidden-companies/company-1' }]));
+  });
+
   it('sends a report with its reason', async () => {
     mockApi.onPost('/jobs/job-1/reports').reply(204);
     await renderJobDetail();
