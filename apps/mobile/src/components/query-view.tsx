@@ -18,7 +18,8 @@ interface QueryViewProps<Data> {
   empty?: ReactNode;
   /** Uses the small error and offline states, for a section of a page. */
   compact?: boolean;
-  children: (data: Data) => ReactNode;
+  /** Omitted where the caller renders a different screen once the data has loaded. */
+  children?: (data: Data) => ReactNode;
 }
 
 /** Returns the cached data, unless the server has since refused the request (a deleted job, a lost permission). */
@@ -38,7 +39,7 @@ export function QueryView<Data>({
   const isOffline = useIsOffline();
   const data = getVisibleData(query);
 
-  if (data !== undefined) return isEmpty?.(data) ? empty : children(data);
+  if (data !== undefined) return isEmpty?.(data) ? empty : children?.(data);
   if (isOffline || (query.error instanceof NetworkError && !query.isFetching))
     return <OfflineState compact={compact} />;
   if (query.error && !query.isFetching)

@@ -44,7 +44,7 @@ export function RootNavigator(): ReactElement {
   if (isSignedIn && !userQuery.data) {
     return (
       <SafeAreaView style={{ flex: 1, padding: spacing.lg }}>
-        <QueryView query={userQuery}>{() => null}</QueryView>
+        <QueryView query={userQuery} />
       </SafeAreaView>
     );
   }

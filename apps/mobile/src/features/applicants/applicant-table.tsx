@@ -130,7 +130,7 @@ export function ApplicantRow({
             </Text>
             {candidate && (
               <Text variant="caption" color="textSecondary" numberOfLines={1}>
-                {joinDetails(candidate.degree, candidate.city)}
+                {joinDetails(candidate.city, candidate.degree)}
               </Text>
             )}
             <Row gap="xs">

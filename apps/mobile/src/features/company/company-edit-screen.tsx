@@ -37,9 +37,7 @@ export function CompanyEditScreen(): ReactElement {
   if (company) return <CompanyEditForm company={company} />;
   return (
     <Screen title={TITLE} hidesBell>
-      <QueryView query={query} skeleton={<SkeletonForm />}>
-        {() => null}
-      </QueryView>
+      <QueryView query={query} skeleton={<SkeletonForm />} />
     </Screen>
   );
 }

@@ -86,9 +86,7 @@ export function TestReviewScreen({ route }: ScreenProps<'TestReview'>): ReactEle
   if (review) return <LoadedReview key={review.id} review={review} query={query} />;
   return (
     <Screen title="Test review" leading="close" query={query}>
-      <QueryView query={query} skeleton={<ScoreCardSkeleton />}>
-        {() => null}
-      </QueryView>
+      <QueryView query={query} skeleton={<ScoreCardSkeleton />} />
     </Screen>
   );
 }

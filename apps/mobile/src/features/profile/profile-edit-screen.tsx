@@ -52,9 +52,7 @@ export function ProfileEditScreen(): ReactElement {
   if (profile) return <ProfileEditForm profile={profile} />;
   return (
     <Screen title={TITLE} hidesBell>
-      <QueryView query={query} skeleton={<SkeletonForm />}>
-        {() => null}
-      </QueryView>
+      <QueryView query={query} skeleton={<SkeletonForm />} />
     </Screen>
   );
 }

@@ -92,9 +92,7 @@ function ExistingJobEditor({ jobId }: { jobId: string }): ReactElement {
   if (query.data) return <JobForm job={query.data} />;
   return (
     <Screen hidesBell title="Edit job" query={query}>
-      <QueryView query={query} skeleton={<SkeletonForm />}>
-        {() => null}
-      </QueryView>
+      <QueryView query={query} skeleton={<SkeletonForm />} />
     </Screen>
   );
 }

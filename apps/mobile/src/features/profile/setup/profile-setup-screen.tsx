@@ -102,9 +102,7 @@ export function ProfileSetupScreen(): ReactElement {
   if (profile) return <ProfileSetupForm profile={profile} onClose={confirmSignOut} />;
   return (
     <Screen title={TITLE} hidesBell leading="close" onLeadingPress={confirmSignOut}>
-      <QueryView query={query} skeleton={<SkeletonForm />}>
-        {() => null}
-      </QueryView>
+      <QueryView query={query} skeleton={<SkeletonForm />} />
     </Screen>
   );
 }
