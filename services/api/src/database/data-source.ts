@@ -16,8 +16,9 @@ export function createDataSource(url: string, poolSize: number): DataSource {
     type: 'postgres',
     url,
     poolSize,
-    // Statements with many subqueries pass the planner's cost threshold for JIT, which then takes longer than they run.
-    extra: { ...CONNECTION_OPTIONS, options: '-c jit=off' },
+    // Both are for long statements. JIT takes longer to compile than a request's statement runs, and a parallel plan for
+    // a LIMIT can scan a whole index while it waits for one worker's first rows.
+    extra: { ...CONNECTION_OPTIONS, options: '-c jit=off -c max_parallel_workers_per_gather=0' },
     entities: Object.values(entities),
     migrations: MIGRATIONS,
     namingStrategy: new SnakeCaseNamingStrategy(),
