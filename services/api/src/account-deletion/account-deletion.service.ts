@@ -32,17 +32,17 @@ export class AccountDeletionService {
   async deleteAccount(userId: string): Promise<void> {
     const changes = await this.dataSource.transaction(async (manager) => {
       await this.usersService.lockUser(manager, userId);
-      const { email, role } = await manager.findOneByOrFail(User, { id: userId });
-      if (email) await this.loginRequestsService.deleteRequestsForEmail(manager, email);
+      const user = await manager.findOneByOrFail(User, { id: userId });
+      if (user.email) await this.loginRequestsService.deleteRequestsForEmail(manager, user.email);
       await this.sessionsService.revokeUserSessions(manager, userId);
       await this.taskQueue.enqueue(manager, 'purge-account', { userId });
       const statusChanges =
-        role === 'recruiter'
+        user.role === 'recruiter'
           ? await this.removeRecruiter(manager, userId)
           : await this.removeCandidate(manager, userId);
       // Last, because changing the unique email blocks inserts that refer to the user. A status change or an
       // application makes such an insert while it holds rows that the steps above wait for.
-      await this.usersService.markDeleted(manager, userId);
+      await this.usersService.markDeleted(manager, user);
       return statusChanges;
     });
     this.realtimeService.disconnectUser(userId);

@@ -65,6 +65,8 @@ export function renderConfirmationPage(email: string, token: string): string {
 export function renderDeletedPage(): string {
   return renderPage(
     'Your account is deleted',
-    html`<p>You're signed out on every device. You can join again with the same email at any time.</p>`,
+    html`<p>
+      You're signed out on every device. Unless the account was suspended, you can join again with the same email.
+    </p>`,
   );
 }

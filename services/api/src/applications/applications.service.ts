@@ -53,7 +53,7 @@ export class ApplicationsService {
     const coverNote = request.coverNote || null;
 
     const job = await this.dataSource.transaction(async (manager) => {
-      await this.usersService.lockUser(manager, candidate.id);
+      await this.usersService.lockActiveUser(manager, candidate.id);
       const target = await this.lockApplyTarget(manager, candidate.id, jobId);
       assertWithinPlanLimit('applications', candidate.plan, target.applicationCount);
 

@@ -5,7 +5,8 @@ import { SuspensionsService } from '../moderation/suspensions.service.js';
 @SubCommand({
   name: 'suspend',
   arguments: '<email>',
-  description: 'Sign an account out, block its sign-in, close its jobs, and hide it from the leaderboard and search.',
+  description:
+    'Sign an account out, block its mailbox, close its jobs, withdraw its applications, and hide it from lists.',
 })
 class SuspendAccountCommand extends CommandRunner {
   constructor(private readonly suspensionsService: SuspensionsService) {
@@ -13,20 +14,26 @@ class SuspendAccountCommand extends CommandRunner {
   }
 
   async run([email]: string[]): Promise<void> {
-    const closedJobCount = await this.suspensionsService.suspendAccount(email);
-    console.log(`Suspended the account. Jobs closed: ${closedJobCount}`);
+    const { closedJobCount, withdrawnApplicationCount } = await this.suspensionsService.suspendAccount(email);
+    console.log(
+      `Suspended the account. Jobs closed: ${closedJobCount}. Applications withdrawn: ${withdrawnApplicationCount}.`,
+    );
   }
 }
 
-@SubCommand({ name: 'restore', arguments: '<email>', description: 'End a suspension. Closed jobs stay closed.' })
+@SubCommand({
+  name: 'restore',
+  arguments: '<email>',
+  description: 'End a suspension, also of a deleted account. Jobs stay closed and applications stay withdrawn.',
+})
 class RestoreAccountCommand extends CommandRunner {
   constructor(private readonly suspensionsService: SuspensionsService) {
     super();
   }
 
   async run([email]: string[]): Promise<void> {
-    await this.suspensionsService.restoreAccount(email);
-    console.log('Restored the account.');
+    const hasAccount = await this.suspensionsService.restoreAccount(email);
+    console.log(hasAccount ? 'Restored the account.' : 'This email has no account. Its mailbox can register again.');
   }
 }
 

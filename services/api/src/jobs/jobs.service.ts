@@ -4,7 +4,7 @@ import type { SessionUser } from '../common/access.js';
 import { Clock } from '../common/clock.js';
 import type { JobState } from '../common/enums.js';
 import { ApiError } from '../common/errors/api-error.js';
-import { Company, type Job, User } from '../database/entities/index.js';
+import { Company, type Job } from '../database/entities/index.js';
 import { assertWithinPlanLimit } from '../plans/plan-limits.js';
 import { QuotasService } from '../plans/quotas.service.js';
 import { RateLimitsService } from '../rate-limits/rate-limits.service.js';
@@ -66,7 +66,7 @@ export class JobsService {
   /** Setting the current state again changes nothing, so a request can be retried. */
   async changeState(recruiter: SessionUser, jobId: string, state: JobState): Promise<OwnJobDto> {
     await this.dataSource.transaction(async (manager) => {
-      await this.usersService.lockUser(manager, recruiter.id);
+      await this.usersService.lockActiveUser(manager, recruiter.id);
       const job = await lockOwnJob(manager, recruiter.id, jobId);
       if (job.state === state) return;
       assertNotTakenDown(job);
@@ -81,10 +81,6 @@ export class JobsService {
 
   /** The caller holds the recruiter's row lock. */
   private async assertCanOpenJob(manager: EntityManager, recruiter: SessionUser): Promise<void> {
-    // A suspension can commit after the session check, and has then already closed the other jobs.
-    const { suspendedAt } = await manager.findOneByOrFail(User, { id: recruiter.id });
-    if (suspendedAt) throw new ApiError('account_suspended', `User "${recruiter.id}" is suspended`);
-
     const { used } = await this.quotasService.getOpenJobQuota(manager, recruiter);
     assertWithinPlanLimit('openJobs', recruiter.plan, used);
   }

@@ -65,8 +65,9 @@ export function renderPrivacyPage(supportEmail: string): string {
         </li>
         <li>the fact that an activation code or receipt was used, without who used it;</li>
         <li>
-          if your joining earned a friend a reward, a keyed hash of your mailbox, so that it cannot earn one twice. It
-          cannot be turned back into your address.
+          a keyed hash of your mailbox, if your joining earned a friend a reward (so that it cannot earn one twice) or
+          if your account was suspended (so that it cannot join again until we end the suspension). It cannot be turned
+          back into your address.
         </li>
       </ul>
       <p>We cannot recall a résumé or an applicant list that a recruiter has already downloaded.</p>

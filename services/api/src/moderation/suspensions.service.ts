@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { StatusChangesService } from '../applications/status-changes.service.js';
 import { SessionsService } from '../auth/sessions.service.js';
 import { Clock } from '../common/clock.js';
 import { NotFoundError } from '../common/errors/api-error.js';
@@ -10,6 +11,15 @@ import { RankingsService } from '../rankings/rankings.service.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
 import { UsersService } from '../users/users.service.js';
 
+interface SuspensionResult {
+  closedJobCount: number;
+  withdrawnApplicationCount: number;
+}
+
+function normalizeEmail(typedEmail: string): string {
+  return typedEmail.trim().toLowerCase();
+}
+
 @Injectable()
 export class SuspensionsService {
   constructor(
@@ -19,35 +29,44 @@ export class SuspensionsService {
     private readonly rankingsService: RankingsService,
     private readonly realtimeService: RealtimeService,
     private readonly sessionsService: SessionsService,
+    private readonly statusChangesService: StatusChangesService,
     private readonly usersService: UsersService,
   ) {}
 
-  /** Returns the number of jobs that the suspension closed. */
-  async suspendAccount(email: string): Promise<number> {
-    const userId = await this.findUserId(email);
-    const closedJobCount = await this.dataSource.transaction(async (manager) => {
-      await this.usersService.setSuspendedAt(manager, userId, this.clock.now());
-      await this.sessionsService.revokeUserSessions(manager, userId);
-      await this.rankingsService.removeCandidate(manager, userId);
-      return this.closeOpenJobs(manager, userId);
-    });
-    this.realtimeService.disconnectUser(userId);
-    return closedJobCount;
-  }
-
-  /** Jobs stay closed, because reopening them is subject to the recruiter's current plan. */
-  async restoreAccount(email: string): Promise<void> {
-    const userId = await this.findUserId(email);
-    await this.dataSource.transaction(async (manager) => {
-      await this.usersService.setSuspendedAt(manager, userId, null);
-      await this.rankingsService.refreshPoints(manager, userId);
-    });
-  }
-
-  private async findUserId(email: string): Promise<string> {
-    const user = await this.dataSource.manager.findOneBy(User, { email: email.trim().toLowerCase() });
+  async suspendAccount(typedEmail: string): Promise<SuspensionResult> {
+    const email = normalizeEmail(typedEmail);
+    const user = await this.dataSource.manager.findOneBy(User, { email });
     if (!user) throw new NotFoundError('Account', email);
-    return user.id;
+
+    const { closedJobCount, withdrawals } = await this.dataSource.transaction(async (manager) => {
+      await this.usersService.setSuspendedAt(manager, user.id, this.clock.now());
+      await this.usersService.blockMailbox(manager, email);
+      await this.sessionsService.revokeUserSessions(manager, user.id);
+      const changes = await this.statusChangesService.withdrawCandidateApplications(manager, user.id);
+      await this.rankingsService.removeCandidate(manager, user.id);
+      return { closedJobCount: await this.closeOpenJobs(manager, user.id), withdrawals: changes };
+    });
+    this.realtimeService.disconnectUser(user.id);
+    this.statusChangesService.emitStatusChanges(withdrawals);
+    return { closedJobCount, withdrawnApplicationCount: withdrawals.length };
+  }
+
+  /**
+   * Also unblocks the mailbox of a suspended account that was deleted. Jobs stay closed, because reopening them is
+   * subject to the recruiter's current plan. Returns whether `email` has an account.
+   */
+  restoreAccount(typedEmail: string): Promise<boolean> {
+    const email = normalizeEmail(typedEmail);
+    return this.dataSource.transaction(async (manager) => {
+      const user = await manager.findOneBy(User, { email });
+      if (user) {
+        await this.usersService.setSuspendedAt(manager, user.id, null);
+        await this.rankingsService.refreshPoints(manager, user.id);
+      }
+      const wasBlocked = await this.usersService.unblockMailbox(manager, email);
+      if (!user && !wasBlocked) throw new NotFoundError('Account', email);
+      return user !== null;
+    });
   }
 
   private async closeOpenJobs(manager: EntityManager, userId: string): Promise<number> {

@@ -2,13 +2,13 @@ import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { ValidationError } from '../common/errors/api-error.js';
-import { hashWithKey, normalizeCode } from '../common/tokens.js';
+import { normalizeCode } from '../common/tokens.js';
 import { type Config, InjectConfig } from '../config/config.js';
 import { Referral, User } from '../database/entities/index.js';
 import { queryPrepared } from '../database/query-prepared.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
+import { hashMailbox } from '../users/mailbox.js';
 import { UsersService } from '../users/users.service.js';
-import { getMailbox } from './mailbox.js';
 import { HAS_COMPLETE_PROFILE_SQL, HAS_SUBMITTED_TEST_SQL } from './referral-sql.js';
 import { RewardSettingsService } from './reward-settings.service.js';
 
@@ -30,15 +30,16 @@ export class ReferralsService {
     const referrer = await manager.findOneBy(User, { referralCode: normalizeCode(typedCode) });
     if (!referrer?.email || !referee.email) throw new ValidationError({ referralCode: UNKNOWN_CODE_MESSAGE });
 
-    const mailbox = getMailbox(referee.email);
-    if (getMailbox(referrer.email) === mailbox) throw new ValidationError({ referralCode: OWN_CODE_MESSAGE });
+    const mailboxHash = hashMailbox(referee.email, this.config.SECRET_KEY);
+    if (hashMailbox(referrer.email, this.config.SECRET_KEY) === mailboxHash)
+      throw new ValidationError({ referralCode: OWN_CODE_MESSAGE });
     if (referrer.role !== 'candidate' || referrer.suspendedAt)
       throw new ValidationError({ referralCode: UNKNOWN_CODE_MESSAGE });
 
     await manager.insert(Referral, {
       referrerId: referrer.id,
       refereeId,
-      mailboxHash: hashWithKey(mailbox, this.config.SECRET_KEY),
+      mailboxHash,
       state: 'pending',
       createdAt: this.clock.now(),
     });

@@ -4,17 +4,25 @@ import { Clock } from '../common/clock.js';
 import type { Role } from '../common/enums.js';
 import { ApiError } from '../common/errors/api-error.js';
 import { generateCode } from '../common/tokens.js';
-import { User } from '../database/entities/index.js';
+import { type Config, InjectConfig } from '../config/config.js';
+import { SuspendedMailbox, User } from '../database/entities/index.js';
 import { queryPrepared } from '../database/query-prepared.js';
+import { hashMailbox } from './mailbox.js';
 
 const REFERRAL_CODE_LENGTH = 8;
 
 @Injectable()
 export class UsersService {
-  constructor(private readonly clock: Clock) {}
+  constructor(
+    private readonly clock: Clock,
+    @InjectConfig() private readonly config: Config,
+  ) {}
 
   async findOrCreateUser(manager: EntityManager, email: string): Promise<User> {
     let user = await manager.findOneBy(User, { email });
+    if (!user && (await manager.existsBy(SuspendedMailbox, this.toMailboxRow(email)))) {
+      throw new ApiError('account_suspended', "The email's mailbox belongs to a suspended account");
+    }
     // The insert does nothing if a concurrent sign-in created the user, or if the referral code is taken.
     while (!user) {
       const values = { email, referralCode: generateCode(REFERRAL_CODE_LENGTH), createdAt: this.clock.now() };
@@ -25,18 +33,27 @@ export class UsersService {
   }
 
   /** Serialises the user's writes until the transaction ends, so that quotas hold and nothing races with deletion. */
-  async lockUser(manager: EntityManager, userId: string): Promise<void> {
-    const rows = await queryPrepared<unknown>(
+  async lockUser(manager: EntityManager, userId: string): Promise<Pick<User, 'suspendedAt'>> {
+    const [user] = await queryPrepared<Pick<User, 'suspendedAt'>>(
       manager,
-      'SELECT 1 FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE',
+      'SELECT suspended_at AS "suspendedAt" FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE',
       [userId],
     );
-    if (rows.length === 0) throw new ApiError('unauthenticated', `User "${userId}" was deleted`);
+    if (!user) throw new ApiError('unauthenticated', `User "${userId}" was deleted`);
+    return user;
   }
 
-  /** Erases the email, which frees it for a new account. */
-  async markDeleted(manager: EntityManager, userId: string): Promise<void> {
-    await manager.update(User, userId, { email: null, deletedAt: this.clock.now() });
+  /** As `lockUser`, for a write that a suspension undoes: a suspension can commit after the session check. */
+  async lockActiveUser(manager: EntityManager, userId: string): Promise<void> {
+    const { suspendedAt } = await this.lockUser(manager, userId);
+    if (suspendedAt) throw new ApiError('account_suspended', `User "${userId}" is suspended`);
+  }
+
+  /** Erases the email, which frees it for a new account unless the user is suspended. */
+  async markDeleted(manager: EntityManager, { id, email, suspendedAt }: User): Promise<void> {
+    // Restoring another account of the same mailbox may have removed the block.
+    if (email && suspendedAt) await this.blockMailbox(manager, email);
+    await manager.update(User, id, { email: null, deletedAt: this.clock.now() });
   }
 
   async deleteUser(manager: EntityManager, userId: string): Promise<void> {
@@ -52,8 +69,23 @@ export class UsersService {
     await manager.update(User, userId, { suspendedAt });
   }
 
+  /** Refuses new accounts for every address that reaches the mailbox of `email`. */
+  async blockMailbox(manager: EntityManager, email: string): Promise<void> {
+    await manager.upsert(SuspendedMailbox, this.toMailboxRow(email), ['mailboxHash']);
+  }
+
+  /** Returns whether the mailbox was blocked. */
+  async unblockMailbox(manager: EntityManager, email: string): Promise<boolean> {
+    const { affected } = await manager.delete(SuspendedMailbox, this.toMailboxRow(email));
+    return affected === 1;
+  }
+
   async setRole(manager: EntityManager, userId: string, role: Role): Promise<void> {
     const { affected } = await manager.update(User, { id: userId, role: IsNull() }, { role });
     if (affected === 0) throw new ApiError('role_already_chosen', `Cannot set role "${role}": the role is already set`);
+  }
+
+  private toMailboxRow(email: string): SuspendedMailbox {
+    return { mailboxHash: hashMailbox(email, this.config.SECRET_KEY) };
   }
 }

@@ -47,3 +47,7 @@ export async function listAllMatches(client, query, path = '/matches') {
   } while (cursor);
   return items;
 }
+
+export async function listFeedJobIds(candidate) {
+  return (await candidate.client.get('/matches?limit=100')).body.items.map(({ job }) => job.id);
+}

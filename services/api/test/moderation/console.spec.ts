@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { Application, Job } from '../../src/database/entities/index.js';
+import { Application } from '../../src/database/entities/index.js';
 import { createApplicant, createJobWithApplicant, createPostedJob } from '../factories/applications.js';
-import { setBestScore } from '../factories/rankings.js';
+import { listFeedJobIds } from '../factories/matching.js';
 import { createCandidate } from '../factories/users.js';
 import { runConsole } from '../support/console.js';
 import { connectSocket, waitForEvent } from '../support/socket.js';
@@ -12,10 +12,6 @@ const REASON = 'The job asks candidates for a fee.';
 
 function takeDownJob(job) {
   return runConsole(server, 'jobs', 'take-down', job.id, '--reason', REASON);
-}
-
-async function listFeedJobIds(candidate) {
-  return (await candidate.client.get('/matches?limit=100')).body.items.map(({ job }) => job.id);
 }
 
 describe('jobs take-down', () => {
@@ -102,57 +98,6 @@ describe('jobs take-down', () => {
     await takeDownJob(job);
 
     expect(await runConsole(server, 'reports', 'list')).not.toContain(job.id);
-  });
-});
-
-describe('accounts suspend', () => {
-  it('ends the sessions and sockets', async () => {
-    const candidate = await createCandidate(server);
-    const disconnection = waitForEvent(await connectSocket(server.origin, candidate.sessionToken), 'disconnect');
-
-    await runConsole(server, 'accounts', 'suspend', candidate.email.toUpperCase());
-
-    await candidate.client.get('/me').expect(401);
-    expect(await disconnection).toBe('io server disconnect');
-  });
-
-  it('blocks sign-in', async () => {
-    const { email } = await createCandidate(server);
-
-    await runConsole(server, 'accounts', 'suspend', email);
-
-    await expect(createCandidate(server, { email })).rejects.toMatchObject({ code: 'account_suspended' });
-  });
-
-  it("closes a recruiter's jobs, which stay closed after a restore", async () => {
-    const { recruiter, job } = await createPostedJob(server);
-    const candidate = await createCandidate(server);
-    expect(await listFeedJobIds(candidate)).toContain(job.id);
-
-    await runConsole(server, 'accounts', 'suspend', recruiter.email);
-    await runConsole(server, 'accounts', 'restore', recruiter.email);
-
-    expect(await listFeedJobIds(candidate)).not.toContain(job.id);
-    expect((await server.manager.findOneByOrFail(Job, { id: job.id })).state).toBe('closed');
-  });
-
-  it('keeps a candidate off the leaderboard until a restore', async () => {
-    const [leader, runnerUp] = [await createCandidate(server), await createCandidate(server)];
-    await setBestScore(server, leader, 'java', 90);
-    await setBestScore(server, runnerUp, 'java', 80);
-    const getRunnerUpRank = async () => (await runnerUp.client.get('/leaderboard')).body.ownEntry.rank;
-
-    await runConsole(server, 'accounts', 'suspend', leader.email);
-    expect(await getRunnerUpRank()).toBe(1);
-
-    await runConsole(server, 'accounts', 'restore', leader.email);
-    expect(await getRunnerUpRank()).toBe(2);
-  });
-
-  it('names an unknown email', async () => {
-    await expect(runConsole(server, 'accounts', 'suspend', 'nobody@example.com')).rejects.toThrow(
-      '"nobody@example.com" was not found',
-    );
   });
 });
 

@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { createPostedJob } from '../factories/applications.js';
+import { listFeedJobIds } from '../factories/matching.js';
 import { createCandidate, createRecruiter } from '../factories/users.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
-
-async function listFeedJobIds(candidate) {
-  return (await candidate.client.get('/matches')).body.items.map(({ job }) => job.id);
-}
 
 it("keeps a company's jobs out of the feed until it is unhidden", async () => {
   const { job } = await createPostedJob(server);

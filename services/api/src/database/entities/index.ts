@@ -28,6 +28,7 @@ export { RewardSetting } from './reward-setting.entity.js';
 export { RewardedMailbox } from './rewarded-mailbox.entity.js';
 export { SavedJob } from './saved-job.entity.js';
 export { Session } from './session.entity.js';
+export { SuspendedMailbox } from './suspended-mailbox.entity.js';
 export { TestAttempt } from './test-attempt.entity.js';
 export { TrackScore } from './track-score.entity.js';
 export { type TrainingModule, TrainingPath } from './training-path.entity.js';

@@ -1,4 +1,8 @@
 import type { MigrationInterface } from 'typeorm';
 import { InitialSchema1799595919345 } from './1799595919345-InitialSchema.js';
+import { SuspendedMailboxes1799599119979 } from './1799599119979-SuspendedMailboxes.js';
 
-export const MIGRATIONS: (new () => MigrationInterface)[] = [InitialSchema1799595919345];
+export const MIGRATIONS: (new () => MigrationInterface)[] = [
+  InitialSchema1799595919345,
+  SuspendedMailboxes1799599119979,
+];

@@ -35,7 +35,7 @@ export const changeApplicantStatusesBody = zod.object({
       meetingUrl: zod.string().max(changeApplicantStatusesBodyInterviewMeetingUrlMax).optional(),
     })
     .optional()
-    .describe('Needs a location or a meetingUrl. Required to reschedule.'),
+    .describe('Required with the status interview. Needs a location or a meetingUrl.'),
   applicationIds: zod
     .array(zod.uuid())
     .max(changeApplicantStatusesBodyApplicationIdsMax)

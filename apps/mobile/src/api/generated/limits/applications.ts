@@ -32,5 +32,5 @@ export const changeApplicationStatusBody = zod.object({
       meetingUrl: zod.string().max(changeApplicationStatusBodyInterviewMeetingUrlMax).optional(),
     })
     .optional()
-    .describe('Needs a location or a meetingUrl. Required to reschedule.'),
+    .describe('Required with the status interview. Needs a location or a meetingUrl.'),
 });
