@@ -1,4 +1,5 @@
 import { openApp, setOffline } from '../support/app';
+import { applyToJob, exhaustFreeApplications } from '../support/applications';
 import { createCandidate, createJob, createRecruiter } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import { capture, captureStates } from '../support/screenshots';
@@ -23,6 +24,9 @@ test('Home', async ({ page, server }) => {
   await page.getByRole('button', { name: 'Filters' }).click();
   await capture(page, 'discovery/filters');
   await page.getByRole('button', { name: 'Close' }).last().click();
+  await page.getByRole('button', { name: 'Job type' }).click();
+  await capture(page, 'discovery/job-type');
+  await page.getByRole('radio', { name: 'Any type' }).click();
   await page.getByRole('button', { name: 'City' }).click();
   await capture(page, 'discovery/city');
   await page.getByRole('button', { name: 'Pune', exact: true }).click();
@@ -84,4 +88,57 @@ test('The longest job, opened offline and online', async ({ page, server }) => {
   await setOffline(page, false);
   await expect(page.getByText('About the role')).toBeVisible();
   await capture(page, 'discovery/job-longest');
+  await capture(page, 'discovery/job-longest-whole', { height: 1500 });
+
+  await page.getByRole('button', { name: /See the company/ }).click();
+  await expect(page.getByText('1 job', { exact: true })).toBeVisible();
+  await capture(page, 'discovery/company-longest');
+});
+
+test('A job that the candidate cannot apply for', async ({ page, server }) => {
+  const recruiter = await createRecruiter(server, { name: 'Vayunet' });
+  const job = await createJob(recruiter, { title: 'Cloud Support Associate' });
+  const [applicant, limitedCandidate] = [await createCandidate(server), await createCandidate(server)];
+  const path = `/jobs/${job.id}`;
+
+  await applyToJob(applicant, job);
+  await applicant.api.put(`/me/saved-jobs/${job.id}`);
+  await openApp(page, applicant, path);
+  await expect(page.getByRole('button', { name: 'View application' })).toBeVisible();
+  await capture(page, 'discovery/job-applied');
+
+  await exhaustFreeApplications(server, limitedCandidate);
+  await openApp(page, limitedCandidate, path);
+  await expect(page.getByText(/^No free applications left/)).toBeVisible();
+  await capture(page, 'discovery/job-plan-limit');
+
+  await recruiter.api.put(`/jobs/${job.id}/state`, { state: 'closed' });
+  await page.reload();
+  await expect(page.getByText('This job no longer takes applications')).toBeVisible();
+  await capture(page, 'discovery/job-closed');
+
+  await page.getByRole('button', { name: /See the company/ }).click();
+  await expect(page.getByText('No open jobs')).toBeVisible();
+  await capture(page, 'discovery/company-empty');
+
+  await openApp(page, applicant, '/saved-jobs');
+  await expect(page.getByText('Closed', { exact: true })).toBeVisible();
+  await capture(page, 'discovery/saved-closed');
+
+  await recruiter.api.delete(`/jobs/${job.id}`);
+  await openApp(page, limitedCandidate, path);
+  await expect(page.getByText('Not available')).toBeVisible();
+  await capture(page, 'discovery/job-deleted');
+});
+
+test('Home without jobs, and a screen that is not cached', async ({ page, server }) => {
+  await page.route(/\/matches/, (route) => route.fulfill({ json: { items: [], nextCursor: null, totalCount: 0 } }));
+  await openApp(page, await createCandidate(server, { name: 'Venkatanarasimharajuvaripeta Subramaniam' }));
+  await expect(page.getByText('No open jobs right now')).toBeVisible();
+  await capture(page, 'discovery/home-no-jobs');
+
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'Saved' }).click();
+  await expect(page.getByText('No connection')).toBeVisible();
+  await capture(page, 'discovery/saved-offline-uncached');
 });

@@ -40,6 +40,12 @@ test('learn and test intro', async ({ page, server }) => {
   await openApp(page, newUser, '/tests/datascience');
   await expect(page.getByText('Earned 45 points')).toBeVisible();
   await capture(page, 'skills/intro-plan-limit');
+
+  await finishAssessment(user);
+  await user.api.post('/test-attempts', { track: 'devops' });
+  await openApp(page, user, '/learn');
+  await expect(page.getByRole('button', { name: 'See result' })).toBeVisible();
+  await capture(page, 'skills/learn-in-progress');
 });
 
 test('test', async ({ page, server, advanceClock }) => {
@@ -97,6 +103,10 @@ test('review', async ({ page, server }) => {
   await capture(page, 'skills/review-mistake');
   await page.getByRole('button', { name: 'All answers' }).click();
   await capture(page, 'skills/review-all');
+
+  await openApp(page, user, `/test-attempts/${(await takeTest(user, 'react', 20)).id}/review`);
+  await expect(page.getByText('Full marks!')).toBeVisible();
+  await capture(page, 'skills/review-full-marks');
 });
 
 test('assessment', async ({ page, server }) => {

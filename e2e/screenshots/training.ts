@@ -29,6 +29,11 @@ test('catalog and path', async ({ page, server }) => {
   await openApp(page, user, '/learn');
   await page.getByRole('button', { name: /^Open week 7/ }).scrollIntoViewIfNeeded();
   await capture(page, 'training/learn-section', { height: 1000 });
+
+  await completeLabs(user, 'python', 24);
+  await openApp(page, user, '/training/python');
+  await expect(page.getByText('24 of 24 weeks done')).toBeVisible();
+  await capture(page, 'training/path-completed');
 });
 
 test('Free plan', async ({ page, server }) => {
@@ -64,4 +69,7 @@ test('lab', async ({ page, server }) => {
   await page.getByRole('button', { name: 'Back to the path' }).click();
   await page.getByRole('button', { name: 'Drop this path' }).click();
   await capture(page, 'training/path-drop');
+  await page.getByRole('button', { name: 'Drop path' }).click();
+  await expect(page.getByRole('button', { name: 'Resume path' })).toBeVisible();
+  await capture(page, 'training/path-dropped');
 });

@@ -1,10 +1,18 @@
 import type { ApplicationDto, ChangeStatusDto } from '../../apps/mobile/src/api/generated/api.schemas';
 import { executeSql } from './database';
+import { createJob, createRecruiter } from './factories';
 import type { Server } from './server';
 import type { TestUser } from './users';
 
+const FREE_APPLICATION_LIMIT = 10;
+
 export function applyToJob(candidate: TestUser, job: { id: string }, coverNote?: string): Promise<ApplicationDto> {
   return candidate.api.post(`/jobs/${job.id}/applications`, { coverNote });
+}
+
+export async function exhaustFreeApplications(server: Server, candidate: TestUser): Promise<void> {
+  const recruiter = await createRecruiter(server, { plan: 'pro' });
+  for (let index = 0; index < FREE_APPLICATION_LIMIT; index++) await applyToJob(candidate, await createJob(recruiter));
 }
 
 export function changeStatus(user: TestUser, application: { id: string }, change: ChangeStatusDto): Promise<void> {

@@ -60,12 +60,7 @@ export function ConfirmDialogHost(): ReactElement | null {
   return (
     <Overlay label={request.title} onDismiss={() => settleRequest(false)}>
       <View style={styles.container}>
-        <View
-          role="alertdialog"
-          aria-label={request.title}
-
-          style={styles.dialog}
-        >
+        <View role="alertdialog" aria-label={request.title} style={styles.dialog}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <Text variant="title" role="heading">
               {request.title}

@@ -29,10 +29,16 @@ export function EmptyState({
   ...illustration
 }: EmptyStateProps): ReactElement {
   const isWindowShort = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION;
+  const isDense = compact && isWindowShort;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isDense && styles.dense]}>
       {compact || isWindowShort ? (
-        <IconTile icon={illustration.icon} tone={illustration.muted ? 'neutral' : 'primary'} size={72} round />
+        <IconTile
+          icon={illustration.icon}
+          tone={illustration.muted ? 'neutral' : 'primary'}
+          size={isDense ? 48 : 72}
+          round
+        />
       ) : (
         <Illustration {...illustration} />
       )}
@@ -44,7 +50,7 @@ export function EmptyState({
           {message}
         </Text>
       </Column>
-      {action && <Button style={styles.action} {...action} />}
+      {action && <Button size={isDense ? 'medium' : 'large'} style={styles.action} {...action} />}
       {footnote ? (
         <Text variant="caption" color="textSecondary" align="center">
           {footnote}
@@ -107,5 +113,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.lg,
   },
+  dense: { gap: spacing.md, paddingVertical: spacing.xs },
   action: { alignSelf: 'stretch' },
 });

@@ -6,6 +6,9 @@ import { createStyles, durations, MIN_TOUCH_SIZE, radii, spacing, useEasedValue,
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+// The tab bars of iOS and Android also limit the growth of their labels.
+const LABEL_MAX_FONT_SCALE = 1.2;
+
 function TabPill(): ReactElement {
   const progress = useEasedValue(1, durations.transition);
   const revealStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: 0.7 + 0.3 * progress.get() }] }));
@@ -49,7 +52,7 @@ export function PillTabBar({ state, descriptors, navigation, insets }: BottomTab
                 color="onPrimary"
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
               >
                 {title}
               </Text>

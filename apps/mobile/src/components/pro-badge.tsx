@@ -7,7 +7,7 @@ import { Text } from './text';
 export function ProBadge(): ReactElement {
   return (
     <View style={useStyles().badge}>
-      <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" color="onPrimary">
         Pro
       </Text>
     </View>

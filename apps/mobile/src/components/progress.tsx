@@ -112,7 +112,6 @@ export function SegmentedProgress({ segments, label, groupSize }: SegmentedProgr
 const styles = StyleSheet.create({
   bar: { height: 6, borderRadius: radii.pill },
   flex: { flex: 1 },
-
   scoreValue: { minWidth: 28, flexShrink: 0 },
   segments: { flexDirection: 'row' },
   groupStart: { marginLeft: spacing.xs },

@@ -4,11 +4,9 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
-import { MaxFontScaleContext, Text } from './text';
+import { Text } from './text';
 
 export const HEADER_HEIGHT = 56;
-const HEADER_MAX_FONT_SCALE = 1.4;
-const CONTROL_MAX_FONT_SCALE = 1.2;
 
 /** The bell at the end of every header. The navigator provides it, because components import no feature. */
 export const HeaderBellContext = createContext<ReactNode>(null);
@@ -27,42 +25,39 @@ export interface ScreenHeaderProps {
   hidesBell?: boolean;
 }
 
-export function ScreenHeader({
-  title,
-  subtitle,
-  overline,
-  leading = 'back',
-  onLeadingPress,
-  headerRight,
-  hidesBell = false,
-}: ScreenHeaderProps): ReactElement {
+export function ScreenTitles({ title, subtitle, overline, leading }: ScreenHeaderProps): ReactElement {
+  return (
+    <Column style={styles.titles}>
+      {overline ? (
+        <Text variant="caption" color="textSecondary">
+          {overline}
+        </Text>
+      ) : null}
+      {title ? (
+        <Text variant={leading === 'none' ? 'title' : 'heading'} role="heading" numberOfLines={2}>
+          {title}
+        </Text>
+      ) : null}
+      {subtitle ? (
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+export function ScreenHeader({ hidesTitles, ...props }: ScreenHeaderProps & { hidesTitles: boolean }): ReactElement {
   const navigation = useNavigation();
   const bell = useContext(HeaderBellContext);
-  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE };
-  const handleLeadingPress = onLeadingPress ?? navigation.goBack;
+  const { leading = 'back', onLeadingPress = navigation.goBack, headerRight, hidesBell = false } = props;
 
   return (
     <Row style={styles.header}>
-      {leading === 'back' && <IconButton icon="chevron-back" label="Back" onPress={handleLeadingPress} />}
-      {leading === 'close' && <IconButton icon="close" label="Close" onPress={handleLeadingPress} />}
-      <Column flex style={styles.titles}>
-        {overline ? (
-          <Text variant="caption" color="textSecondary" {...lineProps}>
-            {overline}
-          </Text>
-        ) : null}
-        {title ? (
-          <Text variant={leading === 'none' ? 'title' : 'heading'} role="heading" {...lineProps}>
-            {title}
-          </Text>
-        ) : null}
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary" {...lineProps}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
-      <MaxFontScaleContext value={CONTROL_MAX_FONT_SCALE}>{headerRight}</MaxFontScaleContext>
+      {leading === 'back' && <IconButton icon="chevron-back" label="Back" onPress={onLeadingPress} />}
+      {leading === 'close' && <IconButton icon="close" label="Close" onPress={onLeadingPress} />}
+      <Column flex>{!hidesTitles && <ScreenTitles {...props} />}</Column>
+      {headerRight}
       {!hidesBell && bell}
     </Row>
   );

@@ -7,16 +7,15 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, spacing, type SpacingName } from '@/theme';
+import { createStyles, spacing, useIsTextLarge, type SpacingName } from '@/theme';
 import { OfflineBanner } from './offline-banner';
 import type { QueryState } from './query-view';
-import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
-import { MaxFontScaleContext, Text } from './text';
+import { ScreenHeader, ScreenTitles, type ScreenHeaderProps } from './screen-header';
+import { Text } from './text';
 import { useRefreshControl } from './use-refresh-control';
 
 // Leaves room below the caret for a field's error or its row of suggestions.
 const FOCUSED_FIELD_CLEARANCE = 72;
-const FOOTER_MAX_FONT_SCALE = 1.5;
 
 /** The padding that keeps the end of a screen's scrolling content clear of the home indicator. */
 export const ContentBottomPaddingContext = createContext<number>(spacing.lg);
@@ -32,7 +31,7 @@ interface ScreenProps extends ScreenHeaderProps {
   scroll?: boolean;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   gap?: SpacingName;
-  /** Stays between the header and the scrolling content. */
+  /** Stays between the header and the content. When text is large, it scrolls with the content. */
   toolbar?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
@@ -62,12 +61,22 @@ export function Screen({
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const contentBottomPadding = spacing.lg + (footer ? 0 : bottomInset);
   const footerBottomPadding = Math.max(bottomInset, spacing.md);
+  const isTextLarge = useIsTextLarge();
+  // Large titles do not fit beside the header's controls, and would leave little height if they stayed in view.
+  const stacksTitles = isTextLarge && Boolean(headerProps.headerRight);
+  const scrollsSubheader = isTextLarge && scroll;
+  const subheader = (stacksTitles || Boolean(toolbar)) && (
+    <View style={[styles.subheader, !scrollsSubheader && styles.pinnedSubheader]}>
+      {stacksTitles && <ScreenTitles {...headerProps} />}
+      {toolbar}
+    </View>
+  );
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      {header ?? <ScreenHeader {...headerProps} />}
+      {header ?? <ScreenHeader hidesTitles={stacksTitles} {...headerProps} />}
       <OfflineBanner query={query} />
-      {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      {!scrollsSubheader && subheader}
       {scroll ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
@@ -77,6 +86,7 @@ export function Screen({
           style={styles.body}
           contentContainerStyle={[styles.content, { gap: spacing[gap], paddingBottom: contentBottomPadding }]}
         >
+          {scrollsSubheader && subheader}
           {children}
         </KeyboardAwareScrollView>
       ) : (
@@ -90,14 +100,12 @@ export function Screen({
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom: footerBottomPadding }]}
           >
-            <MaxFontScaleContext value={FOOTER_MAX_FONT_SCALE}>
-              {footerNote ? (
-                <Text variant="caption" color="textSecondary" align="center">
-                  {footerNote}
-                </Text>
-              ) : null}
-              {footer}
-            </MaxFontScaleContext>
+            {footerNote ? (
+              <Text variant="caption" color="textSecondary" align="center">
+                {footerNote}
+              </Text>
+            ) : null}
+            {footer}
           </View>
         </KeyboardStickyView>
       ) : null}
@@ -107,7 +115,8 @@ export function Screen({
 
 const useStyles = createStyles(({ colors, shadows }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  toolbar: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  subheader: { gap: spacing.md },
+  pinnedSubheader: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   body: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   footer: {

@@ -2,7 +2,7 @@ import { createContext, useContext, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { MAX_FONT_SCALE, MAX_FONT_SCALES, typography, useTheme, type ColorName, type TextVariant } from '@/theme';
 
-/** Limits the font scale of the text in a region that cannot scroll, such as a header. */
+/** Limits the font scale of the text in a region of fixed width, such as a table's column. */
 export const MaxFontScaleContext = createContext<number>(MAX_FONT_SCALE);
 
 export interface TextProps extends NativeTextProps {

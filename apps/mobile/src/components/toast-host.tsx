@@ -1,17 +1,14 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { transferVisibleToast, type ToastAction } from '@/lib/toast';
-import { createStyles, radii, spacing } from '@/theme';
+import { createStyles, radii, spacing, useIsTextLarge } from '@/theme';
 import { Button } from './button';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
-import { Column } from './layout';
+import { AdaptiveRow, Column } from './layout';
 import { HEADER_HEIGHT } from './screen-header';
-import { MaxFontScaleContext, Text } from './text';
-
-const TOAST_MAX_FONT_SCALE = 1.4;
+import { Text } from './text';
 
 interface ToastCardProps extends ToastConfigParams<{ action?: ToastAction }> {
   icon: IconName;
@@ -28,10 +25,11 @@ function ToastCard({
   props: { action },
 }: ToastCardProps): ReactElement | null {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   if (!isVisible) return null;
   return (
-    <View style={styles.toast}>
-      <IconTile icon={icon} tone={tone} size={36} round />
+    <AdaptiveRow gap="md" style={styles.toast}>
+      {!isTextLarge && <IconTile icon={icon} tone={tone} size={36} round />}
       <Column flex>
         <Text variant="label" color="onHero" role="alert">
           {text1}
@@ -53,7 +51,7 @@ function ToastCard({
           }}
         />
       )}
-    </View>
+    </AdaptiveRow>
   );
 }
 
@@ -67,19 +65,12 @@ export function ToastHost(): ReactElement {
   useEffect(() => transferVisibleToast, []);
   // Below the header, so that a toast never covers Back.
   const topOffset = useSafeAreaInsets().top + HEADER_HEIGHT + spacing.xs;
-  return (
-    <MaxFontScaleContext value={TOAST_MAX_FONT_SCALE}>
-      <Toast config={TOAST_CONFIG} topOffset={topOffset} />
-    </MaxFontScaleContext>
-  );
+  return <Toast config={TOAST_CONFIG} topOffset={topOffset} />;
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
     alignSelf: 'stretch',
-    gap: spacing.md,
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

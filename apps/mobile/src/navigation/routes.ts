@@ -25,7 +25,7 @@ export const STACK_ROUTES: Record<keyof StackParams, StackRoute> = {
   JobDetail: { stages: ['candidate'], path: 'jobs/:jobId' },
   Apply: { stages: ['candidate'], path: 'jobs/:jobId/apply' },
   SavedJobs: { stages: ['candidate'], path: 'saved-jobs' },
-  CompanyPage: { stages: ['candidate', 'recruiter'], path: 'companies/:companyId' },
+  CompanyPage: { stages: ['candidate'], path: 'companies/:companyId' },
   ApplicationDetail: { stages: ['candidate'], path: 'applications/:applicationId' },
   ProfileEdit: { stages: ['candidate'], path: 'profile/edit' },
 

@@ -16,7 +16,6 @@ export function StackNavigator({ stage }: { stage: Stage }): ReactElement {
     <Stack.Navigator
       // Opens a link that arrived before sign-in or onboarding once its screen exists.
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-
       screenOptions={({ route }) => ({
         headerShown: false,
         ...(STACK_ROUTES[route.name].isTask && TASK_OPTIONS),

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { ApplicationStatus } from '@/api/generated/api.schemas';
 import { Text } from '@/components/text';
 import { STATUS_LABELS } from '@/lib/labels';
-import { createStyles, durations, spacing, useEasedValue, useTheme } from '@/theme';
+import { createStyles, durations, spacing, useEasedValue, useIsTextLarge, useTheme } from '@/theme';
 import { PROGRESS_STATUSES } from './statuses';
 import { STEP_MARKER_SIZE, StepMarker, type StepState } from './step-marker';
 
@@ -20,32 +20,42 @@ function getStepState(index: number, currentIndex: number): StepState {
 export function StatusTrack({ status }: { status: ApplicationStatus }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  // Five large labels do not fit side by side, so only the current status is then named.
+  const hasStepLabels = !useIsTextLarge();
   const currentIndex = PROGRESS_STATUSES.indexOf(status);
   const color = status === 'offered' ? 'success' : 'primary';
   const percent = useEasedValue((100 * currentIndex) / LAST_INDEX, durations.reveal);
   const fillStyle = useAnimatedStyle(() => ({ width: `${percent.get()}%` }));
 
   return (
-    <View accessible role="img" aria-label={`Status: ${STATUS_LABELS[status]}`} style={styles.track}>
-      <View style={styles.line}>
-        <Animated.View style={[{ height: LINE_HEIGHT, backgroundColor: colors[color] }, fillStyle]} />
-      </View>
-      {PROGRESS_STATUSES.map((step, index) => (
-        <View key={step} style={styles.step}>
-          <StepMarker state={getStepState(index, currentIndex)} color={color} />
-          {/* Five labels share the width, so they cannot grow with the font scale. */}
-          <Text
-            variant="caption"
-            color={step === status ? color : 'textSecondary'}
-            align="center"
-            allowFontScaling={false}
-            numberOfLines={1}
-            style={styles.label}
-          >
-            {STATUS_LABELS[step]}
-          </Text>
+    <View accessible role="img" aria-label={`Status: ${STATUS_LABELS[status]}`}>
+      <View style={styles.track}>
+        <View style={styles.line}>
+          <Animated.View style={[{ height: LINE_HEIGHT, backgroundColor: colors[color] }, fillStyle]} />
         </View>
-      ))}
+        {PROGRESS_STATUSES.map((step, index) => (
+          <View key={step} style={styles.step}>
+            <StepMarker state={getStepState(index, currentIndex)} color={color} />
+            {hasStepLabels && (
+              <Text
+                variant="caption"
+                color={step === status ? color : 'textSecondary'}
+                align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.label}
+              >
+                {STATUS_LABELS[step]}
+              </Text>
+            )}
+          </View>
+        ))}
+      </View>
+      {!hasStepLabels && (
+        <Text variant="label" color={color}>
+          {STATUS_LABELS[status]}
+        </Text>
+      )}
     </View>
   );
 }

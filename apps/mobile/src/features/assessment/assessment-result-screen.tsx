@@ -19,7 +19,7 @@ import { formatDate } from '@/lib/format-date';
 import { TRAIT_LABELS } from '@/lib/labels';
 import { openTab } from '@/navigation/navigation-ref';
 import type { ScreenProps } from '@/navigation/route-params';
-import { radii, spacing, useIsTextLarge } from '@/theme';
+import { radii, spacing } from '@/theme';
 import { useAssessmentQuery } from './queries';
 import { TraitRadar } from './trait-radar';
 
@@ -73,7 +73,6 @@ function ResultSkeleton(): ReactElement {
 export function AssessmentResultScreen({ route, navigation }: ScreenProps<'AssessmentResult'>): ReactElement {
   const query = useAssessmentQuery();
   const { result, retakeAt } = getVisibleData(query) ?? {};
-  const isTextLarge = useIsTextLarge();
   const pointsGained = route.params?.pointsGained;
   const openAssessment = (): void => navigation.replace('Assessment');
 
@@ -83,9 +82,7 @@ export function AssessmentResultScreen({ route, navigation }: ScreenProps<'Asses
       leading="close"
       hidesBell
       query={query}
-      headerRight={
-        pointsGained ? <PointsBadge size="large" label={`+${pointsGained}${isTextLarge ? '' : ' points'}`} /> : null
-      }
+      headerRight={pointsGained ? <PointsBadge size="large" label={`+${pointsGained} points`} /> : null}
       footerNote={retakeAt && `You can retake this from ${formatDate(retakeAt)}`}
       footer={
         result && (

@@ -48,7 +48,7 @@ function Questionnaire({ assessment, isSubmitting, onSubmit }: QuestionnaireProp
     <Screen
       {...HEADER_PROPS}
       headerRight={
-        <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.4}>
+        <Text variant="label" color="textSecondary">
           {index + 1} of {items.length}
         </Text>
       }

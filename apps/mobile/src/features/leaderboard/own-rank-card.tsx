@@ -24,7 +24,7 @@ export function OwnRankCard({
     <HeroCard gap="xs">
       <Row wrap justify="space-between">
         <Row gap="md">
-          <Text variant="display" color="accent" maxFontSizeMultiplier={1.3}>
+          <Text variant="display" color="accent">
             #{formatNumber(standing.rank)}
           </Text>
           <Column>

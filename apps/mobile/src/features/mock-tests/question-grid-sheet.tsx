@@ -48,7 +48,7 @@ export function QuestionGridSheet({
                 index === currentIndex && styles.currentTile,
               ]}
             >
-              <Text variant="subheading" color={answer === null ? 'text' : 'primary'} maxFontSizeMultiplier={1.4}>
+              <Text variant="subheading" color={answer === null ? 'text' : 'primary'}>
                 {index + 1}
               </Text>
               {answer !== null && <Icon name="checkmark" size={14} color="primary" />}

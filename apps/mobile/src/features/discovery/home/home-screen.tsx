@@ -12,9 +12,9 @@ import { useNow } from '@/lib/use-now';
 import { JobList } from '../job-list';
 import { useMatchesQuery } from '../queries';
 import { EmptyFeed } from './empty-feed';
+import { FeedFilterSheet } from './feed-filter-sheet';
 import { hasActiveFilter, type FeedFilters } from './feed-filters';
 import { FilterChips } from './filter-chips';
-import { FilterSheet } from './filter-sheet';
 import { RankBadge } from './rank-badge';
 import { Shortcuts } from './shortcuts';
 
@@ -90,7 +90,7 @@ export function HomeScreen(): ReactElement {
         onRefresh={refetchActiveQueries}
       />
       {isFilterSheetOpen && (
-        <FilterSheet filters={filters} onChange={setFilters} onClose={() => setIsFilterSheetOpen(false)} />
+        <FeedFilterSheet filters={filters} onChange={setFilters} onClose={() => setIsFilterSheetOpen(false)} />
       )}
     </Screen>
   );

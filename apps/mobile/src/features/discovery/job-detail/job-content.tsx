@@ -41,7 +41,6 @@ function SafetyCard({ job }: { job: JobDetailDto }): ReactElement {
           flex
           variant="secondary"
           size="medium"
-
           label="Hide company"
           requiresNetwork
           loading={hideMutation.isPending}

@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import { IconText } from '@/components/icon-text';
 import { Column, Row } from '@/components/layout';
 import { SegmentedProgress } from '@/components/progress';
-import { MaxFontScaleContext, Text } from '@/components/text';
-import { type ColorName, spacing } from '@/theme';
-
-const STEP_NAME_MAX_FONT_SCALE = 1.3;
+import { Text } from '@/components/text';
+import { spacing, useIsTextLarge, type ColorName } from '@/theme';
 
 export function StepIndicator({ names, currentIndex }: { names: string[]; currentIndex: number }): ReactElement {
+  const isTextLarge = useIsTextLarge();
+
   function getSegmentColor(index: number): ColorName {
     if (index === currentIndex) return 'primary';
     return index < currentIndex ? 'success' : 'surfaceMuted';
@@ -20,7 +20,7 @@ export function StepIndicator({ names, currentIndex }: { names: string[]; curren
         segments={names.map((_name, index) => getSegmentColor(index))}
         label={`Current step: ${names[currentIndex]}`}
       />
-      <MaxFontScaleContext value={STEP_NAME_MAX_FONT_SCALE}>
+      {!isTextLarge && (
         <Row gap="xs" align="flex-start" aria-hidden>
           {names.map((name, index) => (
             <Column key={name} flex>
@@ -36,7 +36,7 @@ export function StepIndicator({ names, currentIndex }: { names: string[]; curren
             </Column>
           ))}
         </Row>
-      </MaxFontScaleContext>
+      )}
     </Column>
   );
 }
