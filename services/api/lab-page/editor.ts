@@ -22,7 +22,7 @@ const straightQuoteInput = EditorView.inputHandler.of((view, from, to, text) => 
 const editorTheme = EditorView.theme(
   {
     '&.cm-focused': { outline: 'none' },
-    '.cm-scroller': { fontFamily: 'var(--code-font)', lineHeight: '20px' },
+    '.cm-scroller': { fontFamily: 'var(--code-font)', lineHeight: '1.6' },
     '.cm-content': { minHeight: '140px', padding: '0 6px 4px 0', caretColor: 'var(--code-keyword)' },
     '.cm-gutters': { border: 'none', background: 'none', color: 'var(--code-comment)' },
     '.cm-lineNumbers .cm-gutterElement': { minWidth: '28px', padding: '0 4px 0 8px' },

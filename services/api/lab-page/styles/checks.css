@@ -76,7 +76,7 @@
   border-radius: 8px;
   background: var(--surface);
   color: var(--text);
-  font-size: 12px;
+  font-size: var(--caption-size);
 }
 
 .problem {
@@ -95,7 +95,7 @@
 }
 
 .problem pre.compiler-output {
-  font: 400 12px/1.54 var(--code-font);
+  font: 400 var(--caption-size) / 1.54 var(--code-font);
 }
 
 #console {

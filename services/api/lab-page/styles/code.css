@@ -1,6 +1,6 @@
 code,
 pre {
-  font: 400 13px/1.54 var(--code-font);
+  font: 400 var(--label-size) / 1.54 var(--code-font);
 }
 
 :not(pre) > code {
@@ -18,7 +18,7 @@ pre {
   border-radius: 14px;
   background: var(--code-background);
   color: var(--code-text);
-  font-size: 12px;
+  font-size: var(--caption-size);
   white-space: pre;
 }
 
@@ -47,12 +47,12 @@ pre {
 
 /* 12px fits 42 characters on a 360-pixel phone. */
 .editor .cm-editor {
-  font-size: 12px;
+  font-size: var(--caption-size);
 }
 
 @media (min-width: 390px) {
   .editor .cm-editor {
-    font-size: 13px;
+    font-size: var(--label-size);
   }
 }
 
@@ -71,7 +71,7 @@ pre {
   gap: 4px;
   padding: 0 8px;
   color: var(--code-keyword);
-  font-size: 12px;
+  font-size: var(--caption-size);
 }
 
 .editor header .icon {
@@ -100,5 +100,5 @@ pre {
   border-radius: 8px;
   background: var(--hero-raised);
   color: var(--on-hero);
-  font: 400 14px var(--code-font);
+  font: 400 var(--body-size) var(--code-font);
 }

@@ -12,7 +12,7 @@ body {
   background: var(--surface);
   color: var(--text);
   font:
-    500 14px/1.5 Manrope,
+    500 var(--body-size) / 1.5 Manrope,
     sans-serif;
   overflow-wrap: anywhere;
 }
@@ -29,14 +29,14 @@ main {
 h1,
 h2 {
   font:
-    700 18px/1.33 'Space Grotesk',
+    700 var(--heading-size) / 1.33 'Space Grotesk',
     sans-serif;
   letter-spacing: -0.2px;
 }
 
 h3,
 strong {
-  font-size: 15px;
+  font-size: var(--subheading-size);
 }
 
 button {
@@ -50,7 +50,7 @@ button {
   background: none;
   color: inherit;
   font:
-    700 13px/1.4 Manrope,
+    700 var(--label-size) / 1.4 Manrope,
     sans-serif;
   cursor: pointer;
   touch-action: manipulation;
@@ -97,7 +97,7 @@ summary:active {
 
 .caption {
   color: var(--text-secondary);
-  font-size: 12px;
+  font-size: var(--caption-size);
   line-height: 1.35;
 }
 
@@ -109,7 +109,7 @@ summary:active {
 
 .notice {
   background: var(--primary-soft);
-  font-size: 13px;
+  font-size: var(--label-size);
 }
 
 summary {
@@ -178,7 +178,7 @@ summary::-webkit-details-marker {
 .hints strong {
   display: block;
   color: var(--primary);
-  font-size: 13px;
+  font-size: var(--label-size);
 }
 
 .load-failure {

@@ -43,6 +43,20 @@
   --on-hero: #ffffff;
   --scrim: #0b132299;
   --code-font: Menlo, monospace;
+  --text-unit: 1px;
+  --caption-size: calc(12 * var(--text-unit));
+  --label-size: calc(13 * var(--text-unit));
+  --body-size: calc(14 * var(--text-unit));
+  --subheading-size: calc(15 * var(--text-unit));
+  --heading-size: calc(18 * var(--text-unit));
+}
+
+/* Android's WebView scales text by itself. On iOS only this font, 17px by default, follows the text size setting. */
+@supports (font: -apple-system-body) {
+  :root {
+    font: -apple-system-body;
+    --text-unit: clamp(1px, 1rem / 17, 2px);
+  }
 }
 
 :root[data-theme='dark'] {

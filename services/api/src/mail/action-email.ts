@@ -11,7 +11,34 @@ export interface ActionEmail {
   footnote: string;
 }
 
-/** Renders an email with one button. Styles are inline because mail clients drop style sheets. */
+// Apple Mail and Outlook's apps apply this. Gmail ignores the query and darkens the inline colours by itself.
+const DARK_THEME = html`<style>
+  :root {
+    color-scheme: light dark;
+  }
+  @media (prefers-color-scheme: dark) {
+    .page {
+      background-color: #0b1322 !important;
+      color: #eef3fb !important;
+    }
+    .card {
+      background-color: #172339 !important;
+    }
+    .brand,
+    .code {
+      background-color: #1d345c !important;
+    }
+    .secondary {
+      color: #a9b7ce !important;
+    }
+    .button {
+      background-color: #8ab3ff !important;
+      color: #0b1322 !important;
+    }
+  }
+</style>`;
+
+/** Renders an email with one button. The light theme is inline, because some mail clients drop style sheets. */
 export function renderActionEmail({
   to,
   subject,
@@ -22,9 +49,10 @@ export function renderActionEmail({
   footnote,
 }: ActionEmail): MailMessage {
   const codeBlock = code
-    ? html`<p style="margin:0 0 8px;color:#4e5e7a">${code.label}</p>
+    ? html`<p class="secondary" style="margin:0 0 8px;color:#4e5e7a">${code.label}</p>
         <p
-          style="margin:0 0 24px;padding:14px;border-radius:14px;background:#e2ecfe;font:700 26px/1.2 Menlo,Consolas,monospace;letter-spacing:4px;text-align:center"
+          class="code"
+          style="margin:0 0 24px;padding:14px 0;border-radius:14px;background-color:#e2ecfe;font:700 24px/1.2 Menlo,Consolas,monospace;letter-spacing:3px;text-align:center"
         >
           ${code.value}
         </p>`
@@ -34,26 +62,36 @@ export function renderActionEmail({
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="color-scheme" content="light dark" />
+        <meta name="supported-color-schemes" content="light dark" />
+        <title>${subject}</title>
+        ${DARK_THEME}
       </head>
       <body
-        style="margin:0;padding:24px 16px;background:#f0f3f9;color:#14233f;font:16px/1.5 Roboto,Helvetica,Arial,sans-serif"
+        class="page"
+        style="margin:0;padding:24px 16px;background-color:#f0f3f9;color:#14233f;font:16px/1.5 Roboto,Helvetica,Arial,sans-serif;overflow-wrap:anywhere"
       >
-        <div style="max-width:480px;margin:auto;border-radius:22px;background:#ffffff;overflow:hidden">
+        <div
+          class="card"
+          style="max-width:480px;margin:auto;border-radius:22px;background-color:#ffffff;overflow:hidden"
+        >
           <div
-            style="padding:20px 24px;border-bottom:4px solid #86e8bd;background:#14233f;color:#ffffff;font-size:22px;font-weight:700"
+            class="brand"
+            style="padding:20px 24px;border-bottom:4px solid #86e8bd;background-color:#14233f;color:#ffffff;font-size:22px;font-weight:700"
           >
             Firstrung
           </div>
           <div style="padding:24px">
             <h1 style="margin:0 0 8px;font-size:24px;line-height:1.25">${subject}</h1>
-            <p style="margin:0;color:#4e5e7a">${introduction}</p>
+            <p class="secondary" style="margin:0;color:#4e5e7a">${introduction}</p>
             <a
+              class="button"
               href="${buttonUrl}"
-              style="display:block;margin:24px 0;padding:14px;border-radius:999px;background:#2459c9;color:#ffffff;font-weight:700;text-align:center;text-decoration:none"
+              style="display:block;margin:24px 0;padding:14px;border-radius:999px;background-color:#2459c9;color:#ffffff;font-weight:700;text-align:center;text-decoration:none"
               >${buttonLabel}</a
             >
             ${codeBlock}
-            <p style="margin:0;color:#4e5e7a;font-size:14px">${footnote}</p>
+            <p class="secondary" style="margin:0;color:#4e5e7a;font-size:14px">${footnote}</p>
           </div>
         </div>
       </body>

@@ -2,7 +2,6 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useCurrentUser } from '@/api/current-user';
 import type { CandidateResultDto } from '@/api/generated/api.schemas';
-import { Callout } from '@/components/callout';
 import { EmptyState } from '@/components/empty-state';
 import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
@@ -48,15 +47,6 @@ function CandidateSearch(): ReactElement {
       <PagedList
         key={JSON.stringify(params)}
         query={query}
-        header={
-          query.data?.pages.some((page) => !page.exhaustive) && (
-            <Callout
-              icon="funnel-outline"
-              title="Showing the closest by skills and rank"
-              message="Add a skill, city or rank filter to compare everyone."
-            />
-          )
-        }
         getKey={(candidate) => candidate.id}
         renderItem={(candidate) => (
           <CandidateCard

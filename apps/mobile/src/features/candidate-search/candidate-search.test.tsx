@@ -23,7 +23,7 @@ const CANDIDATE: CandidateResultDto = {
 
 async function renderSearch({ candidate = CANDIDATE, jobs = [createOwnJob()], remaining = 50 } = {}) {
   mockOwnJobs(jobs);
-  mockApi.onGet('/candidates').reply(200, { items: [candidate], nextCursor: null, exhaustive: true });
+  mockApi.onGet('/candidates').reply(200, { items: [candidate], nextCursor: null });
   mockApi.onGet('/me/invitation-quota').reply(200, { used: 50 - remaining, limit: 50, remaining, resetsAt: null });
   await renderScreen(CandidateSearchScreen, { user: createUser({ role: 'recruiter', plan: 'pro' }) });
 }
