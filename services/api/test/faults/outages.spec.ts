@@ -3,6 +3,7 @@ import getPort from 'get-port';
 import supertest from 'supertest';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { LoginRequestsService } from '../../src/auth/login-requests.service.js';
+import { LoginRequest } from '../../src/database/entities/index.js';
 import { createJobWithApplicant } from '../factories/applications.js';
 import { registerDevice } from '../factories/notifications.js';
 import { createResumePdf } from '../factories/pdfs.js';
@@ -70,6 +71,20 @@ describe('an SMTP outage', () => {
     const token = await smtp.waitForLoginToken(email);
     await replica.createClient().post('/auth/verify').send({ token }).expect(200);
     expect(smtp.listMessages(email)).toHaveLength(1);
+  });
+});
+
+describe('a mailbox that does not exist', () => {
+  it('is not retried', async () => {
+    const email = generateEmail();
+    smtp.unknownAddresses.push(email);
+
+    await replica.createClient().post('/auth/link').send({ email }).expect(204);
+
+    await waitUntil(async () =>
+      expect(await server.manager.findOneBy(LoginRequest, { email })).toMatchObject({ sent: true }),
+    );
+    expect(smtp.listMessages(email)).toEqual([]);
   });
 });
 
