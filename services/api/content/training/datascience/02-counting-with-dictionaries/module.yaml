@@ -31,6 +31,7 @@ checks:
   expected: |
     ['Vada']
 - name: Breaks ties alphabetically
+  hidden: true
   code: |
     orders = [
         {"dish": "Poha", "plates": 3},

@@ -43,6 +43,7 @@ checks:
   expected: |
     0 nan
 - name: Ranks only batters with enough balls
+  hidden: true
   code: |
     import pandas as pd
     balls = pd.DataFrame([

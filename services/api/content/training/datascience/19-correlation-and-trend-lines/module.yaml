@@ -24,6 +24,7 @@ checks:
   expected: |
     rain
 - name: Predicts from the fitted line
+  hidden: true
   code: |
     import numpy as np
     temps = np.array([25, 30, 35, 40])

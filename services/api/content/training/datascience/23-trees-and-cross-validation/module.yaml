@@ -31,6 +31,7 @@ checks:
   expected: |
     3
 - name: Fits the best tree on all the rows
+  hidden: true
   code: |
     import numpy as np
     ages = np.arange(80) * 37 % 80 / 2 + 20

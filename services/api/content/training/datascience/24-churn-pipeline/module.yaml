@@ -56,6 +56,7 @@ checks:
   expected: |
     [0.68]
 - name: Lists the riskiest customers first
+  hidden: true
   code: |
     import pandas as pd
     history = pd.DataFrame({

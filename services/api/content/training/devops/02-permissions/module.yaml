@@ -35,6 +35,7 @@ checks:
     expected: |
       drwxr-x--- reports
   - name: "Lets the group read each report"
+    hidden: true
     code: |
       mkdir reports
       touch db.env deploy.sh reports/gst.csv reports/sales.csv

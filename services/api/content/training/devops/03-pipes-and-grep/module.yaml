@@ -16,6 +16,7 @@ checks:
       Kaveri
       Narmada
   - name: "Accepts a lower-case status"
+    hidden: true
     code: |
       printf '%s\n' failed,Tapti,timeout FAILED,Ganga,limit > payments.log
       bash failures.sh

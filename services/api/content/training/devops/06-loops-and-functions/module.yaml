@@ -28,6 +28,7 @@ checks:
       Compressed: 0
       idle.log
   - name: "Handles spaces in names"
+    hidden: true
     code: |
       mkdir 'pune branch'
       echo 'counter 4 opened' > 'pune branch/day one.log'

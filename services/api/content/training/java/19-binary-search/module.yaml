@@ -28,6 +28,7 @@ checks:
       -1
       -1
   - name: Searches ten lakh times in 100 reads
+    hidden: true
     code: |
       var times = new AbstractList<Integer>() {
         int readCount;

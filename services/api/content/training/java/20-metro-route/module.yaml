@@ -23,6 +23,7 @@ checks:
       [Fort, Lake, Stadium, Airport]
       [College, Bazaar, Fort]
   - name: Stays at the same station
+    hidden: true
     code: |
       Map<String, List<String>> network = Map.of(
         "Fort", List.of("Bazaar", "Lake"),

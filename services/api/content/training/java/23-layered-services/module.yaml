@@ -73,6 +73,7 @@ checks:
     expected: |
       IllegalStateException
   - name: Sends nothing when saving fails
+    hidden: true
     code: |
       var users = new UserRepository() {
         boolean isOffline;

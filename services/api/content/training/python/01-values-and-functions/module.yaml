@@ -19,6 +19,7 @@ checks:
     expected: |
       6w 3d
   - name: Shows zero weeks and zero days
+    hidden: true
     code: |
       print(format_validity(5))
       print(format_validity(28))

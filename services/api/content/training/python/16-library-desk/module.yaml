@@ -28,6 +28,7 @@ checks:
       0
       15
   - name: Refuses a book that is out and a third book
+    hidden: true
     code: |
       from datetime import date
       library = Library()

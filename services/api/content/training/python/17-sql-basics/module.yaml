@@ -52,6 +52,7 @@ checks:
     expected: |
       []
   - name: Treats apostrophes as plain text
+    hidden: true
     code: |
       import sqlite3
       db = sqlite3.connect(":memory:")

@@ -25,6 +25,7 @@ checks:
     expected: |
       Tests pass
   - name: Catches wrong fees on days 0, 3 and 4
+    hidden: true
     code: |
       import unittest
       from unittest.mock import patch

@@ -47,6 +47,7 @@ checks:
       422 {"fields": ["rating", "text"]}
       []
   - name: Refuses values of the wrong type
+    hidden: true
     code: |
       import json
       reviews = []

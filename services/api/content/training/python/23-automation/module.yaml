@@ -35,6 +35,7 @@ checks:
       ['CV.PDF', 'bill.pdf', 'notes']
       ['CV.PDF', 'bill.pdf', 'notes']
   - name: Never overwrites a file
+    hidden: true
     code: |
       import tempfile
       from pathlib import Path

@@ -35,6 +35,7 @@ checks:
     expected: |
       50000 + 0 + 0 = 50000
   - name: "Does not count tax towards free delivery"
+    hidden: true
     code: |
       const printBill = (items) => {
         const { subtotal, tax, delivery, total } = createBill(items);

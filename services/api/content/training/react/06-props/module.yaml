@@ -38,6 +38,7 @@ checks:
     expected: |
       Saree | ₹999 | Sold out
   - name: "Shows the children last"
+    hidden: true
     code: |
       const printProduct = (element) => {
         render(element);

@@ -19,6 +19,7 @@ checks:
     expected: |
       Hello
   - name: "Switches every greeting in its own provider"
+    hidden: true
     code: |
       render(<>
         <LanguageProvider initialLanguage="en"><Greeting /><HindiButton /><Greeting /></LanguageProvider>

@@ -35,6 +35,7 @@ checks:
     expected: |
       [] confirmed: false
   - name: "Locks the seats after confirmation"
+    hidden: true
     code: |
       const initialState = { seats: [], isConfirmed: false };
       const toggleSeats = (...seats) => seats.map((seat) => ({ type: 'toggled', seat }));

@@ -57,6 +57,7 @@ checks:
     expected: |
       Items: 1, total: ₹60
   - name: "Never goes below zero"
+    hidden: true
     code: |
       render(
         <CartProvider>

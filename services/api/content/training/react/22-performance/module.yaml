@@ -22,6 +22,7 @@ checks:
     expected: |
       Rankings: 1
   - name: "Re-renders only the rows that changed"
+    hidden: true
     code: |
       let rankCount = 0;
       const renderedNames = [];
