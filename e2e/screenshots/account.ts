@@ -36,6 +36,10 @@ test('plans', async ({ page, server }) => {
   await openApp(page, recruiter, '/plans?limit=openJobs');
   await expect(page.getByText('Your usage')).toBeVisible();
   await capture(page, 'account/plans-limit');
+
+  await openApp(page, await createRecruiter(server, { plan: 'pro' }), '/plans');
+  await expect(page.getByText(/^You’re on Pro/)).toBeVisible();
+  await capture(page, 'account/plans-recruiter-pro');
 });
 
 test('inbox', async ({ page, server }) => {
@@ -95,4 +99,25 @@ test('settings', async ({ page, server }) => {
     loaded: page.getByRole('button', { name: 'Unhide Paylekha' }),
     empty: { user: await createCandidate(server), visible: page.getByText('No hidden companies') },
   });
+});
+
+test('a recruiter’s inbox and settings', async ({ page, server }) => {
+  const user = await createRecruiter(server, { name: LONG_COMPANY_NAME });
+  const job = await createJob(user);
+  await applyToJob(await createCandidate(server), await createJob(user, { title: 'डेटा विश्लेषक (Data Analyst)' }));
+  for (let index = 0; index < 3; index++) await applyToJob(await createCandidate(server), job);
+  await openApp(page, user, '/inbox');
+  await page.evaluate(() => localStorage.setItem('dev:push-permission', 'blocked'));
+  await page.reload();
+  await expect(page.getByText(job.title)).toBeVisible();
+  await capture(page, 'account/recruiter-inbox');
+
+  await page.goto('/settings');
+  await expect(page.getByText('New applicants')).toBeVisible();
+  await capture(page, 'account/recruiter-settings');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await capture(page, 'account/sign-out-confirmation');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await capture(page, 'account/recruiter-delete');
 });

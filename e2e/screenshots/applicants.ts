@@ -7,6 +7,10 @@ import { capture, captureStates } from '../support/screenshots';
 import type { Server } from '../support/server';
 
 const ALL_SKILLS = ['Java', 'SQL', 'Docker'];
+const OTHER_SKILLS = [
+  'Statistical process control and measurement system analysis',
+  'AutoCAD, SolidWorks, Six Sigma, Lean Manufacturing, Excel, SAP, CNC, MATLAB, PLC, Welding, Python, Git, Linux, React, Tally, Hindi',
+];
 
 async function createPosting(server: Server) {
   const recruiter = await createRecruiter(server);
@@ -44,7 +48,8 @@ async function createPosting(server: Server) {
     name: 'Venkatanarasimharajuvaripeta Subrahmanyam Chandrasekhar',
     degree: 'Master of Computer Applications',
     city: 'Thiruvananthapuram',
-    skills: ALL_SKILLS,
+    college: 'Sri Venkateswara Institute of Engineering, Management and Applied Sciences',
+    skills: [...ALL_SKILLS, ...OTHER_SKILLS],
     plan: 'pro',
   });
   await takeTest(longName.candidate, 'datascience', 15);
@@ -78,9 +83,15 @@ test('Applicants', async ({ page, server }) => {
   await tap('Docker');
   await tap('70+');
   await capture(page, 'applicants/filter-sheet');
-  await tap('Show applicants');
+  await tap('Show results');
   await expect(page.getByRole('button', { name: 'All 2' })).toBeVisible();
   await capture(page, 'applicants/list-filtered');
+  await tap('Sort and filter');
+  await tap('Newest');
+  await page.getByRole('textbox', { name: 'City' }).fill('Shimla');
+  await tap('Show results');
+  await expect(page.getByText('No applicants here')).toBeVisible();
+  await capture(page, 'applicants/list-no-results');
 
   await insertApplicants(server, job, 495);
   await openApp(page, recruiter, `/jobs/${job.id}/applicants`);
@@ -90,6 +101,11 @@ test('Applicants', async ({ page, server }) => {
   await capture(page, 'applicants/list-all-selected');
   await tap('Reject');
   await capture(page, 'applicants/bulk-reject');
+
+  await recruiter.api.delete(`/jobs/${emptyJob.id}`);
+  await openApp(page, recruiter, `/jobs/${emptyJob.id}/applicants`);
+  await expect(page.getByText('Not available')).toBeVisible();
+  await capture(page, 'applicants/list-job-deleted');
 });
 
 test('Applicant Detail', async ({ page, server }) => {
@@ -115,6 +131,13 @@ test('Applicant Detail', async ({ page, server }) => {
   await page.getByRole('button', { name: 'Send invitation' }).click();
   await expect(page.getByRole('button', { name: 'Reschedule' })).toBeVisible();
   await capture(page, 'applicants/detail-interview');
+
+  await page.getByRole('button', { name: 'Previous applicant' }).click();
+  await page.getByRole('button', { name: 'Previous applicant' }).click();
+  await page.getByRole('button', { name: 'Reject', exact: true }).click();
+  await page.getByRole('button', { name: 'Reject and notify' }).click();
+  await expect(page.getByRole('button', { name: 'Review next' })).toBeVisible();
+  await capture(page, 'applicants/detail-rejected', { height: 1500 });
 
   for (const [name, { path }] of Object.entries({ 'long-name': longName, withdrawn, deleted })) {
     await openApp(page, recruiter, path);

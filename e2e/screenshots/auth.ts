@@ -1,6 +1,7 @@
 import { openApp, setOffline } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { capture } from '../support/screenshots';
+import { requestLink } from '../support/sign-in';
 import { createUser } from '../support/users';
 
 test('sign-in', async ({ page }) => {
@@ -21,6 +22,21 @@ test('sign-in', async ({ page }) => {
   await page.getByLabel('Code from the email').fill('K7QW2M9X');
   await expect(page.getByRole('alert')).toBeVisible();
   await capture(page, 'auth/check-email-error');
+
+  await setOffline(page, true);
+  await capture(page, 'auth/check-email-offline');
+  await setOffline(page, false);
+
+  await openApp(page, null);
+  await page.getByRole('button', { name: 'Email me a link' }).click();
+  await capture(page, 'auth/welcome-invalid');
+  await requestLink(page, 'venkatanarasimharajuvaripeta.subrahmanyam@students.kaveri-institute.example');
+  await capture(page, 'auth/check-email-long');
+
+  await page.route('**/auth/verify', () => undefined, { times: 1 });
+  await openApp(page, null, '/auth?token=pending');
+  await expect(page.getByText('Signing you in')).toBeVisible();
+  await capture(page, 'auth/signing-in');
 
   await openApp(page, null, '/auth?token=expired');
   await expect(page.getByText('Link expired')).toBeVisible();
@@ -45,4 +61,8 @@ test('role choice', async ({ page, server }) => {
   await page.getByRole('button', { name: 'Yes, continue' }).click();
   await expect(page.getByRole('alert')).toBeVisible();
   await capture(page, 'auth/role-choice-error');
+
+  await page.getByRole('radio', { name: /I’m hiring/ }).click();
+  await setOffline(page, true);
+  await capture(page, 'auth/role-choice-offline');
 });

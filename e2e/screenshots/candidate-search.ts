@@ -10,6 +10,10 @@ test('Candidate Search', async ({ page, server }) => {
   const user = await createRecruiter(server, { plan: 'pro' });
   await createJob(user, { title: 'Graduate QA Engineer', location: 'Pune' });
   await createJob(user);
+  await openApp(page, user, '/search');
+  await expect(page.getByText('No candidates yet')).toBeVisible();
+  await capture(page, 'candidate-search/no-candidates');
+
   const leader = await createCandidate(server, {
     searchable: true,
     plan: 'pro',
@@ -46,6 +50,10 @@ test('Candidate Search', async ({ page, server }) => {
   await expect(page.getByText('Already invited')).toBeVisible();
   await capture(page, 'candidate-search/matched', { height: 1150 });
 
+  await page.getByRole('button', { name: 'Rank', exact: true }).click();
+  await capture(page, 'candidate-search/rank');
+  await page.getByRole('radio', { name: 'Top 100', exact: true }).click();
+
   await page.getByRole('button', { name: 'City' }).click();
   await page.getByRole('textbox', { name: 'City' }).fill('Ko');
   await expect(page.getByRole('button', { name: 'Choose Kochi' })).toBeVisible();
@@ -55,6 +63,19 @@ test('Candidate Search', async ({ page, server }) => {
   await page.getByRole('button', { name: 'Choose Java', exact: true }).click();
   await expect(page.getByText('Nobody fits all of that')).toBeVisible();
   await capture(page, 'candidate-search/results-empty');
+
+  await page.route('**/me/invitation-quota', (route) =>
+    route.fulfill({ json: { used: 50, limit: 50, remaining: 0, resetsAt: null } }),
+  );
+  await openApp(page, user, '/search');
+  await page.getByRole('button', { name: 'Invite Rohan Iyer to another job' }).click();
+  await expect(page.getByText(/sent today’s 50/)).toBeVisible();
+  await capture(page, 'candidate-search/invite-limit');
+
+  await openApp(page, await createRecruiter(server, { plan: 'pro' }), '/search');
+  await page.getByRole('button', { name: 'Invite Rohan Iyer to apply' }).click();
+  await expect(page.getByText('No open jobs')).toBeVisible();
+  await capture(page, 'candidate-search/invite-no-jobs');
 
   await openApp(page, await createRecruiter(server), '/search');
   await expect(page.getByText('Included in Pro')).toBeVisible();

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { openApp } from '../support/app';
-import { createCandidate, createRecruiter } from '../support/factories';
+import { createCandidate } from '../support/factories';
 import { chooseFile, LOGO_PATH, RESUME_PATH } from '../support/files';
 import { expect, test } from '../support/fixtures';
 import { capture, captureStates } from '../support/screenshots';
@@ -85,33 +85,4 @@ test('Profile and Profile Edit', async ({ page, server }) => {
   await capture(page, 'profiles/profile-long', FULL_PAGE);
   await page.getByRole('button', { name: 'Edit profile' }).click();
   await capture(page, 'profiles/edit-long', FULL_PAGE);
-});
-
-test('Company Setup, Company and Company Edit', async ({ page, server }) => {
-  await openApp(page, await createUser(server, { role: 'recruiter' }));
-  await expect(page.getByLabel('Company name')).toBeVisible();
-  await capture(page, 'company/setup');
-  await page.getByRole('button', { name: 'Start hiring' }).click();
-  await capture(page, 'company/setup-invalid');
-
-  const user = await createRecruiter(server, {
-    name: 'Nilgiri Precision Engineering and Agricultural Technologies Private Limited',
-    website: 'careers.nilgiri-precision-engineering.example/graduates',
-  });
-  const requestUrl = '**/me/company';
-  await captureStates(page, 'company/company', {
-    user,
-    path: '/company',
-    requestUrl,
-    loaded: page.getByText('Earn candidates’ trust'),
-  });
-  await captureStates(page, 'company/edit', {
-    user,
-    path: '/company/edit',
-    requestUrl,
-    loaded: page.getByLabel('Company name'),
-  });
-  await chooseFile(page, 'Choose logo', LOGO_PATH);
-  await expect(page.getByRole('button', { name: 'Change logo' })).toBeVisible();
-  await capture(page, 'company/edit-logo');
 });

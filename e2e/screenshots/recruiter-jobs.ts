@@ -1,6 +1,7 @@
 import type { ApplicationStatus } from '../../apps/mobile/src/api/generated/api.schemas';
 import { openApp } from '../support/app';
 import { insertApplicants } from '../support/applications';
+import { executeSql } from '../support/database';
 import { createJob, createRecruiter } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import { chooseJobAction, fillJobForm } from '../support/jobs';
@@ -75,6 +76,26 @@ test('Recruiter Home', async ({ page, server, advanceClock }) => {
   await page.getByRole('tab', { name: 'Closed' }).click();
   await expect(page.getByText(closedJob.title)).toBeVisible();
   await capture(page, 'recruiter-jobs/home-closed');
+});
+
+test('Recruiter Home with only closed jobs', async ({ page, server }) => {
+  const user = await createRecruiter(server, { name: 'श्री गणेश Precision Engineering and Agricultural Technologies' });
+  const filledJob = await createJob(user);
+  await insertApplicants(server, filledJob, 6);
+  await moveApplicants(user, filledJob.id, { rejected: 6 });
+  const removedJob = await createJob(user, { title: 'Data Entry Operator' });
+  for (const { id } of [filledJob, removedJob]) await user.api.put(`/jobs/${id}/state`, { state: 'closed' });
+  await executeSql(server, 'UPDATE jobs SET takedown_reason = $2 WHERE id = $1', [
+    removedJob.id,
+    'It asks candidates to pay a registration fee.',
+  ]);
+
+  await openApp(page, user, '/jobs');
+  await expect(page.getByText('No open jobs')).toBeVisible();
+  await capture(page, 'recruiter-jobs/home-no-open-jobs');
+  await page.getByRole('tab', { name: 'Closed' }).click();
+  await expect(page.getByText('Taken down by Firstrung')).toBeVisible();
+  await capture(page, 'recruiter-jobs/home-taken-down');
 });
 
 test('Job Editor', async ({ page, server }) => {

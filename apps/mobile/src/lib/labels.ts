@@ -57,3 +57,7 @@ export function formatSizeBand(sizeBand: string): string {
 export function formatUrl(url: string): string {
   return url.replace(/^https?:\/\//i, '');
 }
+
+export function formatGradYear(gradYear: number | null | undefined): string | undefined {
+  return gradYear ? `Class of ${gradYear}` : undefined;
+}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { ApplicantDetailDto } from '@/api/generated/api.schemas';
 import { changeApplicationStatus } from '@/api/generated/applications';
 import { getCurrentInterview } from '@/features/applications/interview';
-import { getApplicantName } from './applicant-filters';
+import { getApplicantName } from './applicant-labels';
 import { DecisionSheet, type DecisionWording } from './decision-sheet';
 import type { Decision, DecisionChange } from './decisions';
 import { updateCachedApplicant } from './queries';

@@ -1,63 +1,33 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import type { ApplicantDetailDto } from '@/api/generated/api.schemas';
 import { queryClient } from '@/api/query-client';
-import { Button, type ButtonProps } from '@/components/button';
+import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/layout';
 import { getVisibleData, QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
-import { getCurrentInterview } from '@/features/applications/interview';
-import { InterviewCard } from '@/features/applications/interview-card';
 import { TextCard } from '@/features/applications/text-card';
 import { Timeline } from '@/features/applications/timeline';
 import { formatNumber } from '@/lib/format-number';
-import { getFirstName } from '@/lib/get-first-name';
 import { joinDetails, STATUS_LABELS } from '@/lib/labels';
+import { useIsOffline } from '@/lib/use-is-offline';
 import { useLastDefined } from '@/lib/use-last-defined';
 import type { ScreenProps } from '@/navigation/route-params';
 import { spacing, useIsTextLarge } from '@/theme';
 import { ApplicantDecisionSheet } from './applicant-decision-sheet';
-import { getApplicantName } from './applicant-filters';
 import { endSequence, useSequencePosition } from './applicant-sequence';
-import { getForwardDecisions, type Decision } from './decisions';
+import { DECISION_VERBS, getForwardDecisions, type Decision } from './decisions';
 import { PrivateNote } from './private-note';
 import { AboutCard, ContactCard, IdentityCard } from './profile-cards';
 import { useApplicantQuery } from './queries';
 import { TestsCard, TraitsCard } from './score-cards';
+import { ProfileSkeleton } from './skeletons';
+import { StatusNotice } from './status-notice';
 
 interface ApplicantProps {
   applicant: ApplicantDetailDto;
   onDecide: (decisions: Decision[]) => void;
-}
-
-function StatusNotice({ applicant: { status, history }, onDecide }: ApplicantProps): ReactElement | null {
-  const interview = getCurrentInterview(history);
-  const reschedule: ButtonProps = {
-    label: 'Reschedule',
-    icon: 'calendar-outline',
-    requiresNetwork: true,
-    onPress: () => onDecide(['interview']),
-  };
-
-  if (interview) return <InterviewCard interview={interview} secondAction={reschedule} />;
-  if (status === 'interview')
-    return <Callout icon="calendar-outline" title="Set the interview’s time" onPress={reschedule.onPress} />;
-  if (status === 'shortlisted')
-    return <Callout icon="checkmark-circle-outline" tone="violet" title="On your shortlist" />;
-  if (status === 'offered') return <Callout icon="ribbon-outline" tone="success" title="You made an offer" />;
-  if (status === 'rejected')
-    return <Callout icon="close-circle-outline" tone="danger" title="You rejected this application" />;
-  if (status === 'withdrawn')
-    return (
-      <Callout
-        icon="arrow-undo-outline"
-        tone="neutral"
-        title="Withdrawn"
-        message="Their email and résumé are no longer shared with you."
-      />
-    );
-  return null;
 }
 
 function ApplicantProfile({ applicant, onDecide }: ApplicantProps): ReactElement {
@@ -78,7 +48,7 @@ function ApplicantProfile({ applicant, onDecide }: ApplicantProps): ReactElement
   return (
     <>
       <IdentityCard candidate={candidate} match={match} />
-      <StatusNotice applicant={applicant} onDecide={onDecide} />
+      <StatusNotice applicant={applicant} onReschedule={() => onDecide(['interview'])} />
       <TestsCard tests={candidate.tests} />
       <TraitsCard traits={candidate.traits} />
       {candidate.email ? <ContactCard applicationId={id} candidate={candidate} /> : null}
@@ -93,17 +63,19 @@ function ApplicantProfile({ applicant, onDecide }: ApplicantProps): ReactElement
 function DecisionButtons({ applicant: { status, nextStatuses }, onDecide }: ApplicantProps): ReactElement {
   const isTextLarge = useIsTextLarge();
   const forwardDecisions = getForwardDecisions(nextStatuses).filter((decision) => decision !== status);
+  const [nextDecision] = forwardDecisions;
+  // With large text, short labels keep both buttons on one line, which leaves the profile most of the screen.
   return (
     <Row align="stretch">
       <Button
         label="Reject"
         variant="danger"
-        style={{ paddingHorizontal: spacing.xxl }}
+        style={!isTextLarge && { paddingHorizontal: spacing.xxl }}
         requiresNetwork
         onPress={() => onDecide(['rejected'])}
       />
       <Button
-        label={`Move to ${STATUS_LABELS[forwardDecisions[0]]}`}
+        label={isTextLarge ? DECISION_VERBS[nextDecision] : `Move to ${STATUS_LABELS[nextDecision]}`}
         trailingIcon={isTextLarge ? undefined : 'arrow-forward'}
         flex
         requiresNetwork
@@ -113,8 +85,13 @@ function DecisionButtons({ applicant: { status, nextStatuses }, onDecide }: Appl
   );
 }
 
+function getFooterNote({ status }: ApplicantDetailDto, isOffline: boolean): string {
+  return `Status: ${STATUS_LABELS[status]}. ${isOffline ? 'Reconnect to change it.' : 'We tell them of any change.'}`;
+}
+
 export function ApplicantDetailScreen({ route, navigation }: ScreenProps<'ApplicantDetail'>): ReactElement {
   const { jobId, applicationId } = route.params;
+  const isOffline = useIsOffline();
   const query = useApplicantQuery(applicationId);
   const applicant = getVisibleData(query);
   const jobTitle = useLastDefined(applicant?.jobTitle);
@@ -162,13 +139,17 @@ export function ApplicantDetailScreen({ route, navigation }: ScreenProps<'Applic
         )
       }
       query={query}
-      footerNote={
-        canDecide &&
-        `Status: ${STATUS_LABELS[applicant.status]}. ${getFirstName(getApplicantName(applicant.candidate))} is notified of any change.`
+      footerNote={canDecide && getFooterNote(applicant, isOffline)}
+      footer={
+        canDecide ? (
+          <DecisionButtons applicant={applicant} onDecide={setDecisions} />
+        ) : (
+          applicant &&
+          position?.openNext && <Button label="Review next" trailingIcon="arrow-forward" onPress={position.openNext} />
+        )
       }
-      footer={canDecide && <DecisionButtons applicant={applicant} onDecide={setDecisions} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ProfileSkeleton />}>
         {(loadedApplicant) => <ApplicantProfile applicant={loadedApplicant} onDecide={setDecisions} />}
       </QueryView>
       {applicant && decisions && (

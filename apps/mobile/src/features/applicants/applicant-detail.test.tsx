@@ -1,13 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createApplicant, createApplicantDetail } from '@test/application-factories';
 import { mockApi } from '@test/mock-api';
-import { renderScreen } from '@test/render-app';
+import { pressButton, renderScreen } from '@test/render-app';
 import { ApplicantDetailScreen } from './applicant-detail-screen';
 import { endSequence, startSequence } from './applicant-sequence';
 
 const STATUS_URL = '/applications/application-1/status';
-
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 
 function mockApplicant(applicant = createApplicantDetail()) {
   mockApi.onGet(`/applications/${applicant.id}/applicant`).reply(200, applicant);
@@ -20,7 +18,7 @@ async function renderApplicant(applicant = createApplicantDetail()) {
 }
 
 async function openInterviewForm() {
-  await press('Move to Shortlisted');
+  await pressButton('Move to Shortlisted');
   fireEvent.press(screen.getByRole('tab', { name: 'Interview' }));
 }
 
@@ -31,7 +29,7 @@ it('offers only the statuses that the server allows', async () => {
     createApplicantDetail({ status: 'shortlisted', nextStatuses: ['interview', 'offered', 'rejected'] }),
   );
 
-  await press('Move to Interview');
+  await pressButton('Move to Interview');
 
   expect(screen.getByRole('tab', { name: 'Offer' })).toBeOnTheScreen();
   expect(screen.queryByRole('tab', { name: 'Shortlist' })).toBeNull();
@@ -42,8 +40,8 @@ it('shows the new status without waiting for a refetch', async () => {
   mockApi.onPut(STATUS_URL).reply(200, { status: 'shortlisted', nextStatuses: ['interview', 'offered', 'rejected'] });
   mockApi.onGet('/applications/application-1/applicant').reply(() => new Promise(() => undefined));
 
-  await press('Move to Shortlisted');
-  await press('Shortlist and notify');
+  await pressButton('Move to Shortlisted');
+  await pressButton('Shortlist and notify');
 
   expect(await screen.findByText('On your shortlist')).toBeOnTheScreen();
 });
@@ -53,8 +51,8 @@ it('refreshes a stale screen after a 409', async () => {
   mockApi.onPut(STATUS_URL).reply(409, { code: 'invalid_status_transition' });
   mockApplicant(createApplicantDetail({ status: 'withdrawn', nextStatuses: [] }));
 
-  await press('Move to Shortlisted');
-  await press('Shortlist and notify');
+  await pressButton('Move to Shortlisted');
+  await pressButton('Shortlist and notify');
 
   expect(await screen.findByText('Their email and résumé are no longer shared with you.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Reject' })).toBeNull();
@@ -64,7 +62,7 @@ it('asks for the link before it sends an interview', async () => {
   await renderApplicant();
   await openInterviewForm();
 
-  await press('Send invitation');
+  await pressButton('Send invitation');
 
   expect(await screen.findByText('Add the link to the call.')).toBeOnTheScreen();
   expect(mockApi.history.put).toHaveLength(0);
@@ -78,7 +76,7 @@ it('keeps the form and shows the server’s error once, beside its field', async
   await openInterviewForm();
   fireEvent.changeText(screen.getByLabelText('Meeting link'), 'we will call');
 
-  await press('Send invitation');
+  await pressButton('Send invitation');
 
   await screen.findByText('Enter a web address.');
   expect(screen.getByHintText('Enter a web address.')).toHaveDisplayValue('we will call');
@@ -86,11 +84,11 @@ it('keeps the form and shows the server’s error once, beside its field', async
 
 it('asks before discarding a typed message', async () => {
   await renderApplicant();
-  await press('Reject');
+  await pressButton('Reject');
   fireEvent.changeText(screen.getByLabelText('Message'), 'Thank you');
 
-  await press('Close');
-  await press('Keep editing');
+  await pressButton('Close');
+  await pressButton('Keep editing');
 
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Thank you');
 });
@@ -101,9 +99,9 @@ it('keeps an unsaved note while the recruiter looks at the next applicant', asyn
   await renderApplicant();
   fireEvent.changeText(screen.getByLabelText('Private note'), 'Call on Monday');
 
-  await press('Next applicant');
+  await pressButton('Next applicant');
   await screen.findByDisplayValue('Second');
-  await press('Previous applicant');
+  await pressButton('Previous applicant');
 
   expect(await screen.findByDisplayValue('Call on Monday')).toBeOnTheScreen();
 });
@@ -114,7 +112,17 @@ it('loads the next page when Next passes the last loaded applicant', async () =>
   mockApplicant(createApplicantDetail({ id: 'id-Bala' }));
   await renderApplicant();
 
-  await press('Next applicant');
+  await pressButton('Next applicant');
+
+  expect(await screen.findByText(/^2 of 2/)).toBeOnTheScreen();
+});
+
+it('leads to the next applicant once the status is final', async () => {
+  startSequence({ ids: ['application-1', 'application-2'], nextCursor: null, totalCount: 2 });
+  mockApplicant(createApplicantDetail({ id: 'application-2' }));
+  await renderApplicant(createApplicantDetail({ status: 'rejected', nextStatuses: [] }));
+
+  await pressButton('Review next');
 
   expect(await screen.findByText(/^2 of 2/)).toBeOnTheScreen();
 });

@@ -1,19 +1,12 @@
-import type { ApplicantSort, ApplicationStatus, ExportApplicantsParams } from '@/api/generated/api.schemas';
-import { STATUS_LABELS } from '@/lib/labels';
+import type { ApplicantSort, ExportApplicantsParams } from '@/api/generated/api.schemas';
+import { formatGradYear } from '@/lib/labels';
 
 /** Everything that decides which applicants are listed, and in which order. */
 export type ApplicantListParams = ExportApplicantsParams & { sort: ApplicantSort };
 
 type ProfileFilters = Omit<ExportApplicantsParams, 'sort' | 'status'>;
 
-export const APPLICANT_STATUS_LABELS: Record<ApplicationStatus, string> = { ...STATUS_LABELS, applied: 'New' };
-
-export const SORT_LABELS: Record<ApplicantSort, string> = {
-  match: 'Match',
-  rank: 'Rank',
-  testScore: 'Best test',
-  date: 'Newest',
-};
+export const DEFAULT_SORT: ApplicantSort = 'match';
 
 /** Returns the name and a short label of each filter that is set. */
 export function describeFilters({
@@ -25,14 +18,10 @@ export function describeFilters({
   const labels: Record<keyof ProfileFilters, string | undefined> = {
     skill,
     city,
-    gradYear: gradYear ? `Class of ${gradYear}` : undefined,
+    gradYear: formatGradYear(gradYear),
     minTestScore: minTestScore ? `Test ${minTestScore}+` : undefined,
   };
   return Object.entries(labels).flatMap(([name, label]) =>
     label ? [{ name: name as keyof ProfileFilters, label }] : [],
   );
-}
-
-export function getApplicantName(candidate: { name: string } | null): string {
-  return candidate?.name ?? 'Deleted account';
 }

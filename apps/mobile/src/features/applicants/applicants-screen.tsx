@@ -1,24 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ApplicationStatus, type ApplicantDto } from '@/api/generated/api.schemas';
-import { EmptyState } from '@/components/empty-state';
+import type { ApplicantDto } from '@/api/generated/api.schemas';
+import { IconButton } from '@/components/icon-button';
 import { PagedList } from '@/components/paged-list';
 import { getVisibleData } from '@/components/query-view';
 import { Screen } from '@/components/screen';
-import { SkeletonRows } from '@/components/skeleton';
-import { StatusChips } from '@/features/applications/status-chips';
 import { countApplications } from '@/features/applications/statuses';
 import { isRejectedRequest } from '@/lib/errors';
 import { getPageItems } from '@/lib/page';
 import { useLastDefined } from '@/lib/use-last-defined';
-import { openTab } from '@/navigation/navigation-ref';
 import type { ScreenProps } from '@/navigation/route-params';
-import { APPLICANT_STATUS_LABELS, describeFilters, type ApplicantListParams } from './applicant-filters';
+import { ApplicantFilterSheet } from './applicant-filter-sheet';
+import { DEFAULT_SORT, describeFilters, type ApplicantListParams } from './applicant-filters';
+import { ApplicantRow } from './applicant-row';
 import { startSequence } from './applicant-sequence';
-import { ApplicantRow, ApplicantTableHeader } from './applicant-table';
-import { BULK_BAR_HEIGHT, BulkActions } from './bulk-actions';
-import { FilterSheet } from './filter-sheet';
-import { ListControls } from './list-controls';
+import { BulkActions } from './bulk-actions';
+import { NoApplicants, NoFilterResults } from './empty-applicants';
+import { ExportButton } from './export-button';
+import { FilterChips } from './filter-chips';
 import { useApplicantsQuery } from './queries';
 import { SelectSheet } from './select-sheet';
 import {
@@ -29,12 +29,15 @@ import {
   isSelected,
   toggleApplicant,
 } from './selection';
+import { TableSkeleton } from './skeletons';
+import { TableHeader } from './table-header';
 
-export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'>): ReactElement {
-  const { jobId } = route.params;
-  const [params, setParams] = useState<ApplicantListParams>({ sort: 'match' });
+function JobApplicants({ jobId }: { jobId: string }): ReactElement {
+  const navigation = useNavigation();
+  const [params, setParams] = useState<ApplicantListParams>({ sort: DEFAULT_SORT });
   const [selection, setSelection] = useState(EMPTY_SELECTION);
   const [openSheet, setOpenSheet] = useState<'filter' | 'select'>();
+  const [bulkBarHeight, setBulkBarHeight] = useState(0);
 
   const query = useApplicantsQuery(jobId, params);
   const data = getVisibleData(query);
@@ -43,6 +46,7 @@ export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'
   const summary = useLastDefined(list?.firstPage);
   const isFiltered = params.status !== undefined || describeFilters(params).length > 0;
   const hasControls = summary && !isRejectedRequest(query.error) && (isFiltered || summary.statusCounts.length > 0);
+  const hasRows = Boolean(list?.applicants.length);
   const closeSheet = (): void => setOpenSheet(undefined);
 
   function changeParams(nextParams: ApplicantListParams): void {
@@ -62,49 +66,17 @@ export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'
 
   function renderApplicant(applicant: ApplicantDto, index: number, applicants: ApplicantDto[]): ReactElement {
     return (
-      <>
-        {index === 0 && (
-          <ApplicantTableHeader
-            sort={params.sort}
-            onSortChange={(sort) => changeParams({ ...params, sort })}
-            onSelectPress={() => setOpenSheet('select')}
-          />
-        )}
-        <ApplicantRow
-          applicant={applicant}
-          selected={isSelected(selection, applicant)}
-          selectable={isSelectable(selection, applicant)}
-          showsStatus={params.status === undefined}
-          isLast={index === applicants.length - 1}
-          onToggle={() => setSelection((current) => toggleApplicant(current, applicant))}
-          onPress={() => openApplicant(applicant.id, applicants)}
-        />
-      </>
+      <ApplicantRow
+        applicant={applicant}
+        selected={isSelected(selection, applicant)}
+        selectable={isSelectable(selection, applicant)}
+        showsStatus={params.status === undefined}
+        isLast={index === applicants.length - 1}
+        onToggle={() => setSelection((current) => toggleApplicant(current, applicant))}
+        onPress={() => openApplicant(applicant.id, applicants)}
+      />
     );
   }
-
-  const emptyState = isFiltered ? (
-    <EmptyState
-      compact
-      icon="people-outline"
-      title="No applicants here"
-      message="Nobody matches this status and these filters right now."
-      action={{ label: 'Show everyone', variant: 'secondary', onPress: () => changeParams({ sort: params.sort }) }}
-    />
-  ) : (
-    <EmptyState
-      icon="people-outline"
-      badgeIcon="time"
-      title="No applicants yet"
-      message="They appear here the moment they apply, best match first."
-      action={{
-        label: 'Find matching candidates',
-        variant: 'secondary',
-        icon: 'search-outline',
-        onPress: () => openTab('Search', { jobId }),
-      }}
-    />
-  );
 
   return (
     <Screen
@@ -112,18 +84,26 @@ export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'
       subtitle={summary?.jobTitle}
       query={query}
       scroll={false}
-      toolbar={
+      hidesBell
+      headerRight={
         hasControls && (
-          <StatusChips
-            statuses={Object.values(ApplicationStatus)}
-            labels={APPLICANT_STATUS_LABELS}
-            statusCounts={summary.statusCounts}
-            value={params.status}
-            onChange={(status) => changeParams({ ...params, status })}
-          />
+          <>
+            <ExportButton jobId={jobId} jobTitle={summary.jobTitle} params={params} disabled={!hasRows} />
+            <IconButton icon="options-outline" label="Sort and filter" onPress={() => setOpenSheet('filter')} />
+          </>
         )
       }
+      toolbar={
+        hasControls && <FilterChips params={params} statusCounts={summary.statusCounts} onChange={changeParams} />
+      }
     >
+      {(hasRows || query.isLoading) && (
+        <TableHeader
+          sort={params.sort}
+          onSortChange={(sort) => changeParams({ ...params, sort })}
+          onSelectPress={() => setOpenSheet('select')}
+        />
+      )}
       <PagedList
         key={JSON.stringify(params)}
         query={query}
@@ -131,21 +111,15 @@ export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'
         getKey={({ id }) => id}
         renderItem={renderApplicant}
         ItemSeparatorComponent={null}
-        header={
-          hasControls && (
-            <ListControls
-              jobId={jobId}
-              jobTitle={summary.jobTitle}
-              params={params}
-              canExport={Boolean(list?.applicants.length)}
-              onParamsChange={changeParams}
-              onFilterPress={() => setOpenSheet('filter')}
-            />
+        footer={<View style={{ height: bulkBarHeight }} />}
+        skeleton={<TableSkeleton />}
+        empty={
+          isFiltered ? (
+            <NoFilterResults onClear={() => changeParams({ sort: params.sort })} />
+          ) : (
+            <NoApplicants jobId={jobId} />
           )
         }
-        footer={<View style={{ height: BULK_BAR_HEIGHT }} />}
-        skeleton={<SkeletonRows count={8} />}
-        empty={emptyState}
       />
       {list && (
         <BulkActions
@@ -153,12 +127,24 @@ export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'
           target={createBulkTarget(selection, list)}
           selectedCounts={countSelection(selection, list)}
           onClear={() => setSelection(EMPTY_SELECTION)}
+          onHeightChange={setBulkBarHeight}
         />
       )}
       {list && openSheet === 'select' && <SelectSheet list={list} onSelect={setSelection} onClose={closeSheet} />}
       {summary && openSheet === 'filter' && (
-        <FilterSheet params={params} jobSkills={summary.jobSkills} onApply={changeParams} onClose={closeSheet} />
+        <ApplicantFilterSheet
+          params={params}
+          jobSkills={summary.jobSkills}
+          onApply={changeParams}
+          onClose={closeSheet}
+        />
       )}
     </Screen>
   );
+}
+
+export function ApplicantsScreen({ route }: ScreenProps<'Applicants'>): ReactElement {
+  const { jobId } = route.params;
+  // A notification about another job reuses this screen, and a selection must not carry over to that job.
+  return <JobApplicants key={jobId} jobId={jobId} />;
 }

@@ -1,18 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createApplicant } from '@test/application-factories';
 import { emitSocketEvent, mockApi } from '@test/mock-api';
-import { renderScreen } from '@test/render-app';
+import { pressButton, renderScreen } from '@test/render-app';
 import { BackHandler, Platform } from 'react-native';
+import { navigationRef } from '@/navigation/navigation-ref';
 import { ApplicantEvents } from './applicant-events';
 import { ApplicantsScreen } from './applicants-screen';
 
 const LISTED_AT = '2026-01-10T00:00:00.000Z';
 
-const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 const toggle = (name: string) => fireEvent.press(screen.getByRole('checkbox', { name: `Select ${name}` }));
 
-function mockApplicants({ newCount = 480, listedAt = LISTED_AT } = {}) {
-  mockApi.onGet('/jobs/job-1/applications').reply(200, {
+function mockApplicants({ jobId = 'job-1', newCount = 480, listedAt = LISTED_AT } = {}) {
+  mockApi.onGet(`/jobs/${jobId}/applications`).reply(200, {
     items: [createApplicant('Asha'), createApplicant('Bala', 'shortlisted'), createApplicant('Charu')],
     nextCursor: null,
     jobTitle: 'Junior Backend Engineer',
@@ -55,9 +55,9 @@ it('counts who will be skipped before and after a bulk change', async () => {
   toggle('Asha');
   toggle('Bala');
 
-  await press('Shortlist');
+  await pressButton('Shortlist');
   expect(screen.getByText(/1 will be skipped/)).toBeOnTheScreen();
-  await press('Shortlist and notify 1');
+  await pressButton('Shortlist and notify 1');
 
   expect(await getBulkRequest()).toEqual({ status: 'shortlisted', applicationIds: ['id-Asha', 'id-Bala'] });
   expect(await screen.findByText('1 applicant shortlisted · 1 skipped')).toBeOnTheScreen();
@@ -65,12 +65,12 @@ it('counts who will be skipped before and after a bulk change', async () => {
 
 it('rejects everyone waiting, except the shortlist and those unticked', async () => {
   await renderApplicants();
-  await press('Select applicants');
-  await press(/All 480 waiting for a reply/);
+  await pressButton('Select applicants');
+  await pressButton(/All 480 waiting for a reply/);
   toggle('Charu');
 
-  await press('Reject');
-  await press('Reject and notify 479');
+  await pressButton('Reject');
+  await pressButton('Reject and notify 479');
 
   expect((await getBulkRequest()).filter).toEqual({
     excludedStatuses: expect.arrayContaining(['shortlisted']),
@@ -81,14 +81,14 @@ it('rejects everyone waiting, except the shortlist and those unticked', async ()
 
 it('leaves out an applicant who arrives while the confirmation is open', async () => {
   await renderApplicants();
-  await press('Select applicants');
-  await press(/All 500 in this list/);
-  await press('Reject');
+  await pressButton('Select applicants');
+  await pressButton(/All 500 in this list/);
+  await pressButton('Reject');
   mockApplicants({ newCount: 481, listedAt: '2026-01-10T00:01:00.000Z' });
 
   await emitSocketEvent('applicants:changed', { jobId: 'job-1' });
   await screen.findByLabelText('New 481', { includeHiddenElements: true });
-  await press('Reject and notify 500');
+  await pressButton('Reject and notify 500');
 
   expect((await getBulkRequest()).filter.appliedUntil).toBe(LISTED_AT);
 });
@@ -97,10 +97,22 @@ it('clears the selection when the filter changes', async () => {
   await renderApplicants();
   toggle('Asha');
 
-  await press('New 480');
+  await pressButton('New 480');
 
   await screen.findByText('Asha');
   expect(screen.queryByText('1 selected')).toBeNull();
+});
+
+it('clears the selection when the screen switches to another job', async () => {
+  await renderApplicants();
+  mockApplicants({ jobId: 'job-2', newCount: 7 });
+  await pressButton('Select applicants');
+  await pressButton(/All 500 in this list/);
+
+  await act(async () => navigationRef.setParams({ jobId: 'job-2' }));
+
+  await screen.findByLabelText('New 7');
+  expect(screen.queryByText(/selected$/)).toBeNull();
 });
 
 it("clears the selection on Android's back button", async () => {
@@ -119,11 +131,11 @@ it("clears the selection on Android's back button", async () => {
 it('requests the chosen sort and filters', async () => {
   await renderApplicants();
 
-  await press('Sort and filter');
-  await press('Newest');
-  await press('Java');
-  await press('80+');
-  await press('Show applicants');
+  await pressButton('Sort and filter');
+  await pressButton('Newest');
+  await pressButton('Java');
+  await pressButton('80+');
+  await pressButton('Show results');
 
   await waitFor(() =>
     expect(mockApi.history.get.at(-1).params).toMatchObject({ sort: 'date', skill: 'Java', minTestScore: 80 }),

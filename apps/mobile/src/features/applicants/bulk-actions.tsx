@@ -12,12 +12,12 @@ import { formatCount, formatNumber } from '@/lib/format-number';
 import { joinDetails } from '@/lib/labels';
 import { showToast } from '@/lib/toast';
 import { createStyles, spacing } from '@/theme';
-import { APPLICANT_STATUS_LABELS } from './applicant-filters';
+import { APPLICANT_STATUS_LABELS } from './applicant-labels';
 import { DecisionSheet, type DecisionWording } from './decision-sheet';
 import { DECISION_VERBS, getForwardDecisions, type Decision, type DecisionChange } from './decisions';
 import type { BulkTarget } from './selection';
 
-export const BULK_BAR_HEIGHT = 60;
+const BAR_RADIUS = 30;
 const MIN_WINDOW_WIDTH_FOR_ICON = 390;
 
 const RESULT_LABELS: Record<Decision, string> = {
@@ -32,6 +32,7 @@ interface BulkActionsProps {
   target: BulkTarget;
   selectedCounts: ApplicantStatusCountDto[];
   onClear: () => void;
+  onHeightChange: (height: number) => void;
 }
 
 /** Frozen when the confirmation opens, so that a live arrival cannot change what is being confirmed. */
@@ -54,7 +55,13 @@ function getBulkWording(decision: Decision, selectedCounts: ApplicantStatusCount
 }
 
 /** The floating bar of a selection, and its confirmation. */
-export function BulkActions({ jobId, target, selectedCounts, onClear }: BulkActionsProps): ReactElement {
+export function BulkActions({
+  jobId,
+  target,
+  selectedCounts,
+  onClear,
+  onHeightChange,
+}: BulkActionsProps): ReactElement {
   const styles = useStyles();
   const bottom = useContext(ContentBottomPaddingContext);
   const fitsIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICON;
@@ -75,7 +82,11 @@ export function BulkActions({ jobId, target, selectedCounts, onClear }: BulkActi
   return (
     <>
       {selectedCounts.length > 0 && (
-        <View role="toolbar" style={[styles.bar, { bottom }]}>
+        <View
+          role="toolbar"
+          onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+          style={[styles.bar, { bottom }]}
+        >
           <IconButton icon="close" label="Clear selection" color="onHero" background="none" onPress={onClear} />
           <Text variant="subheading" color="onHero" aria-live="polite" style={styles.count}>
             {formatNumber(countApplications(selectedCounts))} selected
@@ -128,13 +139,13 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     justifyContent: 'flex-end',
     padding: spacing.sm,
     paddingLeft: spacing.xxs,
-    borderRadius: BULK_BAR_HEIGHT / 2,
+    borderRadius: BAR_RADIUS,
     borderWidth: 1,
     borderColor: colors.heroRaised,
     backgroundColor: colors.heroStart,
     boxShadow: shadows.floating,
   },
   count: { flexGrow: 1, marginLeft: -spacing.xs },
-  actions: { flexDirection: 'row', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
   note: { paddingRight: spacing.md },
 }));

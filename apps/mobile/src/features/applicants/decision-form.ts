@@ -3,10 +3,7 @@ import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 import { z } from 'zod';
 import type { InterviewDto } from '@/api/generated/api.schemas';
-import {
-  changeApplicationStatusBodyInterviewLocationMax as MAX_LOCATION_LENGTH,
-  changeApplicationStatusBodyMessageMax as MAX_MESSAGE_LENGTH,
-} from '@/api/generated/limits/applications';
+import { changeApplicationStatusBodyMessageMax as MAX_MESSAGE_LENGTH } from '@/api/generated/limits/applications';
 import { ApiError } from '@/lib/errors';
 import { createTextSchema } from '@/lib/text-schema';
 import type { Decision, DecisionChange } from './decisions';
@@ -29,8 +26,6 @@ export const DECISION_SCHEMA = z
   });
 
 export type DecisionValues = z.infer<typeof DECISION_SCHEMA>;
-
-export { MAX_LOCATION_LENGTH, MAX_MESSAGE_LENGTH };
 
 /** Starts from `interview` when rescheduling, and otherwise from tomorrow morning. */
 export function createDecisionValues(status: Decision, interview?: InterviewDto): DecisionValues {

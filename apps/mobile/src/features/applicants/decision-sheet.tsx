@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { InterviewDto } from '@/api/generated/api.schemas';
+import { changeApplicationStatusBodyMessageMax as MAX_MESSAGE_LENGTH } from '@/api/generated/limits/applications';
 import { useFormMutation } from '@/api/use-form-mutation';
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
@@ -14,13 +15,7 @@ import { FormTextField } from '@/components/text-field';
 import { DISCARD_CONFIRMATION } from '@/components/use-discard-guard';
 import { hasErrorCode } from '@/lib/errors';
 import { playHaptic } from '@/lib/haptics';
-import {
-  createDecisionValues,
-  createStatusChange,
-  DECISION_SCHEMA,
-  MAX_MESSAGE_LENGTH,
-  rethrowWithFormFields,
-} from './decision-form';
+import { createDecisionValues, createStatusChange, DECISION_SCHEMA, rethrowWithFormFields } from './decision-form';
 import { DECISION_VERBS, type Decision, type DecisionChange } from './decisions';
 import { InterviewFields } from './interview-fields';
 

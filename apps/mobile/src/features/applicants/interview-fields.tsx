@@ -5,6 +5,7 @@ import { useController, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useAdapters } from '@/adapters/adapters';
 import type { DateTimePickerProps } from '@/adapters/date-time-picker';
+import { changeApplicationStatusBodyInterviewLocationMax as MAX_LOCATION_LENGTH } from '@/api/generated/limits/applications';
 import { Field, useInputBoxStyles } from '@/components/field';
 import { Icon, type IconName } from '@/components/icon';
 import { AdaptiveRow } from '@/components/layout';
@@ -13,7 +14,7 @@ import { Text } from '@/components/text';
 import { FormTextField } from '@/components/text-field';
 import { Touchable } from '@/components/touchable';
 import { formatTime } from '@/lib/format-date';
-import { MAX_LOCATION_LENGTH, type DecisionValues } from './decision-form';
+import type { DecisionValues } from './decision-form';
 
 type PickerMode = DateTimePickerProps['mode'];
 

@@ -6,7 +6,7 @@ import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
 import { IconText } from '@/components/icon-text';
 import { IconTile } from '@/components/icon-tile';
-import { AdaptiveRow, Column, Row } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { ListCard, ListRow } from '@/components/list-row';
 import { ProBadge } from '@/components/pro-badge';
 import { ScoreRing } from '@/components/score-ring';
@@ -14,10 +14,10 @@ import { PointsBadge, Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { ResumeRow } from '@/features/profile/resume-row';
 import { copyText } from '@/lib/copy-text';
-import { openLink } from '@/lib/open-link';
 import { formatNumber } from '@/lib/format-number';
-import { getMatchLabel, joinDetails } from '@/lib/labels';
-import { createStyles, radii, spacing } from '@/theme';
+import { formatGradYear, getMatchLabel, joinDetails } from '@/lib/labels';
+import { openLink } from '@/lib/open-link';
+import { createStyles, radii, spacing, useIsTextLarge } from '@/theme';
 
 interface ProfileProps {
   candidate: ApplicantProfileDto;
@@ -26,28 +26,31 @@ interface ProfileProps {
 
 export function IdentityCard({ candidate, match }: ProfileProps): ReactElement {
   const styles = useStyles();
-  const { name, degree, gradYear, city, rank, highlighted } = candidate;
+  const isTextLarge = useIsTextLarge();
+  const { name, degree, college, gradYear, city, rank, highlighted } = candidate;
   return (
     <Card style={highlighted && styles.highlighted}>
-      <AdaptiveRow gap="md" align="flex-start">
-        <Row flex gap="md" align="flex-start">
-          <Avatar name={name} size={48} />
-          <Column flex gap="xxs">
+      <Row gap="md" align="flex-start">
+        {!isTextLarge && <Avatar name={name} size={48} />}
+        {/* A long name takes the whole width, and the badges wrap below it. */}
+        <Row flex wrap align="flex-start" justify="space-between">
+          <Column gap="xxs" style={styles.identity}>
             <Text variant="heading" role="heading">
               {name}
             </Text>
             <Text variant="caption" color="textSecondary">
-              {joinDetails(`${degree} ${gradYear ?? ''}`.trim(), city)}
+              {joinDetails(city, formatGradYear(gradYear))}
             </Text>
-            {highlighted && (
-              <Row>
-                <ProBadge />
-              </Row>
-            )}
           </Column>
+          <Row>
+            {rank !== null && <PointsBadge icon="trophy" label={`#${formatNumber(rank)}`} />}
+            {highlighted && <ProBadge />}
+          </Row>
         </Row>
-        {rank !== null && <PointsBadge icon="trophy" label={`#${formatNumber(rank)}`} />}
-      </AdaptiveRow>
+      </Row>
+      <IconText icon="school-outline" color="text" iconColor="textSecondary">
+        {joinDetails(degree, college)}
+      </IconText>
       {match && (
         <Row gap="md" style={styles.match}>
           <ScoreRing value={match.score} label={`${match.score}% match`} showsPercent trackColor="surface" />
@@ -65,18 +68,13 @@ export function IdentityCard({ candidate, match }: ProfileProps): ReactElement {
   );
 }
 
-export function AboutCard({ candidate: { college, bio, skills }, match }: ProfileProps): ReactElement {
+export function AboutCard({ candidate: { bio, skills }, match }: ProfileProps): ReactElement {
   const { sharedSkills = [], missingSkills = [] } = match ?? {};
   return (
     <Card>
       <Text variant="subheading" role="heading">
-        About
+        {bio ? 'About and skills' : 'Skills'}
       </Text>
-      {college ? (
-        <IconText icon="school-outline" variant="body" color="text" iconColor="textSecondary">
-          {college}
-        </IconText>
-      ) : null}
       {bio ? <Text selectable>{bio}</Text> : null}
       <Row wrap>
         {sharedSkills.map((skill) => (
@@ -90,7 +88,7 @@ export function AboutCard({ candidate: { college, bio, skills }, match }: Profil
       </Row>
       {missingSkills.length > 0 && (
         <Text variant="caption" color="textSecondary">
-          Not listed: {missingSkills.join(', ')}
+          Your job also asks for {missingSkills.join(', ')}
         </Text>
       )}
     </Card>
@@ -132,5 +130,6 @@ export function ContactCard({
 
 const useStyles = createStyles(({ colors }) => ({
   highlighted: { borderWidth: 2, borderColor: colors.violet },
+  identity: { flexShrink: 1 },
   match: { padding: spacing.md, borderRadius: radii.medium, backgroundColor: colors.successSoft },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ApplicantProfileDto, ApplicantTestDto } from '@/api/generated/api.schemas';
 import { Card } from '@/components/card';
@@ -7,6 +7,7 @@ import { ScoreBar } from '@/components/progress';
 import { Text, type TextProps } from '@/components/text';
 import { formatCount } from '@/lib/format-number';
 import { TRACK_LABELS, TRAIT_LABELS } from '@/lib/labels';
+import { useIsTextLarge } from '@/theme';
 
 const TRAITS = Object.keys(TRAIT_LABELS) as (keyof typeof TRAIT_LABELS)[];
 
@@ -14,69 +15,79 @@ function Cell(props: TextProps): ReactElement {
   return <Text color="textSecondary" align="right" maxFontSizeMultiplier={1.15} style={styles.cell} {...props} />;
 }
 
-function TestRow({ test: { track, firstScore, bestScore, attemptCount } }: { test: ApplicantTestDto }): ReactElement {
+function describeTest({ firstScore, bestScore, attemptCount }: ApplicantTestDto): string {
+  return `first ${firstScore}, best ${bestScore}, ${formatCount(attemptCount, 'attempt')}`;
+}
+
+function TestRow({ test }: { test: ApplicantTestDto }): ReactElement {
+  const trackLabel = TRACK_LABELS[test.track];
+  const description = `${trackLabel}: ${describeTest(test)}`;
+  if (useIsTextLarge()) return <Text>{description}</Text>;
   return (
-    <Row
-      accessible
-      role="listitem"
-      aria-label={`${TRACK_LABELS[track]}: first ${firstScore}, best ${bestScore}, ${formatCount(attemptCount, 'attempt')}`}
-    >
-      <Text flex>{TRACK_LABELS[track]}</Text>
-      <Cell>{firstScore}</Cell>
+    <Row accessible role="listitem" aria-label={description}>
+      <Text flex>{trackLabel}</Text>
+      <Cell>{test.firstScore}</Cell>
       <Cell variant="subheading" color="text">
-        {bestScore}
+        {test.bestScore}
       </Cell>
-      <Cell style={styles.wideCell}>{attemptCount}</Cell>
+      <Cell style={styles.wideCell}>{test.attemptCount}</Cell>
     </Row>
   );
 }
 
-export function TestsCard({ tests }: Pick<ApplicantProfileDto, 'tests'>): ReactElement {
+interface ScoreCardProps extends PropsWithChildren {
+  title: string;
+  /** A caption or column titles, beside the title. */
+  trailing: ReactNode;
+}
+
+function ScoreCard({ title, trailing, children }: ScoreCardProps): ReactElement {
   return (
     <Card gap="sm">
-      <Row>
-        <Text variant="subheading" role="heading" flex>
-          Mock tests
+      <Row wrap justify="space-between">
+        <Text variant="subheading" role="heading">
+          {title}
         </Text>
-        {tests.length > 0 && (
-          <Row aria-hidden>
-            <Cell variant="caption">First</Cell>
-            <Cell variant="caption">Best</Cell>
-            <Cell variant="caption" style={styles.wideCell}>
-              Attempts
-            </Cell>
-          </Row>
+        {typeof trailing === 'string' ? (
+          <Text variant="caption" color="textSecondary">
+            {trailing}
+          </Text>
+        ) : (
+          trailing
         )}
       </Row>
+      {children}
+    </Card>
+  );
+}
+
+export function TestsCard({ tests }: Pick<ApplicantProfileDto, 'tests'>): ReactElement {
+  const columnTitles = !useIsTextLarge() && (
+    <Row aria-hidden>
+      <Cell variant="caption">First</Cell>
+      <Cell variant="caption">Best</Cell>
+      <Cell variant="caption" style={styles.wideCell}>
+        Attempts
+      </Cell>
+    </Row>
+  );
+  return (
+    <ScoreCard title="Mock tests" trailing={tests.length > 0 ? columnTitles : 'None taken yet'}>
       {tests.map((test) => (
         <TestRow key={test.track} test={test} />
       ))}
-      {tests.length === 0 && <Text color="textSecondary">No test taken yet.</Text>}
-    </Card>
+    </ScoreCard>
   );
 }
 
 export function TraitsCard({ traits }: Pick<ApplicantProfileDto, 'traits'>): ReactElement {
   return (
-    <Card gap="sm">
-      <Row wrap justify="space-between">
-        <Text variant="subheading" role="heading">
-          Work style
-        </Text>
-        {traits && (
-          <Text variant="caption" color="textSecondary">
-            Self-reported
-          </Text>
-        )}
-      </Row>
-      {traits ? (
+    <ScoreCard title="Work style" trailing={traits ? 'Self-reported' : 'Not assessed yet'}>
+      {traits &&
         [...TRAITS]
           .sort((first, second) => traits[second] - traits[first])
-          .map((trait) => <ScoreBar key={trait} label={TRAIT_LABELS[trait]} value={traits[trait]} />)
-      ) : (
-        <Text color="textSecondary">Assessment not taken yet.</Text>
-      )}
-    </Card>
+          .map((trait) => <ScoreBar key={trait} label={TRAIT_LABELS[trait]} value={traits[trait]} />)}
+    </ScoreCard>
   );
 }
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { ApplicationStatus } from '@/api/generated/api.schemas';
+import { ApplicationStatus, type ApplicantSort } from '@/api/generated/api.schemas';
 import { ActionSheet, type SheetAction } from '@/components/option-sheet';
 import { countApplications } from '@/features/applications/statuses';
 import { formatNumber } from '@/lib/format-number';
-import { SORT_LABELS } from './applicant-filters';
+import { SORT_LABELS } from './applicant-labels';
 import { countSelection, type ApplicantList, type Selection } from './selection';
 
 /** At most one page, so that these rows are always loaded. */
@@ -14,6 +14,10 @@ const NEW_AND_VIEWED: Selection = {
   ...EVERYONE,
   excludedStatuses: Object.values(ApplicationStatus).filter((status) => status !== 'applied' && status !== 'viewed'),
 };
+
+function describeTopRows(topCount: number, sort: ApplicantSort): string {
+  return sort === 'date' ? `Newest ${topCount}` : `Top ${topCount} by ${SORT_LABELS[sort].toLowerCase()}`;
+}
 
 interface SelectSheetProps {
   list: ApplicantList;
@@ -27,8 +31,7 @@ export function SelectSheet({ list, onSelect, onClose }: SelectSheetProps): Reac
 
   const actions: SheetAction[] = TOP_COUNTS.filter((topCount) => topCount < totalCount).map((topCount) => ({
     icon: 'podium-outline',
-    label: `Top ${topCount}`,
-    description: `Sorted by ${SORT_LABELS[list.params.sort].toLowerCase()}`,
+    label: describeTopRows(topCount, list.params.sort),
     onPress: () => onSelect({ kind: 'picked', ids: list.applicants.slice(0, topCount).map(({ id }) => id) }),
   }));
   if (waitingCount > 0 && waitingCount < totalCount) {

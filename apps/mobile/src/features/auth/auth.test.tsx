@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { mockApi, setNetworkConnected } from '@test/mock-api';
-import { createUser, getCurrentRoute, pressButton, renderApp } from '@test/render-app';
+import { createUser, getCurrentRoute, pressButton, renderApp, typeText } from '@test/render-app';
 import { useInviteStore, useLoginLinkStore } from './auth-stores';
 
 const NEW_USER = createUser({ role: null, onboarded: false, displayName: null });
@@ -85,6 +85,20 @@ describe('Check Your Email', () => {
 
     await waitFor(() => expect(getRequestBodies('post', '/auth/link')).toHaveLength(2));
   });
+
+  it('sends the code of a resent email as soon as it is typed', async () => {
+    jest.useFakeTimers();
+    mockApi.onPost('/auth/verify').replyOnce(400, { code: 'invalid_login_code', fieldErrors: { code: 'Wrong code.' } });
+    await requestLink('asha@example.com');
+    await typeText('Code from the email', 'AAAAAAAA');
+    fireEvent.press(await screen.findByRole('button', { name: 'Resend email' }, { timeout: 40_000, interval: 5000 }));
+    await screen.findByText('We sent you a new link.');
+    acceptLogin();
+
+    await typeText('Code from the email', 'K7QW2M9X');
+
+    await waitFor(() => expect(getRequestBodies('post', '/auth/verify').at(-1).code).toBe('K7QW2M9X'));
+  });
 });
 
 describe('login link', () => {
@@ -142,6 +156,14 @@ describe('Role Choice', () => {
     await launchWithUrl('firstrung://invite?code=ANYA7K2Q', NEW_USER);
 
     expect(await screen.findByDisplayValue('ANYA7K2Q')).toBeOnTheScreen();
+  });
+
+  it('names the referral code in the confirmation', async () => {
+    await launchWithUrl('firstrung://invite?code=ANYA7K2Q', NEW_USER);
+
+    await pressButton('Continue as a candidate');
+
+    expect(await screen.findByText(/Referral code: ANYA7K2Q/)).toBeOnTheScreen();
   });
 
   it('revokes a session that ended offline once the network returns', async () => {

@@ -54,6 +54,11 @@ export function CheckEmailScreen({ route, navigation }: ScreenProps<'CheckEmail'
     if (verification.isIdle && normalizeCode(text).length === CODE_LENGTH) void submit();
   }
 
+  function resetCode(): void {
+    form.reset();
+    verification.reset();
+  }
+
   return (
     <Screen footer={<Button label="Sign in" requiresNetwork loading={verification.isPending} onPress={submit} />}>
       <PageIntro title="Check your email" message="Open the link on this phone to sign in." />
@@ -96,7 +101,7 @@ export function CheckEmailScreen({ route, navigation }: ScreenProps<'CheckEmail'
           Nothing yet? Look in Spam or Promotions.
         </Text>
         <Row gap="xxl" justify="center" wrap>
-          <ResendButton email={email} onSent={() => form.reset()} />
+          <ResendButton email={email} onSent={resetCode} />
           <Button variant="link" label="Change address" onPress={navigation.goBack} />
         </Row>
       </Column>

@@ -12,6 +12,7 @@ import { useConfirm } from '@/components/confirm-dialog';
 import { Column, Row } from '@/components/layout';
 import { Logo } from '@/components/logo';
 import { Screen } from '@/components/screen';
+import { HEADER_HEIGHT } from '@/components/screen-header';
 import { PageIntro } from '@/components/section-header';
 import { FormTextField } from '@/components/text-field';
 import { spacing } from '@/theme';
@@ -32,10 +33,17 @@ const CONFIRMATION_MESSAGES: Record<Role, string> = {
     'This account will post jobs and review applicants. To apply for jobs later, you’ll need another email address.',
 };
 
+// A small screen shows the code's field only after scrolling, and this is the last chance to use it.
+function getConfirmationMessage({ role, referralCode }: RoleForm): string {
+  const code = referralCode.trim().toUpperCase();
+  const codeNote = code ? `Referral code: ${code}` : 'Have a referral code? Go back and add it first.';
+  return `${CONFIRMATION_MESSAGES[role]}\n\n${codeNote}`;
+}
+
 function RoleChoiceHeader(): ReactElement {
   const signOut = useSignOut();
   return (
-    <Row justify="space-between" style={styles.header}>
+    <Row wrap justify="space-between" style={styles.header}>
       <Logo />
       <Button variant="link" label="Sign out" loading={signOut.isPending} onPress={signOut.mutate} />
     </Row>
@@ -64,7 +72,7 @@ export function RoleChoiceScreen(): ReactElement {
   const submit = form.handleSubmit(async (values) => {
     const isConfirmed = await confirm({
       title: `Join as a ${values.role}?`,
-      message: CONFIRMATION_MESSAGES[values.role],
+      message: getConfirmationMessage(values),
       confirmLabel: 'Yes, continue',
       cancelLabel: 'Go back',
     });
@@ -119,5 +127,5 @@ export function RoleChoiceScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, marginBottom: spacing.sm, paddingHorizontal: spacing.xl },
+  header: { minHeight: HEADER_HEIGHT, alignContent: 'center', marginBottom: spacing.sm, paddingHorizontal: spacing.xl },
 });

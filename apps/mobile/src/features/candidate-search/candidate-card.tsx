@@ -11,8 +11,8 @@ import { ScoreRing } from '@/components/score-ring';
 import { PointsBadge, Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { formatNumber } from '@/lib/format-number';
-import { joinDetails, TRACK_LABELS } from '@/lib/labels';
-import { createStyles } from '@/theme';
+import { formatGradYear, joinDetails, TRACK_LABELS } from '@/lib/labels';
+import { createStyles, useIsTextLarge } from '@/theme';
 import { getContactStatus } from './contact-status';
 
 const COLLAPSED_SKILL_COUNT = 5;
@@ -62,13 +62,14 @@ export function CandidateCard({
   onInvitePress,
 }: CandidateCardProps): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { name, degree, gradYear, college, city, rank, highlighted, testScores, match, invitedJobIds } = candidate;
   const wasInvited = !matchedJobId && invitedJobIds.length > 0;
   const contactStatus = matchedJobId && getContactStatus(candidate, matchedJobId);
   return (
     <Card style={highlighted && styles.highlighted}>
-      <Row gap="md" align="flex-start">
-        <Avatar name={name} size={44} />
+      <Row gap="md">
+        {!isTextLarge && <Avatar name={name} size={44} />}
         <Column flex gap="xxs">
           <Row>
             <Text variant="subheading" numberOfLines={2}>
@@ -76,25 +77,28 @@ export function CandidateCard({
             </Text>
             {highlighted && <ProBadge />}
           </Row>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {joinDetails(degree, gradYear?.toString())}
-          </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {joinDetails(city, college)}
+          <Text variant="caption" color="textSecondary">
+            {joinDetails(city, formatGradYear(gradYear))}
           </Text>
         </Column>
         {match && <ScoreRing showsPercent value={match.score} label={`${match.score}% match`} />}
       </Row>
-      {match && (
-        <IconText icon="sparkles" color="success">
-          {match.reason}
+      <Column gap="xs">
+        <IconText icon="school-outline" color="text" iconColor="textSecondary">
+          {joinDetails(degree, college)}
         </IconText>
-      )}
-      {testScores.length > 0 && (
-        <IconText icon="timer-outline" color="text" iconColor="textSecondary">
-          Best tests: {joinDetails(...testScores.map(({ track, bestScore }) => `${TRACK_LABELS[track]} ${bestScore}`))}
-        </IconText>
-      )}
+        {testScores.length > 0 && (
+          <IconText icon="timer-outline" color="text" iconColor="textSecondary">
+            Best tests:{' '}
+            {joinDetails(...testScores.map(({ track, bestScore }) => `${TRACK_LABELS[track]} ${bestScore}`))}
+          </IconText>
+        )}
+        {match && (
+          <IconText icon="sparkles" color="success">
+            {match.reason}
+          </IconText>
+        )}
+      </Column>
       {candidate.skills.length > 0 && <SkillTags candidate={candidate} relevantSkills={relevantSkills} />}
       <Divider />
       <Row wrap justify="space-between" style={styles.footer}>
@@ -116,7 +120,7 @@ export function CandidateCard({
             size="small"
             icon={wasInvited ? 'checkmark' : 'paper-plane-outline'}
             label={wasInvited ? 'Invited' : 'Invite to apply'}
-            accessibilityLabel={`Invite ${name} to apply`}
+            accessibilityLabel={wasInvited ? `Invited. Invite ${name} to another job` : `Invite ${name} to apply`}
             onPress={onInvitePress}
           />
         )}

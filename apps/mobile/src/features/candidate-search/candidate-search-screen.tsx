@@ -31,7 +31,7 @@ function CandidateSearch(): ReactElement {
   return (
     <Screen
       title="Candidates"
-      overline={matchedJob ? `Best match for ${matchedJob.title}` : 'Highest rank first'}
+      overline={matchedJob ? 'Best match first' : 'Highest rank first'}
       leading="none"
       query={query}
       scroll={false}

@@ -61,7 +61,7 @@ it('invites to the only job that the candidate has not been invited to', async (
     jobs: [createOwnJob(), createOwnJob({ id: 'job-2', title: 'Data Analyst' })],
   });
 
-  await pressButton('Invite Rohan Iyer to apply');
+  await pressButton('Invited. Invite Rohan Iyer to another job');
   expect(await screen.findByText('Already invited')).toBeOnTheScreen();
   await pressButton('Send invitation');
 

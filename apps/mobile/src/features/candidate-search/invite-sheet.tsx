@@ -33,21 +33,17 @@ export function InviteSheet({ candidate, matchedJobId, onClose }: InviteSheetPro
   const job = availableJobs.length === 1 ? availableJobs[0] : availableJobs.find(({ id }) => id === pickedJobId);
   const firstName = getFirstName(candidate.name);
 
-  const invitation = useInviteCandidate(candidate.id, {
-    onSent: () => {
-      onClose();
-      playHaptic('success');
-      showToast(`Invitation sent to ${firstName}`);
-    },
-    // The sheet would cover the Plans screen.
-    onPlanLimit: onClose,
+  const invitation = useInviteCandidate(candidate.id, () => {
+    onClose();
+    playHaptic('success');
+    showToast(`Invitation sent to ${firstName}`);
   });
 
   return (
     <Sheet
       visible
       title={`Invite ${firstName} to apply`}
-      subtitle="You get their email and résumé when they apply."
+      subtitle="Applying shares their email and résumé."
       onClose={onClose}
       footer={
         openJobs.length > 0 && (

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { EmptyState } from '@/components/empty-state';
 import { ListRow } from '@/components/list-row';
 import { QueryView } from '@/components/query-view';
 import { RadioRow } from '@/components/selection';
 import { ShowMoreButton } from '@/components/show-more-button';
 import { SkeletonRows } from '@/components/skeleton';
-import { EmptyState } from '@/components/empty-state';
 import { useOwnJobsQuery } from '@/features/recruiter-jobs/queries';
 import { formatJobLocation, JOB_TYPE_LABELS, joinDetails } from '@/lib/labels';
 import { getPageItems } from '@/lib/page';

@@ -16,7 +16,7 @@ import type {
 } from '@/api/generated/api.schemas';
 import { getInvitationQuota, inviteCandidate, searchCandidates } from '@/api/generated/candidate-search';
 import { queryClient } from '@/api/query-client';
-import { hasErrorCode, isRejectedRequest } from '@/lib/errors';
+import { isRejectedRequest } from '@/lib/errors';
 import { CURSOR_PAGING } from '@/lib/page';
 
 type CandidatePages = InfiniteData<CandidateResultPageDto>;
@@ -48,16 +48,8 @@ function markInvited(data: CandidatePages, candidateId: string, jobId: string): 
   return { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.map(markCandidate) })) };
 }
 
-interface InvitationCallbacks {
-  onSent: () => void;
-  onPlanLimit: () => void;
-}
-
 /** Updates the loaded results in place, instead of searching again after each invitation. */
-export function useInviteCandidate(
-  candidateId: string,
-  { onSent, onPlanLimit }: InvitationCallbacks,
-): UseMutationResult<void, Error, string> {
+export function useInviteCandidate(candidateId: string, onSent: () => void): UseMutationResult<void, Error, string> {
   return useMutation({
     mutationFn: (jobId: string) => inviteCandidate(jobId, { candidateId }),
     meta: { skipsInvalidation: true },
@@ -69,7 +61,6 @@ export function useInviteCandidate(
       onSent();
     },
     onError: (error) => {
-      if (hasErrorCode(error, 'plan_limit_reached')) onPlanLimit();
       if (isRejectedRequest(error)) void queryClient.invalidateQueries();
     },
   });

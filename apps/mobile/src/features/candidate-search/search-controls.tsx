@@ -75,7 +75,7 @@ export function SearchControls({
             />
           ))}
           <Chip
-            label={matchedJob ? 'Matched to job' : 'Match to a job'}
+            label={matchedJob?.title ?? 'Match to a job'}
             icon="sparkles"
             trailingIcon="chevron-down"
             selected={matchedJob !== undefined}

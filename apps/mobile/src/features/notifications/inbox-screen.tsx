@@ -3,6 +3,7 @@ import { useCurrentUser } from '@/api/current-user';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { IconButton } from '@/components/icon-button';
+import { Column } from '@/components/layout';
 import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { SkeletonRows } from '@/components/skeleton';
@@ -13,6 +14,8 @@ import { PushPermissionCallout } from './push-permission-callout';
 import { useMarkAllRead, useNotificationsQuery, useUnreadCount } from './queries';
 import { useOpenNotification } from './use-open-notification';
 
+const SKELETON_CARD_COUNT = 5;
+
 function MarkAllReadButton(): ReactElement {
   const markAllRead = useMarkAllRead();
   const props = { label: 'Mark all read', requiresNetwork: true, onPress: () => markAllRead.mutate() };
@@ -20,6 +23,16 @@ function MarkAllReadButton(): ReactElement {
     <IconButton icon="checkmark-done" color="primary" {...props} />
   ) : (
     <Button variant="link" {...props} />
+  );
+}
+
+function InboxSkeleton(): ReactElement {
+  return (
+    <Column gap="md">
+      {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+        <SkeletonRows key={index} count={1} />
+      ))}
+    </Column>
   );
 }
 
@@ -45,7 +58,7 @@ export function InboxScreen(): ReactElement {
           <NotificationCard notification={notification} onPress={() => openNotification(notification)} />
         )}
         header={!canPush && <PushPermissionCallout />}
-        skeleton={<SkeletonRows />}
+        skeleton={<InboxSkeleton />}
         empty={
           <EmptyState
             icon="notifications-outline"

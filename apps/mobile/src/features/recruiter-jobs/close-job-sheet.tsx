@@ -9,6 +9,8 @@ import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import { DISCARD_CONFIRMATION } from '@/components/use-discard-guard';
 import { formatCount } from '@/lib/format-number';
+import { joinDetails } from '@/lib/labels';
+import { showToast } from '@/lib/toast';
 import { useCloseJob } from './queries';
 
 const DEFAULT_MESSAGE = 'Thank you for applying. This role is now closed, and we wish you the best in your search.';
@@ -24,12 +26,16 @@ export function CloseJobSheet({ job, onClose }: CloseJobSheetProps): ReactElemen
   const isOpen = job.state === 'open';
   const [rejectsApplicants, setRejectsApplicants] = useState(!isOpen);
   const [message, setMessage] = useState(DEFAULT_MESSAGE);
-  const closure = useCloseJob(onClose);
+  const closure = useCloseJob(({ rejectedCount }) => {
+    onClose();
+    const rejectedText = `${formatCount(rejectedCount, 'applicant')} rejected`;
+    showToast(isOpen ? joinDetails('Job closed', rejectedCount > 0 && rejectedText) : rejectedText);
+  });
   const isMessageTooLong = rejectsApplicants && message.length > MAX_MESSAGE_LENGTH;
   const applicantsText = formatCount(job.activeCount, 'applicant');
   const rejectLabel = `${isOpen ? 'Close and reject' : 'Reject'} ${applicantsText}`;
 
-  async function dismiss(): Promise<void> {
+  async function requestClose(): Promise<void> {
     if (message === DEFAULT_MESSAGE || (await confirm(DISCARD_CONFIRMATION))) onClose();
   }
 
@@ -45,7 +51,7 @@ export function CloseJobSheet({ job, onClose }: CloseJobSheetProps): ReactElemen
       visible
       title={isOpen ? 'Close this job?' : 'Reject the remaining applicants?'}
       subtitle={job.title}
-      onClose={dismiss}
+      onClose={requestClose}
       footer={
         <Button
           requiresNetwork
@@ -73,7 +79,7 @@ export function CloseJobSheet({ job, onClose }: CloseJobSheetProps): ReactElemen
           multiline
           optional
           label="Message"
-          hint="Offers stay as they are. A rejection can’t be undone."
+          hint="This is final. Offers stay as they are."
           error={isMessageTooLong ? 'Shorten the message.' : undefined}
           characterLimit={MAX_MESSAGE_LENGTH}
           value={message}

@@ -3,7 +3,7 @@ import type { JobState, OwnJobDto } from '@/api/generated/api.schemas';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
 import { IconButton } from '@/components/icon-button';
-import { Row } from '@/components/layout';
+import { AdaptiveRow } from '@/components/layout';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { SkeletonForm } from '@/components/skeleton';
@@ -32,9 +32,8 @@ function JobForm({ job }: { job?: OwnJobDto }): ReactElement {
   const { subtitle, saveLabel, publishLabel } = STATE_WORDING[state];
 
   function getFooterNote(): string | undefined {
-    if (isOffline) return 'Reconnect to save. What you type stays on this phone.';
-
-    if (Object.keys(form.formState.errors).length > 0) return 'Check the fields marked in red.';
+    if (isOffline) return 'Kept on this phone. Reconnect to save.';
+    if (Object.keys(form.formState.errors).length > 0) return 'Fix the marked fields to continue.';
     return isKeptAsDraft ? 'Saved as a draft. It isn’t published yet.' : undefined;
   }
 
@@ -65,10 +64,10 @@ function JobForm({ job }: { job?: OwnJobDto }): ReactElement {
       }
       footerNote={getFooterNote()}
       footer={
-        <Row align="stretch">
+        <AdaptiveRow align="stretch">
           {renderButton('save', saveLabel, !publishLabel)}
           {publishLabel && renderButton('publish', publishLabel, true)}
-        </Row>
+        </AdaptiveRow>
       }
     >
       {hasRestoredEdits && (
@@ -78,7 +77,7 @@ function JobForm({ job }: { job?: OwnJobDto }): ReactElement {
           trailing={<Button variant="link" size="small" label="Discard" onPress={discardRestoredEdits} />}
         />
       )}
-      <RoleFields control={form.control} />
+      <RoleFields control={form.control} setFocus={form.setFocus} />
       <RequiredSkillsFields control={form.control} ref={skillsRef} />
       <SalaryFields control={form.control} />
       <JobMenu job={isMenuOpen ? job : undefined} onClose={() => setIsMenuOpen(false)} onDeleted={() => leave(state)} />

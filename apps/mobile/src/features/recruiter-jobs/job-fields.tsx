@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { type Control, useController, useWatch } from 'react-hook-form';
+import { type Control, useController, type UseFormSetFocus, useWatch } from 'react-hook-form';
 import { JobType } from '@/api/generated/api.schemas';
 import { createJobBodyDescriptionMax, createJobBodySkillsMax } from '@/api/generated/limits/jobs';
 import { Card } from '@/components/card';
@@ -51,7 +51,10 @@ function LocationFields({ control }: FieldsProps): ReactElement {
   );
 }
 
-export function RoleFields({ control }: FieldsProps): ReactElement {
+export function RoleFields({
+  control,
+  setFocus,
+}: FieldsProps & { setFocus: UseFormSetFocus<JobFormValues> }): ReactElement {
   const { field: type } = useController({ control, name: 'type' });
   return (
     <Card gap="lg">
@@ -61,6 +64,9 @@ export function RoleFields({ control }: FieldsProps): ReactElement {
         label="Job title"
         placeholder="e.g. Junior Backend Engineer"
         autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('location')}
       />
       <Field label="Job type">
         <SegmentedControl options={TYPE_OPTIONS} value={type.value} onChange={type.onChange} />

@@ -7,7 +7,7 @@ import { Callout } from '@/components/callout';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
 import { IconText } from '@/components/icon-text';
-import { Column, Row } from '@/components/layout';
+import { AdaptiveRow, Column, Row } from '@/components/layout';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { formatDaysAgo } from '@/lib/format-date';
@@ -48,7 +48,7 @@ function DraftCard({ job }: JobProps): ReactElement {
     <Card>
       <OwnJobHeading job={job} />
       <Text variant="heading">{formatSalary(job)}</Text>
-      <Row>
+      <AdaptiveRow>
         <Button
           flex
           label="Edit"
@@ -67,7 +67,7 @@ function DraftCard({ job }: JobProps): ReactElement {
           loading={opening.isPending && opening.variables === job.id}
           onPress={() => opening.mutate(job.id)}
         />
-      </Row>
+      </AdaptiveRow>
     </Card>
   );
 }
@@ -89,10 +89,17 @@ function ApplicantTotal({ job: { applicantCount, funnel } }: JobProps): ReactEle
   );
 }
 
+function describeEmptyFunnel({ state, applicantCount }: OwnJobSummaryDto): string {
+  if (applicantCount > 0) return 'Everyone was rejected or withdrew';
+  return state === 'open' ? 'New applicants show up here' : 'Nobody applied for this job';
+}
+
 function PublishedJobCard({ job }: JobProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const isOpen = job.state === 'open';
+  const hasFunnel = Object.values(job.funnel).some((count) => count > 0);
+  const hasApplicantList = isOpen || job.applicantCount > 0;
   const waitingText = job.waitingCount > 0 && `${formatNumber(job.waitingCount)} waiting 14 days or more for a reply`;
   const takedownText = job.takedownReason && `Taken down: ${job.takedownReason}`;
   return (
@@ -107,7 +114,7 @@ function PublishedJobCard({ job }: JobProps): ReactElement {
         waitingText,
         takedownText,
       )}
-      onPress={() => navigation.navigate('Applicants', { jobId: job.id })}
+      onPress={hasApplicantList ? () => navigation.navigate('Applicants', { jobId: job.id }) : undefined}
     >
       <OwnJobHeading job={job} />
       <ApplicantTotal job={job} />
@@ -121,12 +128,10 @@ function PublishedJobCard({ job }: JobProps): ReactElement {
           <Callout icon="ban-outline" tone="danger" title="Taken down by Firstrung" message={job.takedownReason} />
         ) : (
           <Column gap="sm" style={[styles.panel, !isOpen && styles.closedPanel]}>
-            {job.applicantCount > 0 ? (
+            {hasFunnel ? (
               <ApplicantFunnel funnel={job.funnel} />
             ) : (
-              <IconText icon="people-outline">
-                {isOpen ? 'Applicants show up here as they apply' : 'Nobody applied for this job'}
-              </IconText>
+              <IconText icon="people-outline">{describeEmptyFunnel(job)}</IconText>
             )}
           </Column>
         )}

@@ -28,7 +28,6 @@ import { extractSkills } from '@/api/generated/skills';
 import { usePollingInterval } from '@/api/socket';
 import { useRequestPushPermissionOnce } from '@/features/notifications/push-permission';
 import { SUGGESTION_OPTIONS } from '@/features/skills/queries';
-import { formatCount } from '@/lib/format-number';
 import { playHaptic } from '@/lib/haptics';
 import { CURSOR_PAGING } from '@/lib/page';
 import { showToast } from '@/lib/toast';
@@ -105,14 +104,10 @@ async function closeJob({ jobId, rejection }: JobClosure): Promise<JobClosureDto
   return { rejectedCount: 0 };
 }
 
-export function useCloseJob(onClosed: () => void): UseMutationResult<JobClosureDto, Error, JobClosure> {
-  return useMutation({
-    mutationFn: closeJob,
-    onSuccess: ({ rejectedCount }) => {
-      onClosed();
-      showToast(rejectedCount > 0 ? `Job closed. We told ${formatCount(rejectedCount, 'applicant')}.` : 'Job closed');
-    },
-  });
+export function useCloseJob(
+  onClosed: (closure: JobClosureDto) => void,
+): UseMutationResult<JobClosureDto, Error, JobClosure> {
+  return useMutation({ mutationFn: closeJob, onSuccess: onClosed });
 }
 
 export function useDeleteJob(onDeleted?: () => void): UseMutationResult<void, Error, string> {

@@ -43,6 +43,35 @@ it('points to closed jobs when their applicants are the ones waiting', async () 
   expect(await screen.findByText('3 waiting 14 days or more for a reply')).toBeOnTheScreen();
 });
 
+it('says how many of the waiting applicants are on jobs that are not on screen', async () => {
+  mockOwnJobs([createOwnJob({ waitingCount: 5 }), createOwnJob({ id: 'job-2', state: 'closed', waitingCount: 3 })]);
+  await renderScreen(RecruiterHomeScreen);
+
+  expect(await screen.findByText('8 applicants have waited 14 days')).toBeOnTheScreen();
+  expect(screen.getByText('See 3 on your closed jobs')).toBeOnTheScreen();
+});
+
+it('does not open the empty applicant list of a closed job', async () => {
+  mockOwnJobs([createOwnJob({ state: 'closed' })]);
+  await renderScreen(RecruiterHomeScreen, { params: { state: 'closed' } });
+
+  await screen.findByText('Nobody applied for this job');
+
+  expect(screen.queryByRole('button', { name: /0 applicants/ })).toBeNull();
+});
+
+it('reports only the rejections when the job was already closed', async () => {
+  mockOwnJobs([createOwnJob({ state: 'closed', nextStates: ['open'], applicantCount: 2, activeCount: 2 })]);
+  mockApi.onPost(/^\/jobs\/job-1\//).reply(200, { rejectedCount: 2 });
+  await renderScreen(RecruiterHomeScreen, { params: { state: 'closed' } });
+
+  await pressButton(/^Options for/);
+  await pressButton(/^Reject remaining applicants/);
+  await pressButton('Reject 2 applicants');
+
+  expect(await screen.findByText('2 applicants rejected')).toBeOnTheScreen();
+});
+
 it('opens Plans when publishing a draft exceeds the limit', async () => {
   mockOwnJobs([DRAFT]);
   mockApi.onPut('/jobs/job-1/state').reply(403, { statusCode: 403, code: 'plan_limit_reached', limit: 'openJobs' });

@@ -9,7 +9,7 @@ import { ProBadge } from '@/components/pro-badge';
 import { Text } from '@/components/text';
 import { useRankSummaryQuery } from '@/features/leaderboard/queries';
 import { formatNumber } from '@/lib/format-number';
-import { joinDetails } from '@/lib/labels';
+import { formatGradYear, joinDetails } from '@/lib/labels';
 import { type ColorName, radii } from '@/theme';
 import { HERO_PICTURE_SIZE, HeroHeading } from '../hero-heading';
 
@@ -33,7 +33,7 @@ export function ProfileHero({ profile }: { profile: ProfileDto }): ReactElement 
   const { plan } = useCurrentUser();
   const rankSummary = useRankSummaryQuery().data;
   const standing = rankSummary?.standing;
-  const details = joinDetails(gradYear !== null && `Class of ${gradYear}`, city);
+  const details = joinDetails(formatGradYear(gradYear), city);
 
   return (
     <HeroCard>
