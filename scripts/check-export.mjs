@@ -4,10 +4,23 @@ import { join } from 'node:path';
 
 const MAX_BYTE_COUNT = 7_000_000;
 const DEV_SOURCE_PATTERN = /apps\/mobile\/(dev|test)\//;
-const outputDirectory = join(import.meta.dirname, '../apps/mobile/dist');
+const exportDirectory = join(import.meta.dirname, '../apps/mobile/dist');
+// A separate export: with a source map, Hermes leaves out debug information that a default iOS build ships.
+const sourceMapDirectory = join(import.meta.dirname, '../apps/mobile/.build/source-maps');
 
-function readJson(path) {
-  return JSON.parse(readFileSync(join(outputDirectory, path), 'utf8'));
+function readJson(directory, path) {
+  return JSON.parse(readFileSync(join(directory, path), 'utf8'));
+}
+
+function countExportBytes(platform) {
+  const { bundle, assets } = readJson(exportDirectory, 'metadata.json').fileMetadata[platform];
+  const paths = new Set([bundle, ...assets.map(({ path }) => path)]);
+  return [...paths].reduce((sum, path) => sum + statSync(join(exportDirectory, path)).size, 0);
+}
+
+function findDevSources(platform) {
+  const { bundle } = readJson(sourceMapDirectory, 'metadata.json').fileMetadata[platform];
+  return readJson(sourceMapDirectory, `${bundle}.map`).sources.filter((source) => DEV_SOURCE_PATTERN.test(source));
 }
 
 function reportFailure(message) {
@@ -15,13 +28,9 @@ function reportFailure(message) {
   process.exitCode = 1;
 }
 
-const { fileMetadata } = readJson('metadata.json');
-
 for (const platform of ['ios', 'android']) {
-  const { bundle, assets } = fileMetadata[platform];
-  const paths = new Set([bundle, ...assets.map(({ path }) => path)]);
-  const byteCount = [...paths].reduce((sum, path) => sum + statSync(join(outputDirectory, path)).size, 0);
-  const devSources = readJson(`${bundle}.map`).sources.filter((source) => DEV_SOURCE_PATTERN.test(source));
+  const byteCount = countExportBytes(platform);
+  const devSources = findDevSources(platform);
 
   console.log(`${platform}: ${(byteCount / 1_000_000).toFixed(2)} MB`);
   if (byteCount > MAX_BYTE_COUNT)

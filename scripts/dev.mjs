@@ -29,13 +29,17 @@ const [buildExitCode] = await once(build, 'exit');
 if (buildExitCode !== 0) process.exit(1);
 
 const server = superviseChild(fork('.build/dev/main.js', { cwd: serverDirectory, execArgv: ['--enable-source-maps'] }));
-const [{ apiPort, expoPort }] = await once(server, 'message');
+const [{ apiPort, expoPort, devHost }] = await once(server, 'message');
 
 const expoPath = createRequire(join(appDirectory, 'package.json')).resolve('expo/bin/cli');
 superviseChild(
   spawn(process.execPath, [expoPath, 'start', 'dev', '--port', String(expoPort)], {
     cwd: appDirectory,
-    env: { ...process.env, EXPO_PUBLIC_API_PORT: String(apiPort) },
+    env: {
+      ...process.env,
+      EXPO_PUBLIC_API_PORT: String(apiPort),
+      ...(devHost && { REACT_NATIVE_PACKAGER_HOSTNAME: devHost }),
+    },
     stdio: 'inherit',
   }),
 );

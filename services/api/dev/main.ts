@@ -18,15 +18,16 @@ function findLanAddress(): string {
 }
 
 await runEntryPoint(async () => {
-  const portsSchema = z.object({
+  const settingsSchema = z.object({
     PORT: portSchema.default(3000),
     LAB_PORT: portSchema.default(3001),
     EXPO_PORT: portSchema.default(8081),
+    DEV_HOST: z.string().optional(),
   });
-  const { PORT, LAB_PORT, EXPO_PORT } = parseEnvironment(portsSchema, loadEnvironment());
+  const { PORT, LAB_PORT, EXPO_PORT, DEV_HOST } = parseEnvironment(settingsSchema, loadEnvironment());
   const databaseUrl = await createDatabase('firstrung_dev');
   const inbox = await startMailInbox(INBOX_PORT);
-  const lanAddress = findLanAddress();
+  const lanAddress = DEV_HOST ?? findLanAddress();
   const publicUrl = `http://${lanAddress}:${PORT}`;
   const labUrl = `http://${lanAddress}:${LAB_PORT}`;
 
@@ -55,5 +56,5 @@ await runEntryPoint(async () => {
   Test logins (one tap on the Welcome screen):
 ${TEST_LOGINS.map(({ email, description }) => `    ${email.padEnd(30)}${description}`).join('\n')}
 `);
-  process.send?.({ apiPort: PORT, expoPort: EXPO_PORT });
+  process.send?.({ apiPort: PORT, expoPort: EXPO_PORT, devHost: DEV_HOST });
 });

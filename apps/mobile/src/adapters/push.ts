@@ -6,7 +6,7 @@ export type PushPermission = 'granted' | 'requestable' | 'blocked';
 
 export const PUSH_DATA_SCHEMA = z.object({
   id: z.string(),
-  type: z.enum(NotificationType),
+  type: z.nativeEnum(NotificationType),
   applicationId: z.string().nullable(),
   jobId: z.string().nullable(),
 });
