@@ -119,7 +119,7 @@ test('Apply', async ({ page, server }) => {
   const limitedCandidate = await createCandidate(server);
   await exhaustFreeApplications(server, limitedCandidate);
   await openApp(page, limitedCandidate, path);
-  await expect(page.getByRole('button', { name: 'See plans' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Upgrade to apply' })).toBeVisible();
   await capture(page, 'applications/apply-plan-limit');
 
   const longest = await createPosting(server, LONG_COMPANY_NAME, { title: LONG_TITLE });

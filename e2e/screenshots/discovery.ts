@@ -114,7 +114,7 @@ test('A job that the candidate cannot apply for', async ({ page, server }) => {
 
   await recruiter.api.put(`/jobs/${job.id}/state`, { state: 'closed' });
   await page.reload();
-  await expect(page.getByText('This job no longer takes applications')).toBeVisible();
+  await expect(page.getByText('This job has closed')).toBeVisible();
   await capture(page, 'discovery/job-closed');
 
   await page.getByRole('button', { name: /See the company/ }).click();

@@ -38,6 +38,12 @@ test('Profile Setup', async ({ page, server }) => {
   await capture(page, 'profiles/setup-uploading');
 
   await openApp(page, user);
+  await page.getByLabel('Full name').fill('प्रिया');
+  await continueButton.click();
+  await expect(page.getByText('Common skills')).toBeVisible();
+  await capture(page, 'profiles/setup-skills-empty');
+
+  await openApp(page, user);
   await chooseFile(page, 'Upload résumé', {
     name: 'Ananya_Rao_Resume.pdf',
     mimeType: 'application/pdf',

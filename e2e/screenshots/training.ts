@@ -1,4 +1,5 @@
 import { openApp } from '../support/app';
+import { executeSql } from '../support/database';
 import { createCandidate } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import { capture, captureStates } from '../support/screenshots';
@@ -30,8 +31,13 @@ test('catalog and path', async ({ page, server }) => {
   await page.getByRole('button', { name: /^Open week 7/ }).scrollIntoViewIfNeeded();
   await capture(page, 'training/learn-section', { height: 1000 });
 
-  await completeLabs(user, 'python', 24);
-  await openApp(page, user, '/training/python');
+  // The lab server limits runs per minute, so a whole path is written directly.
+  await executeSql(
+    server,
+    `UPDATE enrollments SET state = 'completed', labs_done = ARRAY(SELECT generate_series(1, 24)) WHERE candidate_id = $1`,
+    [user.id],
+  );
+  await openApp(page, user, '/training/java');
   await expect(page.getByText('24 of 24 weeks done')).toBeVisible();
   await capture(page, 'training/path-completed');
 });

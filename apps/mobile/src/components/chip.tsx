@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     minHeight: CHIP_HEIGHT,
     maxWidth: 280,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
   // The vertical padding keeps the chips' hit slop inside the scroll view, which clips touches.

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getErrorMessage } from '@/lib/error-messages';
-import { isRejectedRequest } from '@/lib/errors';
-import { spacing } from '@/theme';
+import { isRejectedRequest, type ApiError } from '@/lib/errors';
+import { spacing, type Tone } from '@/theme';
 import { Button, type ButtonProps } from './button';
 import { IconTile } from './icon-tile';
 import { Illustration, type IllustrationProps } from './illustration';
@@ -16,6 +17,8 @@ interface EmptyStateProps extends IllustrationProps {
   message: string;
   action?: ButtonProps;
   footnote?: string;
+  /** The tone of the icon that replaces the illustration. */
+  tone?: Tone;
   /** Shows an icon instead of the illustration, for a state below other content. Short windows always do. */
   compact?: boolean;
 }
@@ -25,6 +28,7 @@ export function EmptyState({
   message,
   action,
   footnote,
+  tone = 'primary',
   compact = false,
   ...illustration
 }: EmptyStateProps): ReactElement {
@@ -35,7 +39,7 @@ export function EmptyState({
       {compact || isWindowShort ? (
         <IconTile
           icon={illustration.icon}
-          tone={illustration.muted ? 'neutral' : 'primary'}
+          tone={illustration.muted ? 'neutral' : tone}
           size={isDense ? 48 : 72}
           round
         />
@@ -60,6 +64,22 @@ export function EmptyState({
   );
 }
 
+function RejectedState({ error, compact }: { error: ApiError; compact?: boolean }): ReactElement {
+  const navigation = useContext(NavigationContext);
+  const canGoBack = !compact && navigation?.getState().type === 'stack' && navigation.canGoBack();
+  return (
+    <EmptyState
+      muted
+      compact={compact}
+      icon="eye-off-outline"
+      title="Not available"
+      // A read fails validation only when a link holds a malformed id.
+      message={error.code === 'validation_failed' ? 'This link doesn’t work.' : getErrorMessage(error)}
+      action={canGoBack ? { label: 'Go back', variant: 'secondary', onPress: navigation.goBack } : undefined}
+    />
+  );
+}
+
 interface ErrorStateProps {
   error: unknown;
   onRetry: () => void;
@@ -67,17 +87,7 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({ error, onRetry, compact }: ErrorStateProps): ReactElement {
-  if (isRejectedRequest(error)) {
-    return (
-      <EmptyState
-        muted
-        compact={compact}
-        icon="eye-off-outline"
-        title="Not available"
-        message={getErrorMessage(error)}
-      />
-    );
-  }
+  if (isRejectedRequest(error)) return <RejectedState error={error} compact={compact} />;
   return (
     <EmptyState
       muted
@@ -85,7 +95,7 @@ export function ErrorState({ error, onRetry, compact }: ErrorStateProps): ReactE
       icon="warning-outline"
       badgeIcon="refresh"
       title="Couldn’t load this"
-      message="The problem is on our side. Try again in a moment."
+      message="The problem is on our side."
       action={{ label: 'Try again', onPress: onRetry }}
     />
   );

@@ -2,7 +2,7 @@ import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { createStyles, radii, spacing } from '@/theme';
 import { IconText } from './icon-text';
-import { Column, Row } from './layout';
+import { AdaptiveRow, Column } from './layout';
 import { Text } from './text';
 
 export interface FieldProps {
@@ -43,7 +43,7 @@ export function Field({
       )}
       {children}
       {Boolean(error || hint || counter) && (
-        <Row align="flex-start">
+        <AdaptiveRow align="flex-start">
           <Column flex>
             {error ? (
               <IconText icon="alert-circle" color="danger" role="alert">
@@ -56,7 +56,7 @@ export function Field({
             )}
           </Column>
           {counter}
-        </Row>
+        </AdaptiveRow>
       )}
     </Column>
   );

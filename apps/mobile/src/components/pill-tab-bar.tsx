@@ -2,7 +2,16 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { createStyles, durations, MIN_TOUCH_SIZE, radii, spacing, useEasedValue, useTheme } from '@/theme';
+import {
+  createStyles,
+  durations,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  useEasedValue,
+  useIsTextLarge,
+  useTheme,
+} from '@/theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -18,6 +27,7 @@ function TabPill(): ReactElement {
 export function PillTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const paddingHorizontal = useIsTextLarge() ? spacing.md : spacing.xl;
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
@@ -38,7 +48,7 @@ export function PillTabBar({ state, descriptors, navigation, insets }: BottomTab
             aria-selected={isActive}
             haptic="selection"
             onPress={handlePress}
-            style={[styles.tab, isActive ? styles.activeTab : styles.idleTab]}
+            style={[styles.tab, isActive ? [styles.activeTab, { paddingHorizontal }] : styles.idleTab]}
           >
             {isActive && <TabPill />}
             {tabBarIcon?.({
@@ -80,6 +90,6 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     minHeight: MIN_TOUCH_SIZE,
   },
   idleTab: { flex: 1, minWidth: MIN_TOUCH_SIZE },
-  activeTab: { flexShrink: 1, minWidth: 116, paddingHorizontal: spacing.xl },
+  activeTab: { flexShrink: 1, minWidth: 116 },
   pill: { position: 'absolute', inset: 0, borderRadius: radii.pill, backgroundColor: colors.primary },
 }));

@@ -26,6 +26,7 @@ export interface ScreenHeaderProps {
 }
 
 export function ScreenTitles({ title, subtitle, overline, leading }: ScreenHeaderProps): ReactElement {
+  const isTabTitle = leading === 'none';
   return (
     <Column style={styles.titles}>
       {overline ? (
@@ -34,7 +35,7 @@ export function ScreenTitles({ title, subtitle, overline, leading }: ScreenHeade
         </Text>
       ) : null}
       {title ? (
-        <Text variant={leading === 'none' ? 'title' : 'heading'} role="heading" numberOfLines={2}>
+        <Text variant={isTabTitle ? 'title' : 'heading'} role="heading" numberOfLines={isTabTitle ? 1 : 2}>
           {title}
         </Text>
       ) : null}

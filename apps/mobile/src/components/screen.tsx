@@ -62,8 +62,8 @@ export function Screen({
   const contentBottomPadding = spacing.lg + (footer ? 0 : bottomInset);
   const footerBottomPadding = Math.max(bottomInset, spacing.md);
   const isTextLarge = useIsTextLarge();
-  // Large titles do not fit beside the header's controls, and would leave little height if they stayed in view.
-  const stacksTitles = isTextLarge && Boolean(headerProps.headerRight);
+  // Large titles do not fit between the header's controls, and would leave little height if they stayed in view.
+  const stacksTitles = isTextLarge && Boolean(headerProps.headerRight || (scroll && headerProps.subtitle));
   const scrollsSubheader = isTextLarge && scroll;
   const subheader = (stacksTitles || Boolean(toolbar)) && (
     <View style={[styles.subheader, !scrollsSubheader && styles.pinnedSubheader]}>

@@ -45,7 +45,7 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, scheme }) => ({
   track: { flexDirection: 'row', padding: spacing.xs, borderRadius: radii.card, backgroundColor: colors.surfaceMuted },
   segment: {
     flex: 1,
@@ -58,5 +58,6 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: 36,
     borderRadius: radii.card - spacing.xs,
   },
-  selected: { backgroundColor: colors.surface },
+  // The dark theme's surface is darker than the track.
+  selected: { backgroundColor: colors.surface, ...(scheme === 'dark' && { boxShadow: `0 0 0 1px ${colors.outline}` }) },
 }));

@@ -99,6 +99,11 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   header: { paddingTop: spacing.lg, paddingBottom: spacing.sm, paddingLeft: spacing.xl, paddingRight: spacing.lg },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
-  footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  footer: {
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
 }));

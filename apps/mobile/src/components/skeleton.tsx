@@ -75,6 +75,16 @@ export function SkeletonRows({ count = 6 }: { count?: number }): ReactElement {
   );
 }
 
+/** A loading state shaped like a page that opens with one large card. */
+export function SkeletonPage({ cardHeight, rowCount = 4 }: { cardHeight: number; rowCount?: number }): ReactElement {
+  return (
+    <Column gap="md">
+      <Skeleton height={cardHeight} radius={radii.card} />
+      <SkeletonRows count={rowCount} />
+    </Column>
+  );
+}
+
 const FIELD_HEIGHTS = [52, 52, 52, 128];
 
 /** A loading state shaped like labelled text fields. */

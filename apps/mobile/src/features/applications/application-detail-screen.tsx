@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ApplicationDto, ApplicationEventDto, CompanySummaryDto } from '@/api/generated/api.schemas';
 import { CompanyAvatar } from '@/components/avatar';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
 import { Card } from '@/components/card';
 import { useConfirm } from '@/components/confirm-dialog';
+import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
+import { SkeletonPage } from '@/components/skeleton';
 import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
 import { JobHeading } from '@/features/discovery/job-heading';
 import { formatDateTime } from '@/lib/format-date';
 import { joinDetails } from '@/lib/labels';
@@ -21,9 +24,38 @@ import { spacing } from '@/theme';
 import { getApplicationNotice } from './application-notice';
 import { getCurrentInterview } from './interview';
 import { InterviewCard } from './interview-card';
+import { OfferCard } from './offer-card';
 import { useApplicationQuery, useWithdrawApplication } from './queries';
 import { TextCard } from './text-card';
 import { Timeline } from './timeline';
+
+function JobLink({ job }: Pick<ApplicationDto, 'job'>): ReactElement {
+  const navigation = useNavigation();
+  if (job.availability === 'deleted') {
+    return (
+      <View style={styles.job}>
+        <JobHeading job={job} variant="heading" />
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      accessibilityHint="Opens the job"
+      style={styles.job}
+      onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
+    >
+      <JobHeading
+        job={job}
+        variant="heading"
+        trailing={
+          <View style={styles.chevron}>
+            <Icon name="chevron-forward" color="primary" />
+          </View>
+        }
+      />
+    </Touchable>
+  );
+}
 
 function MessageCard({ company, event }: { company: CompanySummaryDto; event: ApplicationEventDto }): ReactElement {
   return (
@@ -69,7 +101,6 @@ function WithdrawButton({ application }: { application: ApplicationDto }): React
 }
 
 function ApplicationDetail({ application }: { application: ApplicationDto }): ReactElement {
-  const navigation = useNavigation();
   const { job, status, history, coverNote, nextStatuses } = application;
   const interview = getCurrentInterview(history);
   const notice = getApplicationNotice(application);
@@ -77,22 +108,8 @@ function ApplicationDetail({ application }: { application: ApplicationDto }): Re
 
   return (
     <>
-      <View style={{ paddingHorizontal: spacing.xs }}>
-        <JobHeading
-          job={job}
-          variant="heading"
-          trailing={
-            job.availability !== 'deleted' && (
-              <Button
-                variant="link"
-                label="View job"
-                onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
-              />
-            )
-          }
-        />
-      </View>
-      {notice && <Callout {...notice} />}
+      <JobLink job={job} />
+      {notice && (notice.tone === 'success' ? <OfferCard {...notice} /> : <Callout {...notice} />)}
       {interview && <InterviewCard interview={interview} />}
       {messageEvent && <MessageCard company={job.company} event={messageEvent} />}
       <Timeline history={history} featuredEvent={messageEvent} />
@@ -109,7 +126,11 @@ export function ApplicationDetailScreen({ route }: ScreenProps<'ApplicationDetai
   const query = useApplicationQuery(route.params.applicationId);
   return (
     <Screen title="Application" query={query}>
-      <QueryView query={query}>{(application) => <ApplicationDetail application={application} />}</QueryView>
+      <QueryView query={query} skeleton={<SkeletonPage cardHeight={150} />}>
+        {(application) => <ApplicationDetail application={application} />}
+      </QueryView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ job: { padding: spacing.xs }, chevron: { alignSelf: 'center' } });

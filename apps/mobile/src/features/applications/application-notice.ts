@@ -55,16 +55,17 @@ export function getApplicationNotice({
           icon: 'ribbon-outline',
           tone: 'success',
           title: 'You have an offer',
-          message: 'Congratulations! Never pay a fee to accept a job.',
+          message: `Congratulations! ${companyName} chose you.`,
         };
   }
   if (status === 'interview') {
     if (history.at(-1)?.interview) return undefined;
+    // A socket event has only the status. The details arrive with the next request.
     return {
       icon: 'calendar-outline',
       tone: 'primary',
       title: 'Interview details to follow',
-      message: `${companyName} hasn’t set a time yet.`,
+      message: 'The time and place will appear here in a moment.',
     };
   }
   if (job.availability === 'closed') {

@@ -73,7 +73,7 @@ export function ApplyForm({ job, jobQuery, onSent }: ApplyFormProps): ReactEleme
   function renderAction(): ReactElement {
     if (missingFields.length > 0) return <Button label="Finish my profile" onPress={editProfile} />;
     if (job.applicationQuota?.remaining === 0)
-      return <Button label="See plans" onPress={() => openPlans('applications')} />;
+      return <Button label="Upgrade to apply" onPress={() => openPlans('applications')} />;
     return (
       <Button
         label="Send application"

@@ -5,6 +5,7 @@ import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { getVisibleData, QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
+import { SkeletonPage } from '@/components/skeleton';
 import { useJobQuery } from '@/features/discovery/queries';
 import { openTab } from '@/navigation/navigation-ref';
 import type { ScreenProps, StackNavigation } from '@/navigation/route-params';
@@ -30,6 +31,7 @@ function ApplicationSent({ job, applicationId }: { job: JobDetailDto; applicatio
       <EmptyState
         icon="paper-plane-outline"
         badgeIcon="checkmark"
+        tone="solidSuccess"
         title="Application sent"
         message={`${job.company.name} has your application for ${job.title}. You’ll see every step as it happens.`}
       />
@@ -48,7 +50,7 @@ export function ApplyScreen({ route }: ScreenProps<'Apply'>): ReactElement {
   if (job?.state === 'open') return <ApplyForm job={job} jobQuery={query} onSent={setSentApplicationId} />;
   return (
     <Screen title="Apply" query={query} hidesBell>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonPage cardHeight={80} />}>
         {({ company }) => (
           <EmptyState
             muted

@@ -55,7 +55,7 @@ it('shows the limit beside a cover note that is too long, and sends nothing', as
   fireEvent.changeText(getCoverNote(), 'a'.repeat(1001));
   fireEvent.press(getSendButton());
 
-  expect(await screen.findByText('Use at most 1000 characters.')).toBeOnTheScreen();
+  expect(await screen.findByText('Use at most 1,000 characters.')).toBeOnTheScreen();
   expect(mockApi.history.post).toHaveLength(0);
 });
 
@@ -71,7 +71,7 @@ it('names what an incomplete profile lacks, and leads to the editor', async () =
 it('leads to Plans when the quota is used up', async () => {
   await renderApply({ job: { applicationQuota: { ...QUOTA, remaining: 0 } } });
 
-  fireEvent.press(screen.getByRole('button', { name: 'See plans' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Upgrade to apply' }));
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Plans', params: { limit: 'applications' } });
 });

@@ -74,8 +74,8 @@ const useStyles = createStyles(({ colors }) => ({
   circle: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 60,
-    height: 60,
+    width: 54,
+    height: 54,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.outline,

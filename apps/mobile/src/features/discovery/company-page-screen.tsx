@@ -4,10 +4,11 @@ import { CompanyAvatar } from '@/components/avatar';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
-import { AdaptiveRow, Column, Row } from '@/components/layout';
+import { AdaptiveRow, Column } from '@/components/layout';
 import { getVisibleData, QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { SectionHeader } from '@/components/section-header';
+import { SkeletonPage } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { formatCount } from '@/lib/format-number';
 import { formatSizeBand } from '@/lib/labels';
@@ -22,15 +23,15 @@ function CompanyCard({ company }: { company: CompanyDto }): ReactElement {
   const { name, logoUrl, sizeBand, website } = company;
   return (
     <Card>
-      <Row gap="md">
-        <CompanyAvatar name={name} logoUrl={logoUrl} size={64} />
+      <AdaptiveRow gap="md">
+        <CompanyAvatar name={name} logoUrl={logoUrl} size={56} />
         <Column flex gap="xxs">
-          <Text variant="title" role="heading">
+          <Text variant="heading" role="heading">
             {name}
           </Text>
           <Text color="textSecondary">{formatSizeBand(sizeBand)} people</Text>
         </Column>
-      </Row>
+      </AdaptiveRow>
       <CompanySignals {...company} />
       <AdaptiveRow>
         {website && (
@@ -66,7 +67,7 @@ export function CompanyPageScreen({ route }: ScreenProps<'CompanyPage'>): ReactE
 
   return (
     <Screen title="Company" query={companyQuery} scroll={!isLoaded}>
-      <QueryView query={companyQuery}>
+      <QueryView query={companyQuery} skeleton={<SkeletonPage cardHeight={180} />}>
         {(company) => (
           <JobList
             compact

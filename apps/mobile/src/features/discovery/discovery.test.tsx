@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { mockApi, setNetworkConnected } from '@test/mock-api';
-import { getCurrentRoute, renderScreen } from '@test/render-app';
+import { getCurrentRoute, pressButton, renderScreen } from '@test/render-app';
 import { formatReplyStatistics } from './company-signals';
 import { HomeScreen } from './home/home-screen';
 import { JobDetailScreen } from './job-detail/job-detail-screen';
@@ -69,6 +69,29 @@ describe('Home', () => {
     await waitFor(() => expect(getLastFeedParams().query).toBe('c++'));
   });
 
+  it('applies the filter sheet’s draft with the city trimmed', async () => {
+    mockFeed([MATCH]);
+    await renderScreen(HomeScreen);
+    await pressButton('Filters');
+    await act(async () => fireEvent.changeText(screen.getByPlaceholderText('Any city'), ' Pune '));
+    await pressButton('Internship');
+
+    await pressButton('Show jobs');
+
+    await waitFor(() => expect(getLastFeedParams()).toMatchObject({ city: 'Pune', type: 'internship' }));
+  });
+
+  it('discards the filter sheet’s draft when it closes', async () => {
+    mockFeed([MATCH]);
+    await renderScreen(HomeScreen);
+    await pressButton('Filters');
+    await pressButton('Internship');
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'For you' })).toBeSelected();
+  });
+
   it('drops the remote filter when it is switched off', async () => {
     mockFeed([MATCH]);
     await renderScreen(HomeScreen);
@@ -99,16 +122,35 @@ describe('Job Detail', () => {
     expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
   });
 
-  it('disables Apply for a closed job', async () => {
+  it('offers other jobs instead of Apply for a closed job', async () => {
     await renderJobDetail({ state: 'closed' });
 
-    expect(await screen.findByRole('button', { name: 'Apply' })).toBeDisabled();
+    await pressButton('See more jobs');
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'Tabs', params: { screen: 'Home' } });
+  });
+
+  it('explains a link with a malformed id without technical words', async () => {
+    mockApi.onGet('/jobs/abc').reply(400, { code: 'validation_failed', fieldErrors: { id: 'This id is not valid.' } });
+
+    await renderScreen(JobDetailScreen, { params: { jobId: 'abc' } });
+
+    expect(await screen.findByText('This link doesn’t work.')).toBeOnTheScreen();
+  });
+
+  it('leads back from a deleted job', async () => {
+    mockApi.onGet('/jobs/job-1').reply(404, { code: 'not_found' });
+    await renderScreen(JobDetailScreen, { params: { jobId: JOB.id } });
+
+    await pressButton('Go back');
+
+    expect(getCurrentRoute().name).toBe('Tabs');
   });
 
   it('opens Plans when no application is left', async () => {
     await renderJobDetail({ applicationQuota: { used: 10, limit: 10, remaining: 0, resetsAt: null } });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Apply' }));
+    await pressButton('Upgrade to apply');
 
     expect(getCurrentRoute()).toMatchObject({ name: 'Plans', params: { limit: 'applications' } });
   });

@@ -12,11 +12,17 @@ import { useIsTextLarge } from '@/theme';
 import { JobHeading } from './job-heading';
 import { JobTerms } from './job-terms';
 
-export function JobCard({ item: { job, score, reason, applied, saved } }: { item: MatchedJobDto }): ReactElement {
+interface JobCardProps {
+  item: MatchedJobDto;
+  hidesSavedTag?: boolean;
+}
+
+export function JobCard({ item: { job, score, reason, applied, saved }, hidesSavedTag }: JobCardProps): ReactElement {
   const navigation = useNavigation<StackNavigation>();
   const isOpen = job.state === 'open';
   const isLowMatch = score < MIN_PARTIAL_MATCH_SCORE;
   const isTinted = isOpen && !isLowMatch;
+  const hasSavedTag = saved && !hidesSavedTag;
   const isTextLarge = useIsTextLarge();
   return (
     <Card
@@ -45,10 +51,10 @@ export function JobCard({ item: { job, score, reason, applied, saved } }: { item
         {reason}
       </IconText>
       <JobTerms job={job} variant="heading" />
-      {(applied || saved || !isOpen) && (
+      {(applied || hasSavedTag || !isOpen) && (
         <Row wrap>
           {applied && <Tag tone="solidPrimary" icon="checkmark" label="Applied" />}
-          {saved && <Tag icon="bookmark" label="Saved" />}
+          {hasSavedTag && <Tag icon="bookmark" label="Saved" />}
           {!isOpen && <Tag tone="neutral" icon="lock-closed-outline" label="Closed" />}
         </Row>
       )}

@@ -8,9 +8,12 @@ import { JOB_TYPE_LABELS, joinDetails } from '@/lib/labels';
 
 /** The salary, beside the job's type and age. */
 export function JobTerms({ job, variant }: { job: JobSummaryDto; variant: 'title' | 'heading' }): ReactElement {
+  const isSalaryStated = job.salaryMin !== null || job.salaryMax !== null;
   return (
     <Row wrap justify="space-between">
-      <Text variant={variant}>{formatSalary(job)}</Text>
+      <Text variant={isSalaryStated ? variant : 'subheading'} color={isSalaryStated ? 'text' : 'textSecondary'}>
+        {formatSalary(job)}
+      </Text>
       <Text variant="caption" color="textSecondary">
         {joinDetails(JOB_TYPE_LABELS[job.type], job.publishedAt && formatDaysAgo(job.publishedAt))}
       </Text>

@@ -10,6 +10,7 @@ export function SavedJobsScreen(): ReactElement {
   return (
     <Screen title="Saved jobs" query={query} scroll={false}>
       <JobList
+        hidesSavedTags
         query={query}
         empty={
           <EmptyState

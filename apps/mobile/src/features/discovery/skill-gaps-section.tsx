@@ -5,7 +5,7 @@ import { ListCard, ListRow } from '@/components/list-row';
 import { SectionHeader } from '@/components/section-header';
 import { Tag } from '@/components/tag';
 import { formatCount } from '@/lib/format-number';
-import { formatTrainingWeek } from './job-labels';
+import { formatTrainingWeek } from './format-training-week';
 import { useSkillGapsQuery } from './queries';
 
 /** The skills that would most raise the candidate's matches. Shows nothing until there is one to suggest. */

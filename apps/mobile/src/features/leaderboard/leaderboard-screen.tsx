@@ -8,16 +8,18 @@ import { EmptyState } from '@/components/empty-state';
 import { Column } from '@/components/layout';
 import { getVisibleData, QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
-import { Skeleton, SkeletonRows } from '@/components/skeleton';
+import { Skeleton, SkeletonPage } from '@/components/skeleton';
 import { useRefreshControl } from '@/components/use-refresh-control';
 import { TRACK_LABELS } from '@/lib/labels';
 import { radii, spacing, useIsTextLarge } from '@/theme';
-import { LeaderCardEnd, LeaderCardStart, LeaderRow, Podium, PODIUM_SIZE } from './leader-entries';
+import { LeaderCardEnd, LeaderCardStart, LeaderRow } from './leader-row';
 import { OwnRankCard, UnrankedCard } from './own-rank-card';
+import { Podium, PODIUM_SIZE } from './podium';
 import { PointsCard } from './points-card';
 import { useLeaderboardQuery, useRankSummaryQuery } from './queries';
 
 const BOARD_LABELS: Record<RankTrack, string> = { overall: 'Overall', ...TRACK_LABELS };
+const SUMMARY_HEIGHT = 176;
 const BOARDS = Object.keys(BOARD_LABELS) as RankTrack[];
 
 function RankSummary({ summary, track }: { summary: RankSummaryDto; track: RankTrack }): ReactElement {
@@ -47,20 +49,11 @@ export function LeaderboardScreen(): ReactElement {
   useFocusEffect(useCallback(() => void refetchRanks(), [refetchRanks]));
 
   const cardTop = podiumSize > 0 ? <Podium entries={entries.slice(0, podiumSize)} /> : <LeaderCardStart />;
-  const summarySkeleton = <Skeleton height={176} radius={radii.card} />;
   const header = (
-    <QueryView
-      query={leaderboardQuery}
-      skeleton={
-        <Column gap="md">
-          {summarySkeleton}
-          <SkeletonRows />
-        </Column>
-      }
-    >
+    <QueryView query={leaderboardQuery} skeleton={<SkeletonPage cardHeight={SUMMARY_HEIGHT} rowCount={6} />}>
       {() => (
         <Column gap="md">
-          <QueryView query={summaryQuery} compact skeleton={summarySkeleton}>
+          <QueryView query={summaryQuery} compact skeleton={<Skeleton height={SUMMARY_HEIGHT} radius={radii.card} />}>
             {(summary) => <RankSummary summary={summary} track={track} />}
           </QueryView>
           {entries.length > 0 ? (

@@ -22,7 +22,7 @@ interface QuestionViewProps {
 export function QuestionView({ question, track, answer, onAnswer }: QuestionViewProps): ReactElement {
   const styles = useStyles();
   return (
-    <Column gap="lg">
+    <Column gap="md">
       <Column gap="xs" style={styles.heading}>
         <Text variant="label" color="primary">
           {question.topic}
@@ -32,7 +32,7 @@ export function QuestionView({ question, track, answer, onAnswer }: QuestionView
         </InlineCodeText>
       </Column>
       {question.code ? <CodeBlock code={question.code} track={track} /> : null}
-      <Column gap="md" role="radiogroup" aria-label="Options">
+      <Column gap="sm" role="radiogroup" aria-label="Options">
         {question.options.map((option, index) => {
           const isSelected = index === answer;
           return (
@@ -62,8 +62,8 @@ export function QuestionView({ question, track, answer, onAnswer }: QuestionView
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  heading: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
-  option: { flexDirection: 'row', alignItems: 'center', minHeight: 64 },
+  heading: { paddingHorizontal: spacing.xs },
+  option: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingVertical: spacing.sm },
   letter: {
     alignItems: 'center',
     justifyContent: 'center',

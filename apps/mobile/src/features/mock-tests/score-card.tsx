@@ -2,9 +2,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { HeroCard } from '@/components/card';
 import { AdaptiveRow, Column } from '@/components/layout';
 import { ScoreRing } from '@/components/score-ring';
-import { Skeleton, SkeletonRows } from '@/components/skeleton';
+import { SkeletonPage } from '@/components/skeleton';
 import { Text } from '@/components/text';
-import { radii } from '@/theme';
 
 interface ScoreCardProps extends PropsWithChildren {
   /** Null before the first attempt. */
@@ -47,10 +46,5 @@ export function ScoreCard({ score, title, message, children }: ScoreCardProps): 
 
 /** The loading state of a page that opens with a `ScoreCard`. */
 export function ScoreCardSkeleton(): ReactElement {
-  return (
-    <Column gap="md">
-      <Skeleton height={136} radius={radii.card} />
-      <SkeletonRows count={4} />
-    </Column>
-  );
+  return <SkeletonPage cardHeight={136} />;
 }

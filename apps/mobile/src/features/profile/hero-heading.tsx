@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Column, Row } from '@/components/layout';
+import { AdaptiveRow, Column } from '@/components/layout';
 import { Text } from '@/components/text';
 import { createStyles, spacing } from '@/theme';
 
@@ -22,15 +22,15 @@ export function HeroHeading({
 }: PropsWithChildren<HeroHeadingProps>): ReactElement {
   const styles = useStyles();
   return (
-    <Row gap="md">
+    <AdaptiveRow gap="md">
       <View style={[styles.frame, { borderRadius: pictureRadius }]}>{picture}</View>
-      <Column flex gap="xxs" align="flex-start">
+      <Column flex gap="xxs">
         <Text variant={name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'} color="onHero" role="heading">
           {name}
         </Text>
         {children}
       </Column>
-    </Row>
+    </AdaptiveRow>
   );
 }
 

@@ -173,3 +173,13 @@ describe('the steps', () => {
     await waitFor(() => expect(screen.getByRole('button', { name: 'See my matches' })).toBeDisabled());
   });
 });
+
+it('offers common skills to a candidate who has none yet', async () => {
+  await renderSetup();
+  await typeText('Full name', 'Asha');
+  await pressButton('Continue');
+
+  await pressButton('Add Excel');
+
+  expect(screen.getByRole('button', { name: 'Remove Excel' })).toBeOnTheScreen();
+});

@@ -4,6 +4,8 @@ import { ChipField } from '@/components/chip-field';
 import { Sheet } from '@/components/sheet';
 import { CityField } from './city-field';
 
+export const MAX_CITY_FILTER_LENGTH = 100;
+
 const MAJOR_CITIES = [
   'Bengaluru',
   'Hyderabad',
@@ -45,6 +47,7 @@ export function CitySheet({ title, submitLabel, city = '', onChange, onClose }: 
       <CityField
         label="City"
         placeholder="Any city"
+        maxLength={MAX_CITY_FILTER_LENGTH}
         value={typedCity}
         onChange={setTypedCity}
         returnKeyType="search"

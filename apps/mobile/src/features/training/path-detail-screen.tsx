@@ -2,33 +2,22 @@ import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { TrainingPathDto } from '@/api/generated/api.schemas';
-import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
 import { HeroCard } from '@/components/card';
-import { useConfirm } from '@/components/confirm-dialog';
 import { IconText } from '@/components/icon-text';
-import { Column, Row } from '@/components/layout';
+import { Row } from '@/components/layout';
 import { ListCard } from '@/components/list-row';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
-import { Skeleton, SkeletonRows } from '@/components/skeleton';
+import { SkeletonPage } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { openPlans } from '@/navigation/navigation-ref';
 import type { ScreenProps } from '@/navigation/route-params';
-import { radii } from '@/theme';
+import { DropButton, EnrollButton } from './enrollment-buttons';
 import { MonthSection } from './month-section';
 import { formatProgress, PathProgress, WEEKS_PER_MONTH } from './path-progress';
-import { useDropPath, useEnrollInPath, useTrainingPathsQuery } from './queries';
+import { useTrainingPathsQuery } from './queries';
 import { UnavailableState } from './unavailable-state';
-
-function PathSkeleton(): ReactElement {
-  return (
-    <Column gap="md">
-      <Skeleton height={74} radius={radii.card} />
-      <SkeletonRows />
-    </Column>
-  );
-}
 
 function PathHero({ path }: { path: TrainingPathDto }): ReactElement {
   const isCompleted = path.enrollment?.state === 'completed';
@@ -78,43 +67,6 @@ function MonthList({ path, highlightedWeek, onHighlightLayout }: MonthListProps)
   );
 }
 
-function EnrollButton({ path }: { path: TrainingPathDto }): ReactElement {
-  const enroll = useEnrollInPath();
-  return (
-    <Button
-      label={path.enrollment ? 'Resume path' : 'Start this path'}
-      requiresNetwork
-      loading={enroll.isPending}
-      onPress={() => enroll.mutate(path.id)}
-    />
-  );
-}
-
-function DropButton({ path }: { path: TrainingPathDto }): ReactElement {
-  const drop = useDropPath();
-  const confirm = useConfirm();
-
-  async function confirmDrop(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: `Drop ${path.title}?`,
-      message: 'You keep your finished labs and your points, and you can resume any time.',
-      confirmLabel: 'Drop path',
-      destructive: true,
-    });
-    if (isConfirmed) drop.mutate(path.id);
-  }
-
-  return (
-    <Button
-      label="Drop this path"
-      variant="link"
-      requiresNetwork
-      loading={drop.isPending}
-      onPress={() => void confirmDrop()}
-    />
-  );
-}
-
 export function PathDetailScreen({ route }: ScreenProps<'PathDetail'>): ReactElement {
   const { track, week: linkedWeek } = route.params;
   const query = useTrainingPathsQuery();
@@ -142,7 +94,12 @@ export function PathDetailScreen({ route }: ScreenProps<'PathDetail'>): ReactEle
           : 'One lab a week is a guide. Go at your own pace.'
       }
     >
-      <QueryView query={query} skeleton={<PathSkeleton />} isEmpty={() => !path} empty={<UnavailableState />}>
+      <QueryView
+        query={query}
+        skeleton={<SkeletonPage cardHeight={74} rowCount={6} />}
+        isEmpty={() => !path}
+        empty={<UnavailableState />}
+      >
         {() =>
           path && (
             <>

@@ -3,6 +3,7 @@ import { ChipField } from '@/components/chip-field';
 import { FilterSheet } from '@/components/filter-sheet';
 import { SwitchRow } from '@/components/selection';
 import { CityField } from '@/features/skills/city-field';
+import { MAX_CITY_FILTER_LENGTH } from '@/features/skills/city-sheet';
 import { SALARY_OPTIONS, SORT_OPTIONS, TYPE_OPTIONS, type FeedFiltersProps } from './feed-filters';
 
 export function FeedFilterSheet({
@@ -17,6 +18,7 @@ export function FeedFilterSheet({
           <CityField
             label="City"
             placeholder="Any city"
+            maxLength={MAX_CITY_FILTER_LENGTH}
             value={draft.city ?? ''}
             onChange={(city) => updateDraft({ city })}
           />

@@ -55,10 +55,12 @@ export function HomeScreen(): ReactElement {
         onFilterPress={() => setIsFilterSheetOpen(true)}
       />
       <FilterChips filters={filters} onChange={setFilters} />
-      <SectionHeader
-        title={filters.sort === 'date' ? 'Newest jobs' : 'Best matches'}
-        trailing={totalCount ? formatCount(totalCount, 'job') : undefined}
-      />
+      {(query.isLoading || Boolean(totalCount)) && (
+        <SectionHeader
+          title={filters.sort === 'date' ? 'Newest jobs' : 'Best matches'}
+          trailing={totalCount ? formatCount(totalCount, 'job') : undefined}
+        />
+      )}
     </>
   );
 

@@ -4,7 +4,7 @@ import type { JobDetailDto, JobSummaryDto } from '@/api/generated/api.schemas';
 import { Button } from '@/components/button';
 import { formatDate } from '@/lib/format-date';
 import { STATUS_LABELS } from '@/lib/labels';
-import { openPlans } from '@/navigation/navigation-ref';
+import { openPlans, openTab } from '@/navigation/navigation-ref';
 
 /** A job from a cached list has only its summary. */
 type ApplicableJob = JobSummaryDto & Partial<Pick<JobDetailDto, 'application' | 'applicationQuota'>>;
@@ -14,7 +14,7 @@ export function getApplyNote(
   isOffline: boolean,
 ): string | undefined {
   if (application) return `Your application: ${STATUS_LABELS[application.status]}`;
-  if (state !== 'open') return 'This job no longer takes applications';
+  if (state !== 'open') return undefined;
   if (isOffline) return 'Reconnect to apply for this job';
   if (!quota?.limit) return undefined;
   if (quota.remaining === 0 && quota.resetsAt) return `No free applications left until ${formatDate(quota.resetsAt)}`;
@@ -36,14 +36,8 @@ export function ApplyButton({
       />
     );
   }
-  return (
-    <Button
-      label="Apply"
-      requiresNetwork
-      disabled={state !== 'open'}
-      onPress={() =>
-        applicationQuota?.remaining === 0 ? openPlans('applications') : navigation.navigate('Apply', { jobId: id })
-      }
-    />
-  );
+  if (state !== 'open') return <Button variant="secondary" label="See more jobs" onPress={() => openTab('Home')} />;
+  if (applicationQuota?.remaining === 0)
+    return <Button label="Upgrade to apply" onPress={() => openPlans('applications')} />;
+  return <Button label="Apply" requiresNetwork onPress={() => navigation.navigate('Apply', { jobId: id })} />;
 }

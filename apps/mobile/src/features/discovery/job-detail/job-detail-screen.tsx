@@ -4,7 +4,7 @@ import { Callout } from '@/components/callout';
 import { IconButton } from '@/components/icon-button';
 import { getVisibleData, QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
-import { SkeletonCards } from '@/components/skeleton';
+import { SkeletonPage, SkeletonRows } from '@/components/skeleton';
 import { isRejectedRequest } from '@/lib/errors';
 import { useIsOffline } from '@/lib/use-is-offline';
 import type { ScreenProps } from '@/navigation/route-params';
@@ -59,7 +59,11 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>): ReactEleme
       {preview && isOffline ? (
         <Callout icon="cloud-offline-outline" tone="neutral" title="The description loads when you reconnect" />
       ) : (
-        <QueryView query={query} compact={Boolean(preview)} skeleton={<SkeletonCards count={preview ? 1 : 3} />}>
+        <QueryView
+          query={query}
+          compact={Boolean(preview)}
+          skeleton={preview ? <SkeletonRows count={2} /> : <SkeletonPage cardHeight={150} />}
+        >
           {(loadedJob) => <JobContent job={loadedJob} />}
         </QueryView>
       )}

@@ -8,7 +8,7 @@ import { ScoreRing } from '@/components/score-ring';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { getMatchLabel } from '@/lib/labels';
-import { formatTrainingWeek } from '../job-labels';
+import { formatTrainingWeek } from '../format-training-week';
 
 function MissingSkills({ skills }: { skills: MissingSkillDto[] }): ReactElement {
   const navigation = useNavigation();

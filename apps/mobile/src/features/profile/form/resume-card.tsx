@@ -10,7 +10,7 @@ import { Text } from '@/components/text';
 import { FileField } from '@/features/uploads/file-field';
 import { formatFileSize } from '@/lib/format-number';
 import { joinDetails } from '@/lib/labels';
-import { MAX_RESUME_MEGABYTES, type ResumeUpload } from '../queries';
+import { MAX_RESUME_MEGABYTES, type ResumeUpload } from './use-resume-upload';
 
 function FileName({ children }: { children: string }): ReactElement {
   return (

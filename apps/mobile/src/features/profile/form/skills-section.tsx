@@ -13,6 +13,17 @@ import { SkillsField } from '@/features/skills/skills-field';
 import type { ProfileEditor } from './use-profile-editor';
 
 const MAX_RELATED_SKILL_COUNT = 6;
+const COMMON_SKILLS = [
+  'Excel',
+  'Communication',
+  'Python',
+  'Java',
+  'SQL',
+  'Tally',
+  'AutoCAD',
+  'Digital Marketing',
+  'Sales',
+];
 
 function SkillSuggestions({
   label,
@@ -75,6 +86,13 @@ export function SkillsSection({ editor: { form, autofill, skillsFieldRef } }: { 
         />
       </Card>
       <SkillSuggestions label="Also in your résumé" names={resumeSkills} onAdd={addSkill} />
+      {skills.length === 0 && (
+        <SkillSuggestions
+          label="Common skills"
+          names={COMMON_SKILLS.filter((name) => !resumeSkills.includes(name))}
+          onAdd={addSkill}
+        />
+      )}
       {skills.length < saveProfileBodySkillsMax && (
         <SkillSuggestions
           label="Often listed with these"

@@ -6,9 +6,10 @@ import { saveProfile } from '@/api/generated/profiles';
 import { queryClient } from '@/api/query-client';
 import { useFormMutation } from '@/api/use-form-mutation';
 import type { SkillsFieldHandle } from '@/features/skills/skills-field';
-import { PROFILE_KEY, type ResumeUpload, useResumeUpload } from '../queries';
+import { PROFILE_KEY } from '../queries';
 import { type Autofill, AUTOFILL_FIELDS, createAutofill } from './autofill';
 import { getProfileValues, PROFILE_SCHEMA, type ProfileValues } from './profile-values';
+import { useResumeUpload, type ResumeUpload } from './use-resume-upload';
 
 export interface ProfileEditor {
   profile: ProfileDto;

@@ -39,7 +39,11 @@ export function ProfileHero({ profile }: { profile: ProfileDto }): ReactElement 
     <HeroCard>
       <HeroHeading name={name} picture={<Avatar name={name} size={HERO_PICTURE_SIZE} />} pictureRadius={radii.pill}>
         {details ? <Text color="onHeroSecondary">{details}</Text> : null}
-        {plan === 'pro' && <ProBadge />}
+        {plan === 'pro' && (
+          <Row>
+            <ProBadge />
+          </Row>
+        )}
       </HeroHeading>
       {degree || college ? (
         <Column gap="xs">
@@ -56,14 +60,15 @@ export function ProfileHero({ profile }: { profile: ProfileDto }): ReactElement 
         </Column>
       ) : null}
       <Divider color="heroRaised" />
-      <Row wrap align="flex-start">
+      <Row wrap gap="lg" align="flex-start">
         <Statistic
           label="Rank"
           value={rankSummary && (standing ? `#${formatNumber(standing.rank)}` : 'Unranked')}
           color="accent"
         />
         <Statistic label="Rank points" value={rankSummary && formatNumber(standing?.points ?? 0)} color="accent" />
-        <Statistic label="Complete" value={`${completionPercent}%`} color="brandMint" />
+        {/* An incomplete profile has a card of its own. */}
+        {profile.complete && <Statistic label="Complete" value={`${completionPercent}%`} color="brandMint" />}
       </Row>
     </HeroCard>
   );

@@ -6,11 +6,12 @@ import { Button } from '@/components/button';
 import { ListCard } from '@/components/list-row';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
-import { SkeletonCards } from '@/components/skeleton';
+import { SkeletonPage } from '@/components/skeleton';
 import { AccountLinks } from '../account-links';
 import { useProfileQuery } from '../queries';
 import { ResumeRow } from '../resume-row';
-import { AboutCard, CompletionCard } from './profile-details';
+import { AboutCard } from './about-card';
+import { CompletionCard } from './completion-card';
 import { ProfileHero } from './profile-hero';
 import { TestScoresCard, WorkStyleCard } from './score-cards';
 
@@ -35,7 +36,7 @@ export function ProfileScreen(): ReactElement {
         />
       }
     >
-      <QueryView query={query} skeleton={<SkeletonCards count={2} />} compact>
+      <QueryView query={query} skeleton={<SkeletonPage cardHeight={214} rowCount={2} />} compact>
         {(profile) => (
           <>
             <ProfileHero profile={profile} />

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import type { ProfileDto } from '@/api/generated/api.schemas';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { Column, Row } from '@/components/layout';
+import { AdaptiveRow, Column } from '@/components/layout';
 import { ScoreRing } from '@/components/score-ring';
-import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { describeMissingFields } from '../missing-fields';
 
@@ -17,7 +16,7 @@ export function CompletionCard({
 }): ReactElement {
   return (
     <Card>
-      <Row gap="md">
+      <AdaptiveRow gap="md">
         <ScoreRing
           value={completionPercent}
           label={`Profile ${completionPercent}% complete`}
@@ -30,27 +29,8 @@ export function CompletionCard({
             Add your {describeMissingFields(missingFields)}.
           </Text>
         </Column>
-      </Row>
+      </AdaptiveRow>
       <Button variant="primary" size="medium" label="Finish profile" onPress={onEditPress} />
-    </Card>
-  );
-}
-
-export function AboutCard({ profile: { bio, skills } }: { profile: ProfileDto }): ReactElement | null {
-  if (!bio && skills.length === 0) return null;
-  return (
-    <Card>
-      <Text variant="subheading" role="heading">
-        {bio ? 'About' : 'Skills'}
-      </Text>
-      {bio ? <Text>{bio}</Text> : null}
-      {skills.length > 0 && (
-        <Row wrap>
-          {skills.map((skill) => (
-            <Tag key={skill} label={skill} />
-          ))}
-        </Row>
-      )}
     </Card>
   );
 }
