@@ -1,4 +1,5 @@
 import { AppModule } from './app.module.js';
+import { CandidateIndexService } from './candidate-search/candidate-index.service.js';
 import { listenOnPort } from './common/listen.js';
 import { JsonLogger } from './common/logging.js';
 import { runEntryPoint } from './common/startup-error.js';
@@ -16,7 +17,7 @@ await runEntryPoint(async () => {
   const app = await createHttpApp(AppModule.register(createDependencies(config)), logger);
   app.enableShutdownHooks(undefined, { useProcessExit: true });
   if (config.METRICS_PORT) await startMetricsServer(app, config.METRICS_PORT, config.METRICS_HOST);
-  await app.get(OpenJobsService).preloadIndex();
+  await Promise.all([app.get(OpenJobsService).preloadIndex(), app.get(CandidateIndexService).getIndex()]);
   await listenOnPort(app, config.PORT, 'PORT');
   app.get(TaskWorker).start();
   logger.info(`Listening on port ${config.PORT}`);

@@ -3,30 +3,42 @@ import type { EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { queryPrepared } from '../database/query-prepared.js';
 import { buildMatchCandidateSql } from './match-candidate-sql.js';
-import type { JobTable } from './scoring/job-table.js';
+import type { CandidateTable } from './scoring/candidate-analysis.js';
+import type { Features } from './scoring/feature-table.js';
+import type { JobAttributes, JobTable } from './scoring/job-analysis.js';
 import type { MatchCandidate, MatchJob } from './scoring/match-inputs.js';
-import { createJobTable, type MatchResult, MatchScorer } from './scoring/match-scorer.js';
+import type { MatchResult } from './scoring/match-reason.js';
+import { createJobTable, MatchScorer } from './scoring/match-scorer.js';
+import { RowScorer, type ScorerOptions } from './scoring/row-scorer.js';
 
 export interface MatchInputs {
   job: MatchJob;
   candidate: MatchCandidate;
 }
 
+/** An SQL expression for a `MatchJob` as JSON, in a query that reads `jobs`. */
+export const MATCH_JOB_SQL = `json_build_object(
+  'title', jobs.title, 'description', jobs.description, 'location', jobs.location, 'remote', jobs.remote, 'skills', jobs.skills
+)`;
+
 /** Selects `MatchInputs` in a query that reads `jobs`. `candidateId` is an SQL expression. */
 export function buildMatchInputsSql(candidateId: string): string {
-  return `json_build_object(
-      'title', jobs.title, 'description', jobs.description, 'location', jobs.location, 'remote', jobs.remote, 'skills', jobs.skills
-    ) AS job, ${buildMatchCandidateSql(candidateId)} AS candidate`;
+  return `${MATCH_JOB_SQL} AS job, ${buildMatchCandidateSql(candidateId)} AS candidate`;
 }
 
 @Injectable()
 export class MatchingService {
   private readonly logger = new Logger(MatchingService.name);
+  private readonly scorerOptions: ScorerOptions = { onFitError: (error) => this.logger.error(error) };
 
   constructor(private readonly clock: Clock) {}
 
   createScorer(candidate: MatchCandidate, jobs: JobTable): MatchScorer {
-    return new MatchScorer(candidate, jobs, { onFitError: (error) => this.logger.error(error) });
+    return new MatchScorer(candidate, jobs, this.scorerOptions);
+  }
+
+  createCandidatesScorer(job: Features<JobAttributes>, candidates: CandidateTable): RowScorer {
+    return RowScorer.createForCandidates(job, candidates, this.scorerOptions);
   }
 
   /** Returns the candidate's match for each of `jobs`, in their order. */

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { recordCandidateChange } from '../candidate-search/candidate-changes.js';
 import { getCalendarYear } from '../common/calendar.js';
 import { Clock } from '../common/clock.js';
 import { ValidationError } from '../common/errors/api-error.js';
@@ -58,6 +59,7 @@ export class ProfilesService {
         cityKeys: getCityKeys(city),
         skillKeys: skills.map(getSkillKey),
       });
+      await recordCandidateChange(manager, userId);
       await this.taskQueue.enqueueUnique(manager, 'recompute-candidate-matches', { candidateId: userId });
       return this.toProfileDto(profile);
     });

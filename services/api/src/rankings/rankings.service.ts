@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
+import { recordCandidateChange } from '../candidate-search/candidate-changes.js';
 import { Clock } from '../common/clock.js';
 import { queryPrepared } from '../database/query-prepared.js';
 import { EXPECTED_STANDINGS_SQL } from './rank-points.js';
@@ -26,6 +27,7 @@ export class RankingsService {
    * lock and calls this last: it locks counter rows that every candidate shares.
    */
   async refreshPoints(manager: EntityManager, candidateId: string): Promise<RankChange> {
+    await recordCandidateChange(manager, candidateId);
     // All parts of one statement read the same snapshot, so the final SELECT sees the standings before the change.
     const [previous] = await queryPrepared<{ points: number; rank: number | null }>(
       manager,
@@ -51,6 +53,7 @@ export class RankingsService {
 
   /** Takes the candidate off every leaderboard. The same locking rules apply as for `refreshPoints`. */
   async removeCandidate(manager: EntityManager, candidateId: string): Promise<void> {
+    await recordCandidateChange(manager, candidateId);
     await queryPrepared(
       manager,
       `WITH removed AS (DELETE FROM rank_standings WHERE candidate_id = $1 RETURNING track, points, reached_at)

@@ -6,7 +6,6 @@ export const RATE_LIMITS = {
   loginLinksPerAddress: { maxCount: 2500, windowSeconds: 15 * MINUTE_SECONDS },
   loginAttemptsPerAddress: { maxCount: 5000, windowSeconds: 15 * MINUTE_SECONDS },
   jobsPerRecruiter: { maxCount: 2000, windowSeconds: 24 * 60 * MINUTE_SECONDS },
-  matchSearchesPerRecruiter: { maxCount: 60, windowSeconds: MINUTE_SECONDS },
   reportsPerCandidate: { maxCount: 20, windowSeconds: 60 * MINUTE_SECONDS },
   receiptsPerUser: { maxCount: 10, windowSeconds: 15 * MINUTE_SECONDS },
   deletionRequestsPerEmail: { maxCount: 3, windowSeconds: 60 * MINUTE_SECONDS },

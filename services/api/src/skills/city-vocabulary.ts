@@ -16,6 +16,8 @@ const LOCATION_SEPARATOR_PATTERN = /[,;/|&\n]| - | and | or /i;
 const STATE_INDEX = new TermIndex(readVocabularyFile<string>('states.json'), (state) => [state]);
 const CITIES = readVocabularyFile<City>('cities.json');
 const CITY_INDEX = new TermIndex(CITIES, (city) => [city.name, ...(city.aliases ?? [])]);
+// Most stored locations are one canonical name, which needs no parsing.
+const KEYS_BY_NAME = new Map(CITIES.map(({ name }) => [name, parseCityKeys(name)]));
 
 /** Returns the canonical name of a known city. */
 export function findCity(input: string): string | undefined {
@@ -36,11 +38,7 @@ function getCityNames(locationPart: string): string[] {
   ]);
 }
 
-/**
- * Returns a comparison key for each city of `location`, such as "Noida (Sector 16), Pune". A region stands for all
- * of its cities. Two locations match when they share a key.
- */
-export function getCityKeys(location: string): string[] {
+function parseCityKeys(location: string): string[] {
   const names = location
     .replace(LOCALITY_PATTERN, ' ')
     .split(LOCATION_SEPARATOR_PATTERN)
@@ -50,6 +48,14 @@ export function getCityKeys(location: string): string[] {
     (locality) => CITY_INDEX.findEntry(locality)?.name ?? [],
   );
   return [...new Set([...names, ...localityNames].filter(Boolean).map((name) => name.toLowerCase()))];
+}
+
+/**
+ * Returns a comparison key for each city of `location`, such as "Noida (Sector 16), Pune". A region stands for all
+ * of its cities. Two locations match when they share a key.
+ */
+export function getCityKeys(location: string): string[] {
+  return KEYS_BY_NAME.get(location)?.slice() ?? parseCityKeys(location);
 }
 
 export function suggestCities(prefix: string): string[] {

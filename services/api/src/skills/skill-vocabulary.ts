@@ -40,24 +40,31 @@ function sortByDependentCount(skills: readonly Skill[]): Skill[] {
 
 const SKILL_INDEX = new TermIndex(sortByDependentCount(SKILLS), (skill) => [skill.name, ...(skill.aliases ?? [])]);
 // Stored skills are canonical, so most lookups need no parsing.
-const SKILLS_BY_KEY = new Map(SKILLS.map((skill) => [skill.name.toLowerCase(), skill]));
+const KEYS_BY_NAME = new Map(SKILLS.map(({ name }) => [name, name.toLowerCase()]));
+const SKILLS_BY_NAME_OR_KEY = new Map(
+  SKILLS.flatMap((skill) => [
+    [skill.name, skill],
+    [skill.name.toLowerCase(), skill],
+  ]),
+);
 const AMBIGUOUS_KEYS = new Set(SKILLS.flatMap((skill) => skill.ambiguousTerms ?? []).map(getTermKey));
 
 export function findSkill(name: string): Skill | undefined {
   return (
-    SKILLS_BY_KEY.get(name.toLowerCase()) ??
+    SKILLS_BY_NAME_OR_KEY.get(name) ??
     SKILL_INDEX.findEntry(name) ??
     SKILL_INDEX.findEntry(collapseWhitespace(name).replace(QUALIFIER_PATTERN, ''))
   );
 }
 
-function getCanonicalName(name: string): string {
+/** An unknown skill stays as typed. */
+export function getCanonicalName(name: string): string {
   return findSkill(name)?.name ?? collapseWhitespace(name);
 }
 
 /** Returns the key by which skills compare: the canonical name, or an unknown skill as typed, in lower case. */
 export function getSkillKey(name: string): string {
-  return getCanonicalName(name).toLowerCase();
+  return KEYS_BY_NAME.get(name) ?? getCanonicalName(name).toLowerCase();
 }
 
 /** Splits pasted lists and returns canonical names without duplicates; an unknown skill stays as typed. */

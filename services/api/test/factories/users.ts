@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Disk } from 'flydrive';
 import { AuthService } from '../../src/auth/auth.service.js';
 import type { Plan, Role } from '../../src/common/enums.js';
+import { recordCandidateChange } from '../../src/candidate-search/candidate-changes.js';
 import { CandidateProfile, Company, Entitlement, User } from '../../src/database/entities/index.js';
 import { getCityKeys } from '../../src/skills/city-vocabulary.js';
 import { getSkillKey } from '../../src/skills/skill-vocabulary.js';
@@ -61,6 +62,7 @@ export async function createCandidate(
     complete: true,
     ...profile,
   });
+  await recordCandidateChange(server.manager, user.id);
   return user;
 }
 

@@ -68,7 +68,7 @@ describe('GET /matches', () => {
       const { client } = await createCandidate(server, profile);
       const expected = jobs
         .map((job) => ({ job, ...computeMatch({ ...profile, testScores: {}, labCounts: {} }, job) }))
-        .sort((a, b) => b.score - a.score || b.job.publishedAt - a.job.publishedAt || (a.job.id < b.job.id ? 1 : -1))
+        .sort((a, b) => b.score - a.score || b.job.publishedAt - a.job.publishedAt || (a.job.id < b.job.id ? -1 : 1))
         .map(({ job, score, reason }) => ({ job: { id: job.id }, score, reason }));
 
       expect(await listAllMatches(client, { limit: 7 })).toMatchObject(expected);

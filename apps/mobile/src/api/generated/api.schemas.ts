@@ -1536,8 +1536,6 @@ export interface CandidateResultPageDto {
   items: CandidateResultDto[];
   /** @nullable */
   nextCursor: string | null;
-  /** False when a sort by match reached its limit while an unscored candidate could still belong on the page. */
-  exhaustive: boolean;
 }
 
 export interface InviteCandidateDto {

@@ -83,13 +83,7 @@ export class CandidateResultDto {
   appliedJobIds: string[];
 }
 
-export class CandidateResultPageDto extends createPageDto(CandidateResultDto) {
-  @ApiProperty({
-    description:
-      'False when a sort by match reached its limit while an unscored candidate could still belong on the page.',
-  })
-  exhaustive: boolean;
-}
+export class CandidateResultPageDto extends createPageDto(CandidateResultDto) {}
 
 export class InviteCandidateDto {
   @UuidField()

@@ -1,9 +1,7 @@
-import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
 import { User } from './user.entity.js';
 
 @Entity('candidate_profiles')
-@Index('candidate_profiles_search_skills', { synchronize: false })
-@Index('candidate_profiles_search_cities', { synchronize: false })
 export class CandidateProfile {
   @PrimaryColumn('uuid')
   @ForeignKey(() => User, { onDelete: 'CASCADE' })

@@ -1,6 +1,7 @@
 export { ActivationCode } from './activation-code.entity.js';
 export { Application } from './application.entity.js';
 export { AssessmentAttempt } from './assessment-attempt.entity.js';
+export { CandidateChange } from './candidate-change.entity.js';
 export { CandidateProfile } from './candidate-profile.entity.js';
 export { Company } from './company.entity.js';
 export { Device } from './device.entity.js';

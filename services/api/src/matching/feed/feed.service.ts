@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { z } from 'zod';
 import { NotFoundError } from '../../common/errors/api-error.js';
 import { createPage, decodeCursor, type PageQueryDto } from '../../common/pagination.js';
 import { Company } from '../../database/entities/index.js';
@@ -11,10 +10,10 @@ import type { MatchDto, MatchedJobDto, MatchPageDto, MatchQueryDto, MatchSort } 
 import type { SkillGapDto, SkillGapListDto } from '../dto/missing-skill.dto.js';
 import { buildMatchCandidateSql } from '../match-candidate-sql.js';
 import { MatchingService } from '../matching.service.js';
-import type { JobTable } from '../scoring/job-table.js';
+import type { JobTable } from '../scoring/job-analysis.js';
 import type { MatchCandidate } from '../scoring/match-inputs.js';
+import { getRankCursorKey, RANK_CURSOR_SCHEMA, rankRows } from '../scoring/row-ranking.js';
 import { buildTrainingWeeksSql, findTrainingWeek, type SkillTrainingWeekRow } from '../training-weeks-sql.js';
-import { rankJobs } from './job-ranking.js';
 import type { JobFilter, OpenJobIndex } from './open-job-index.js';
 import { OpenJobsService } from './open-jobs.service.js';
 import { rankMissingSkills, type SkillDemand } from './skill-gaps.js';
@@ -26,9 +25,6 @@ interface FeedInputs {
   index: OpenJobIndex;
 }
 
-const CURSOR_SCHEMA = z
-  .tuple([z.int(), z.int(), z.uuid()])
-  .transform(([score, publishTime, jobId]) => ({ score, publishTime, jobId }));
 const SKILL_GAP_COUNT = 3;
 const SKILL_GAP_MATCH_COUNT = 100;
 
@@ -55,9 +51,9 @@ export class FeedService {
   async listSkillGaps(candidateId: string): Promise<SkillGapListDto> {
     const { candidate, hiddenCompanyIds, index } = await this.loadInputs(candidateId);
     if (candidate.skills.length === 0) return { items: [] };
-    const scorer = this.matchingService.createScorer(candidate, index.table);
+    const { rowScorer } = this.matchingService.createScorer(candidate, index.table);
     const rows = index.findRows({ excludedCompanyIds: hiddenCompanyIds });
-    const bestMatches = rankJobs(index, rows, { scorer, count: SKILL_GAP_MATCH_COUNT });
+    const bestMatches = rankRows(index.rows, rows, { scorer: rowScorer, count: SKILL_GAP_MATCH_COUNT });
     const gaps = rankMissingSkills(candidate.skills, bestMatches, index.table)
       .slice(0, SKILL_GAP_COUNT)
       .map((demand) => this.measureSkillGap(candidate, demand, index.table));
@@ -73,8 +69,11 @@ export class FeedService {
     { name, jobs }: SkillDemand,
     table: JobTable,
   ): Omit<SkillGapDto, 'trainingWeek'> {
-    const scorer = this.matchingService.createScorer({ ...candidate, skills: [...candidate.skills, name] }, table);
-    const totalGain = jobs.reduce((total, job) => total + scorer.getScore(job.row) - job.score, 0);
+    const { rowScorer } = this.matchingService.createScorer(
+      { ...candidate, skills: [...candidate.skills, name] },
+      table,
+    );
+    const totalGain = jobs.reduce((total, job) => total + rowScorer.getScore(job.row) - job.score, 0);
     return { name, jobCount: jobs.length, scoreGain: Math.round(totalGain / jobs.length) };
   }
 
@@ -98,16 +97,16 @@ export class FeedService {
     { cursor, limit }: PageQueryDto,
   ): Promise<MatchPageDto> {
     const { candidateId, candidate, index } = inputs;
-    const after = decodeCursor(cursor, CURSOR_SCHEMA);
+    const after = decodeCursor(cursor, RANK_CURSOR_SCHEMA);
     const scorer = this.matchingService.createScorer(candidate, index.table);
     const rows = index.findRows(filter);
-    const rankedJobs = rankJobs(index, rows, {
-      scorer: sort === 'match' ? scorer : undefined,
+    const rankedJobs = rankRows(index.rows, rows, {
+      scorer: sort === 'match' ? scorer.rowScorer : undefined,
       count: limit + 1,
       after,
     });
-    const { items, nextCursor } = createPage(rankedJobs, limit, (job) => [job.score, job.publishTime, job.jobId]);
-    const matches = items.map(({ jobId, row }) => ({ jobId, ...scorer.getResult(row) }));
+    const { items, nextCursor } = createPage(rankedJobs, limit, getRankCursorKey);
+    const matches = items.map(({ id, row }) => ({ jobId: id, ...scorer.getResult(row) }));
     return { items: await this.attachJobs(candidateId, matches), nextCursor, totalCount: rows.length };
   }
 

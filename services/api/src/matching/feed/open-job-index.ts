@@ -1,8 +1,10 @@
 import type { JobType } from '../../common/enums.js';
 import type { JobRow } from '../../jobs/job-rows.js';
 import { getCityKeys } from '../../skills/city-vocabulary.js';
+import { FeatureTable } from '../scoring/feature-table.js';
 import { InvertedIndex } from '../scoring/inverted-index.js';
-import { Column, JobTable } from '../scoring/job-table.js';
+import { analyzeJob, type JobTable } from '../scoring/job-analysis.js';
+import { RowSet, type RowTest } from '../scoring/row-set.js';
 import { JobSearchIndex } from './job-search-index.js';
 
 export interface JobFilter {
@@ -17,43 +19,27 @@ export interface JobFilter {
   excludedCompanyIds?: string[];
 }
 
-type RowTest = (row: number) => boolean;
-
 const MONTHS_PER_YEAR = 12;
 
 function getYearlySalary({ type, salaryMin, salaryMax }: JobRow): number {
   return (salaryMax ?? salaryMin ?? 0) * (type === 'internship' ? MONTHS_PER_YEAR : 1);
 }
 
-function createKeyTest(index: InvertedIndex, keys: string[], expectsKey: boolean): RowTest {
-  const keyCounts = index.countKeys(keys);
-  return (row) => keyCounts[row] > 0 === expectsKey;
-}
-
 /** The open jobs in memory, as columns by row. It holds what filters and scores need, and no text for display. */
 export class OpenJobIndex {
-  readonly table = new JobTable();
-  readonly jobIds: string[] = [];
-  readonly publishTimes: number[] = [];
+  /** The tie-breaker is the time of publication. */
+  readonly rows = new RowSet();
+  readonly table: JobTable = new FeatureTable();
 
   private readonly searchIndex = new JobSearchIndex();
   private readonly companies = new InvertedIndex();
-  private readonly types = new InvertedIndex();
+  private readonly types: JobType[] = [];
   private readonly yearlySalaries: number[] = [];
-  private readonly openFlags: boolean[] = [];
-  private readonly rowsByJobId = new Map<string, number>();
-  private readonly freeRows: number[] = [];
-  private openRows: number[] | undefined;
-
-  get jobCount(): number {
-    return this.rowsByJobId.size;
-  }
 
   /** Adds or replaces an open job, and removes any other. */
   applyChange(job: JobRow): void {
-    this.openRows = undefined;
     if (job.state === 'open') this.setJob(job);
-    else this.removeJob(job.id);
+    else this.rows.removeRow(job.id);
   }
 
   /** Returns the rows of the open jobs that pass `filter`. */
@@ -63,41 +49,30 @@ export class OpenJobIndex {
 
   /** A company and a search text are looked up, which spares the other filters most rows. */
   private findOpenRows({ companyId, query }: JobFilter): readonly number[] {
-    const isOpen: RowTest = (row) => this.openFlags[row];
-    if (companyId) return this.companies.getRows(companyId).filter(isOpen);
-    if (query) return this.searchIndex.findRows(query).filter(isOpen);
-    return (this.openRows ??= [...this.openFlags.keys()].filter(isOpen));
+    if (companyId) return this.companies.getRows(companyId).filter(this.rows.isUsed);
+    if (query) return this.searchIndex.findRows(query).filter(this.rows.isUsed);
+    return this.rows.getAllRows();
   }
 
   private createRowTests({ city, type, remote, minSalary, excludedCompanyIds }: JobFilter): RowTest[] {
     const tests: RowTest[] = [];
-    if (city) tests.push(createKeyTest(this.table.cities, getCityKeys(city), true));
-    if (type) tests.push(createKeyTest(this.types, [type], true));
-    if (remote !== undefined) tests.push((row) => this.table.getCell(row, Column.remote) === Number(remote));
+    if (city) tests.push(this.table.cities.createAnyKeyTest(getCityKeys(city)));
+    if (type) tests.push((row) => this.types[row] === type);
+    if (remote !== undefined) tests.push((row) => this.table.attributes[row].remote === remote);
     if (minSalary) tests.push((row) => this.yearlySalaries[row] >= minSalary);
-    if (excludedCompanyIds?.length) tests.push(createKeyTest(this.companies, excludedCompanyIds, false));
+    if (excludedCompanyIds?.length) {
+      const isExcluded = this.companies.createAnyKeyTest(excludedCompanyIds);
+      tests.push((row) => !isExcluded(row));
+    }
     return tests;
   }
 
   private setJob(job: JobRow): void {
-    const row = this.rowsByJobId.get(job.id) ?? this.freeRows.pop() ?? this.jobIds.length;
-    this.rowsByJobId.set(job.id, row);
-    this.table.setRow(row, job);
+    const row = this.rows.addRow(job.id, (job.publishedAt ?? job.createdAt).getTime());
+    this.table.setRow(row, analyzeJob(job));
     this.searchIndex.setRow(row, job);
     this.companies.setKeys(row, [job.companyId]);
-    this.types.setKeys(row, [job.type]);
-    this.jobIds[row] = job.id;
-    this.publishTimes[row] = (job.publishedAt ?? job.createdAt).getTime();
+    this.types[row] = job.type;
     this.yearlySalaries[row] = getYearlySalary(job);
-    this.openFlags[row] = true;
-  }
-
-  /** The row keeps its features until another job reuses it. */
-  private removeJob(jobId: string): void {
-    const row = this.rowsByJobId.get(jobId);
-    if (row === undefined) return;
-    this.rowsByJobId.delete(jobId);
-    this.openFlags[row] = false;
-    this.freeRows.push(row);
   }
 }

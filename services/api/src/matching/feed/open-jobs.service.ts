@@ -34,7 +34,7 @@ export class OpenJobsService {
   }
 
   private async loadChanges(revision: number): Promise<void> {
-    const needsRemovals = this.index.jobCount > 0;
+    const needsRemovals = this.index.rows.size > 0;
     let position = { revision: this.loadedRevision + 1, id: NIL_UUID };
     let jobs: (JobRow & { revision: number })[];
     do {

@@ -1,19 +1,19 @@
 import { getImpliedSkills } from '../../skills/skill-relations.js';
 import { canonicalizeSkills, findSkill } from '../../skills/skill-vocabulary.js';
-import type { JobTable } from '../scoring/job-table.js';
-import type { RankedJob } from './job-ranking.js';
+import type { JobTable } from '../scoring/job-analysis.js';
+import type { RankedRow } from '../scoring/row-ranking.js';
 
 export interface SkillDemand {
   name: string;
   /** The matches that ask for the skill. */
-  jobs: RankedJob[];
+  jobs: RankedRow[];
 }
 
 /**
  * Ranks the specific skills that `bestMatches` ask for and the candidate lacks. A skill counts by the share of each
  * job's skills that it would add, and for more where the match is already good.
  */
-export function rankMissingSkills(ownSkills: string[], bestMatches: RankedJob[], table: JobTable): SkillDemand[] {
+export function rankMissingSkills(ownSkills: string[], bestMatches: RankedRow[], table: JobTable): SkillDemand[] {
   const ownNames = canonicalizeSkills(ownSkills);
   const knownNames = new Set([...ownNames, ...ownNames.flatMap(getImpliedSkills)]);
   const demands = new Map<string, SkillDemand & { value: number }>();

@@ -1,36 +1,44 @@
 import { getImpliedSkills, getRelatedSkills } from '../../skills/skill-relations.js';
 import { findSkill } from '../../skills/skill-vocabulary.js';
-import type { CandidateAnalysis } from './candidate-analysis.js';
-import type { Wording } from './fit-function.js';
-import { Column, type JobTable } from './job-table.js';
-import type { MatchCandidate } from './match-inputs.js';
+import type { CandidateFacts } from './candidate-facts.js';
 import { ROLES } from './role-vocabulary.js';
 
-interface EvidenceContext {
-  candidate: MatchCandidate;
-  analysis: CandidateAnalysis;
-  jobs: JobTable;
-  row: number;
+/** One statement in two wordings: to the candidate, and to a recruiter about the candidate. */
+export interface Wording {
+  candidate: string;
+  recruiter: string;
+}
+
+interface JobFacts {
+  skillKeys: string[];
+  mainRole: number | undefined;
   isInHomeCity: boolean;
 }
 
 const MIN_QUOTED_TEST_SCORE = 50;
-const MIN_QUOTED_ROLE_SHARE = 50;
 const MIN_QUOTED_ROLE_EVIDENCE = 0.55;
+const SKILL_RELATIONS = [
+  { getSkills: getImpliedSkills, verb: 'involves' },
+  { getSkills: getRelatedSkills, verb: 'is close to' },
+];
+const ROLE_SOURCES = [
+  { source: 'degreeRoles', subject: 'degree suits' },
+  { source: 'skillRoles', subject: 'skills suit' },
+  { source: 'bioRoles', subject: 'bio points to' },
+] as const;
 
-function getSpecificJobSkills({ jobs, row }: EvidenceContext): string[] {
-  return jobs.skills.getKeys(row).flatMap((key) => {
-    const skill = findSkill(key);
-    return skill && !skill.generic ? [skill.name] : [];
-  });
+function getSpecificSkills(skillKeys: string[]): string[] {
+  return skillKeys
+    .map(findSkill)
+    .filter((skill) => skill !== undefined)
+    .filter((skill) => !skill.generic)
+    .map((skill) => skill.name);
 }
 
-function findTrackEvidence({ analysis }: EvidenceContext, jobSkills: string[]): Wording | undefined {
-  const usedSkills = new Set([...jobSkills, ...jobSkills.flatMap(getImpliedSkills)]);
-  const results = analysis.trackResults
-    .filter(({ skills }) => skills.some((name) => usedSkills.has(name)))
-    .sort((left, right) => right.proof - left.proof);
-  for (const { label, testScore, labCount } of results) {
+function findTrackEvidence({ trackResults }: CandidateFacts, jobSkills: string[]): Wording | undefined {
+  for (const { label, skills, testScore, labCount } of trackResults) {
+    const isProved = (name: string): boolean => skills.includes(name);
+    if (!jobSkills.some((name) => isProved(name) || getImpliedSkills(name).some(isProved))) continue;
     const testClause = `scored ${testScore} in ${label}`;
     const labClause = `finished ${labCount} ${label} ${labCount === 1 ? 'lab' : 'labs'}`;
     if (testScore >= MIN_QUOTED_TEST_SCORE) return { candidate: testClause, recruiter: testClause };
@@ -39,15 +47,10 @@ function findTrackEvidence({ analysis }: EvidenceContext, jobSkills: string[]): 
   return undefined;
 }
 
-function findTransferEvidence({ candidate }: EvidenceContext, jobSkills: string[]): Wording | undefined {
-  const ownSkills = candidate.skills.flatMap((name) => findSkill(name)?.name ?? []);
-  const missingSkills = jobSkills.filter((name) => !ownSkills.includes(name));
-  const relations = [
-    { getSkills: getImpliedSkills, verb: 'involves' },
-    { getSkills: getRelatedSkills, verb: 'is close to' },
-  ];
-  for (const { getSkills, verb } of relations) {
-    for (const ownSkill of ownSkills) {
+function findTransferEvidence({ knownSkills }: CandidateFacts, jobSkills: string[]): Wording | undefined {
+  const missingSkills = jobSkills.filter((name) => !knownSkills.includes(name));
+  for (const { getSkills, verb } of SKILL_RELATIONS) {
+    for (const ownSkill of knownSkills) {
       const missingSkill = missingSkills.find((name) => getSkills(ownSkill).includes(name));
       if (!missingSkill) continue;
       const object = `${ownSkill}, which ${verb} ${missingSkill}`;
@@ -57,30 +60,25 @@ function findTransferEvidence({ candidate }: EvidenceContext, jobSkills: string[
   return undefined;
 }
 
-function findRoleEvidence({ analysis, jobs, row }: EvidenceContext): Wording | undefined {
-  if (jobs.getCell(row, Column.primaryRoleShare) < MIN_QUOTED_ROLE_SHARE) return undefined;
-  const roleIndex = jobs.getCell(row, Column.primaryRole);
-  const { degree, skills, bio } = analysis.roleEvidence;
-  const source = [
-    { evidence: degree, subject: 'degree suits' },
-    { evidence: skills, subject: 'skills suit' },
-    { evidence: bio, subject: 'bio points to' },
-  ].find(({ evidence }) => evidence[roleIndex] >= MIN_QUOTED_ROLE_EVIDENCE);
-  if (!source) return undefined;
-  const clause = `${source.subject} ${ROLES[roleIndex].label} roles`;
+function findRoleEvidence(candidate: CandidateFacts, { mainRole }: JobFacts): Wording | undefined {
+  if (mainRole === undefined) return undefined;
+  const evidence = ROLE_SOURCES.find(({ source }) => candidate[source][mainRole] >= MIN_QUOTED_ROLE_EVIDENCE);
+  if (!evidence) return undefined;
+  const clause = `${evidence.subject} ${ROLES[mainRole].label} roles`;
   return { candidate: `your ${clause}`, recruiter: `their ${clause}` };
 }
 
-function findLocationEvidence({ isInHomeCity }: EvidenceContext): Wording | undefined {
+function findLocationEvidence({ isInHomeCity }: JobFacts): Wording | undefined {
   return isInHomeCity ? { candidate: 'the job is in your city', recruiter: 'the job is in their city' } : undefined;
 }
 
-export function findEvidence(context: EvidenceContext): Wording | undefined {
-  const jobSkills = getSpecificJobSkills(context);
+/** Returns the strongest fact in the candidate's favour, as a clause that follows "and" or "but". */
+export function findEvidence(candidate: CandidateFacts, job: JobFacts): Wording | undefined {
+  const jobSkills = getSpecificSkills(job.skillKeys);
   return (
-    findTrackEvidence(context, jobSkills) ??
-    findTransferEvidence(context, jobSkills) ??
-    findRoleEvidence(context) ??
-    findLocationEvidence(context)
+    findTrackEvidence(candidate, jobSkills) ??
+    findTransferEvidence(candidate, jobSkills) ??
+    findRoleEvidence(candidate, job) ??
+    findLocationEvidence(job)
   );
 }

@@ -1,3 +1,5 @@
+import type { RowTest } from './row-set.js';
+
 interface Posting {
   key: string;
   rows: number[];
@@ -35,14 +37,10 @@ export class InvertedIndex {
     return rows;
   }
 
-  /** Returns, for each row, the sum of the values of its keys. */
-  sumValues(valuesByKey: Iterable<[string, number]>): Float32Array {
-    const sums = new Float32Array(this.postingsByRow.length);
-    for (const [key, value] of valuesByKey) {
-      const rows = this.getRows(key);
-      for (let index = 0; index < rows.length; index++) sums[rows[index]] += value;
-    }
-    return sums;
+  /** Returns a test for the rows that have any of `keys`. */
+  createAnyKeyTest(keys: string[]): RowTest {
+    const counts = this.countKeys(keys);
+    return (row) => counts[row] > 0;
   }
 
   /** Returns, for each row, how many of `keys` it has. */

@@ -1,9 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { SKILLS } from '../../skills/skill-vocabulary.js';
-import { TRACK_VOCABULARY } from './candidate-analysis.js';
+import { analyzeCandidate } from './candidate-analysis.js';
+import { CandidateFacts, TRACK_VOCABULARY } from './candidate-facts.js';
+import { FeatureTable } from './feature-table.js';
+import { analyzeJob } from './job-analysis.js';
 import { computeMatch, createJobTable, MatchScorer } from './match-scorer.js';
 import { DEGREES, ROLES } from './role-vocabulary.js';
+import { RowScorer } from './row-scorer.js';
 
 const SETTINGS = { seed: 20_270_110, numRuns: 300 };
 
@@ -69,12 +73,27 @@ describe('for any candidate and job', () => {
 
   it('the bound by which the feed skips jobs admits the real score', () => {
     const property = fc.property(candidates, jobs, (candidate, job) => {
-      const scorer = new MatchScorer(
+      const { rowScorer } = new MatchScorer(
         { ...candidate, skills: [...candidate.skills, job.skills[0]] },
         createJobTable([job]),
       );
+      const [group] = rowScorer.groupRows([0], () => 0);
 
-      expect(scorer.canReachScore(0, scorer.getScore(0))).toBe(true);
+      expect(group.maxScore).toBeGreaterThanOrEqual(rowScorer.getScore(0));
+    });
+
+    fc.assert(property, SETTINGS);
+  });
+
+  it('scoring candidates for a job gives the scores that the candidates see', () => {
+    const property = fc.property(fc.array(candidates, { maxLength: 5 }), jobs, (candidateList, job) => {
+      const table = new FeatureTable();
+      candidateList.forEach((candidate, row) => table.setRow(row, analyzeCandidate(new CandidateFacts(candidate))));
+      const scorer = RowScorer.createForCandidates(analyzeJob(job), table, {});
+
+      expect(candidateList.map((_, row) => scorer.getScore(row))).toEqual(
+        candidateList.map((candidate) => computeMatch(candidate, job).score),
+      );
     });
 
     fc.assert(property, SETTINGS);

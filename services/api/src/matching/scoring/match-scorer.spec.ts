@@ -22,28 +22,29 @@ const THREE_OF_FOUR = { skills: ['Java', 'SQL', 'Git'] };
 
 describe('the match formula', () => {
   it('weighs overlap by 0.6 and fit by 0.4, rounded', () => {
-    const fitFunction = () => ({ getScore: () => 52, getEvidence: () => undefined });
+    const fitFunction = () => 52;
 
     expect(computeMatch(buildCandidate(THREE_OF_FOUR), buildJob(), { fitFunction }).score).toBe(66);
   });
 
   it.each([
-    ['cannot be created', throwFitError],
-    ['throws for a job', () => ({ getScore: throwFitError, getEvidence: throwFitError })],
-    ['returns NaN', () => ({ getScore: () => NaN, getEvidence: () => undefined })],
-  ])('uses the overlap alone when the fit function %s', (_, fitFunction) => {
-    expect(computeMatch(buildCandidate(THREE_OF_FOUR), buildJob(), { fitFunction })).toEqual({
-      score: 75,
-      reason: 'Skill overlap',
-      recruiterReason: 'Skill overlap',
-    });
+    ['cannot analyse the candidate', { bio: null }, undefined],
+    ['throws', {}, throwFitError],
+    ['returns NaN', {}, () => NaN],
+  ])('uses the overlap alone when the fit function %s', (_, candidateFields, fitFunction) => {
+    expect(computeMatch(buildCandidate({ ...THREE_OF_FOUR, ...candidateFields }), buildJob(), { fitFunction })).toEqual(
+      {
+        score: 75,
+        reason: 'Skill overlap',
+        recruiterReason: 'Skill overlap',
+      },
+    );
   });
 
   it('reports a failure of the fit function once', () => {
     const onFitError = vi.fn();
-    const fitFunction = () => ({ getScore: throwFitError, getEvidence: throwFitError });
 
-    computeMatch(buildCandidate(), buildJob(), { fitFunction, onFitError });
+    computeMatch(buildCandidate(), buildJob(), { fitFunction: throwFitError, onFitError });
 
     expect(onFitError).toHaveBeenCalledOnce();
   });

@@ -21,8 +21,8 @@ describe('the role vocabulary', () => {
     ['Quality Engineer', ['FMEA'], 'quality'],
     ['Graduate Trainee', ['STAAD.Pro', 'Surveying'], 'civil'],
   ])('reads the title %j with the skills %j as %j', (title, skills, expected) => {
-    const { primaryRole } = analyzeJob({ title, skills, description: '', location: '', remote: false });
+    const { attributes } = analyzeJob({ title, skills, description: '', location: '', remote: false });
 
-    expect(ROLES[primaryRole].id).toBe(expected);
+    expect(ROLES[attributes.mainRole].id).toBe(expected);
   });
 });

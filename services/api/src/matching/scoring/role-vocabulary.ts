@@ -1,6 +1,7 @@
 import { extractSkills, findSkill, SKILLS } from '../../skills/skill-vocabulary.js';
 import { TermIndex } from '../../skills/term-index.js';
 import { readVocabularyDirectory, readVocabularyFile } from '../../skills/vocabulary-files.js';
+import type { SparseVector } from './sparse-matrix.js';
 
 /** Weights from 0 to 1 by role id. */
 type RoleWeights = Record<string, number>;
@@ -32,14 +33,20 @@ export const ROLES: readonly Role[] = readVocabularyDirectory<Role>('roles');
 export const DEGREES: readonly Degree[] = readVocabularyFile<Degree>('degrees.json');
 
 const ROLE_INDEXES = new Map(ROLES.map((role, roleIndex) => [role.id, roleIndex]));
-const DEGREE_INDEX = new TermIndex(DEGREES, (degree) => degree.terms);
-const ROLE_TERM_INDEX = new TermIndex([...collectRoleTerms()], ([term]) => [term]);
-const ZERO_VECTOR: RoleVector = ROLES.map(() => 0);
+const DEGREE_INDEX = new TermIndex(
+  DEGREES.map(({ terms, roles }) => ({ terms, roles: toRoleVector(roles) })),
+  ({ terms }) => terms,
+);
+const ROLE_TERM_INDEX = new TermIndex(
+  [...collectRoleTerms()].map(([term, roles]) => ({ term, roles: toRoleVector(roles) })),
+  ({ term }) => [term],
+);
+const ZERO_VECTOR = toRoleVector({});
 // A skill that serves several roles says less about each of them.
 const ROLES_BY_SKILL = new Map(
   SKILLS.map(({ name, roles = [] }) => [
     name,
-    ROLES.map(({ id }) => (roles.includes(id) ? 1 / Math.sqrt(roles.length) : 0)),
+    toRoleVector(Object.fromEntries(roles.map((roleId) => [roleId, 1 / Math.sqrt(roles.length)]))),
   ]),
 );
 const TRANSFERS = ROLES.flatMap((role, sourceIndex) =>
@@ -66,19 +73,29 @@ function getRoleIndex(roleId: string): number {
   return roleIndex;
 }
 
-function combineWeights(weightsList: RoleWeights[], combine: (total: number, weight: number) => number): RoleVector {
-  const vector = [...ZERO_VECTOR];
-  for (const weights of weightsList) {
-    for (const [roleId, weight] of Object.entries(weights)) {
-      const roleIndex = getRoleIndex(roleId);
-      vector[roleIndex] = combine(vector[roleIndex], weight);
-    }
-  }
+function toRoleVector(weights: RoleWeights): RoleVector {
+  const vector = ROLES.map(() => 0);
+  for (const [roleId, weight] of Object.entries(weights)) vector[getRoleIndex(roleId)] = weight;
   return vector;
 }
 
-function sumWeights(weightsList: RoleWeights[]): RoleVector {
-  return combineWeights(weightsList, (total, weight) => total + weight);
+export function toSparseVector(vector: RoleVector): SparseVector {
+  const strengths = new Map<string, number>();
+  for (let roleIndex = 0; roleIndex < vector.length; roleIndex++) {
+    if (vector[roleIndex] > 0) strengths.set(ROLES[roleIndex].id, vector[roleIndex]);
+  }
+  return strengths;
+}
+
+export function getMaxStrength(vector: RoleVector): number {
+  let maxStrength = 0;
+  for (const strength of vector) if (strength > maxStrength) maxStrength = strength;
+  return maxStrength;
+}
+
+/** Returns the larger of the two strengths for each role. */
+function mergeRoleVectors(first: RoleVector, second: RoleVector): RoleVector {
+  return first.map((strength, roleIndex) => Math.max(strength, second[roleIndex]));
 }
 
 export function sumRoleVectors(weightedVectors: [weight: number, vector: RoleVector][]): RoleVector {
@@ -101,13 +118,12 @@ export function limitSum(vector: RoleVector): RoleVector {
 /** Counts each distinct role term of `text` once. */
 export function getRolesOfText(text: string): RoleVector {
   const entries = new Set(ROLE_TERM_INDEX.findMatches(text).map((match) => match.entry));
-  return sumWeights([...entries].map(([, weights]) => weights));
+  return sumRoleVectors([...entries].map(({ roles }) => [1, roles]));
 }
 
 /** Reads both the role terms and the `skills` of `text`. */
 export function getRolesOfFreeText(text: string, skills: string[] = extractSkills(text)): RoleVector {
-  const skillRoles = getRolesOfSkills(skills);
-  return getRolesOfText(text).map((weight, roleIndex) => Math.max(weight, skillRoles[roleIndex]));
+  return mergeRoleVectors(getRolesOfText(text), getRolesOfSkills(skills));
 }
 
 /** An unknown skill is read as free text. */
@@ -121,10 +137,7 @@ export function getRolesOfSkills(names: string[]): RoleVector {
 
 export function getRolesOfDegree(degree: string): RoleVector {
   const matches = DEGREE_INDEX.findMatches(degree.replaceAll('.', ' '));
-  return combineWeights(
-    matches.map((match) => match.entry.roles),
-    (total, weight) => Math.max(total, weight),
-  );
+  return matches.map((match) => match.entry.roles).reduce(mergeRoleVectors, ZERO_VECTOR);
 }
 
 /** Raises each role to the best fit that carries over from another role. */
