@@ -60,6 +60,17 @@ test('Next follows the list’s order while viewed applicants leave the New filt
   await expect(page.getByRole('button', { name: 'Viewed 2' })).toBeVisible();
 });
 
+test('opening a job’s applicants clears their notification from the bell', async ({ page, server }) => {
+  const { recruiter, job } = await createApplication(server);
+  await openApp(page, recruiter, '/jobs');
+  await expect(page.getByRole('button', { name: 'Notifications, 1 unread' })).toBeVisible();
+
+  await page.getByRole('button', { name: `${job.title} · 1 applicant` }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
+});
+
 test('the candidate sees an interview and its rescheduling', async ({ page, server, openSecondPage }) => {
   const { recruiter, candidate, application, applicantPath } = await createApplication(server);
   const day = addDays(new Date(), 5);

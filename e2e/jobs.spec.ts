@@ -68,3 +68,15 @@ test('a new applicant appears on Recruiter Home live', async ({ page, server }) 
 
   await expect(page.getByText('1 new', { exact: true })).toBeVisible();
 });
+
+test('publishing without a skill brings the skills error into view', async ({ page, server }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openApp(page, await createRecruiter(server), '/job-editor');
+  await fillJobForm(page, 'Graduate QA Engineer');
+  await page.getByRole('textbox', { name: 'Add a skill' }).clear();
+  await page.getByRole('textbox', { name: 'Job title' }).focus();
+
+  await page.getByRole('button', { name: 'Publish' }).click();
+
+  await expect(page.getByText('Add at least one skill.')).toBeInViewport();
+});

@@ -109,7 +109,7 @@ test('a recruiter’s inbox and settings', async ({ page, server }) => {
   await openApp(page, user, '/inbox');
   await page.evaluate(() => localStorage.setItem('dev:push-permission', 'blocked'));
   await page.reload();
-  await expect(page.getByText(job.title)).toBeVisible();
+  await expect(page.getByText('3 new applicants')).toBeVisible();
   await capture(page, 'account/recruiter-inbox');
 
   await page.goto('/settings');

@@ -1,7 +1,10 @@
 import { createApiClient } from '../support/api-client';
-import { test } from '../support/fixtures';
+import { openApp } from '../support/app';
+import { createCandidate } from '../support/factories';
+import { expect, test } from '../support/fixtures';
 import { getEmailLink, waitForEmail } from '../support/inbox';
 import { capture } from '../support/screenshots';
+import { getLabEditor, getLabFrame, runChecks } from '../support/training';
 import { createUser, generateEmail } from '../support/users';
 
 test('sign-in email and page', async ({ page, server }) => {
@@ -45,4 +48,24 @@ test('deletion pages and email', async ({ page, server }) => {
 
   await page.goto(getEmailLink(email));
   await capture(page, 'web/delete-account-expired');
+});
+
+test('lab page', async ({ page, server }) => {
+  await openApp(page, await createCandidate(server), '/training/python/weeks/1');
+  const lab = getLabFrame(page);
+  await expect(getLabEditor(page)).toBeVisible();
+  await capture(page, 'lab-page/lesson', { height: 2000 });
+
+  await lab.getByText('Lesson', { exact: true }).click();
+  await lab.getByRole('button', { name: 'Show hint 1' }).click();
+  await runChecks(page);
+  await capture(page, 'lab-page/checks-and-hint', { height: 1500 });
+
+  await page.route('**/api/runs', (route) => route.abort());
+  await lab.getByRole('button', { name: 'Run checks' }).click();
+  await expect(lab.getByRole('alert')).toBeVisible();
+  await capture(page, 'lab-page/run-failed');
+
+  await lab.getByRole('button', { name: 'Reset', exact: true }).click();
+  await capture(page, 'lab-page/reset');
 });

@@ -4,7 +4,7 @@ import { ApplicationErasureService } from '../applications/application-erasure.s
 import { type StatusChange, StatusChangesService } from '../applications/status-changes.service.js';
 import { Clock } from '../common/clock.js';
 import { ApiError } from '../common/errors/api-error.js';
-import { Job } from '../database/entities/index.js';
+import { Job, Notification } from '../database/entities/index.js';
 import { lockOwnJob, lockOwnJobs } from '../jobs/own-job-queries.js';
 import { JobWriterService } from '../jobs/job-writer.service.js';
 import type { JobClosureDto } from './dto/job-closure.dto.js';
@@ -23,6 +23,8 @@ export class JobDeletionService {
   async deleteJob(recruiterId: string, jobId: string): Promise<void> {
     const changes = await this.dataSource.transaction(async (manager) => {
       const job = await lockOwnJob(manager, recruiterId, jobId);
+      // These would open an applicant list that no longer exists.
+      await manager.delete(Notification, { userId: recruiterId, jobId });
       return this.deleteLockedJobs(manager, [job]);
     });
     this.statusChangesService.emitStatusChanges(changes);

@@ -59,7 +59,11 @@ export class InboxService {
     if (affected === 0) throw new NotFoundError('Notification', id);
   }
 
-  async markAllRead(userId: string): Promise<void> {
-    await this.dataSource.manager.update(Notification, { userId, readAt: IsNull() }, { readAt: this.clock.now() });
+  async markAllRead(userId: string, jobId?: string): Promise<void> {
+    await this.dataSource.manager.update(
+      Notification,
+      { userId, readAt: IsNull(), ...(jobId && { jobId }) },
+      { readAt: this.clock.now() },
+    );
   }
 }

@@ -3,7 +3,7 @@ import { ApiNoContentResponse, ApiOkResponse, ApiTags } from '@nestjs/swagger';
 import { CurrentUser, type SessionUser } from '../common/access.js';
 import { PageQueryDto } from '../common/pagination.js';
 import { UuidParam } from '../common/validation/params.js';
-import { NotificationPageDto, UnreadCountDto } from './dto/notification.dto.js';
+import { MarkReadQueryDto, NotificationPageDto, UnreadCountDto } from './dto/notification.dto.js';
 import { InboxService } from './inbox.service.js';
 
 @ApiTags('notifications')
@@ -26,8 +26,8 @@ export class NotificationsController {
   @Post('read')
   @HttpCode(204)
   @ApiNoContentResponse()
-  markAllNotificationsRead(@CurrentUser() user: SessionUser): Promise<void> {
-    return this.inboxService.markAllRead(user.id);
+  markAllNotificationsRead(@CurrentUser() user: SessionUser, @Query() { jobId }: MarkReadQueryDto): Promise<void> {
+    return this.inboxService.markAllRead(user.id, jobId);
   }
 
   @Post(':id/read')

@@ -74,6 +74,29 @@ describe('inbox', () => {
     ]);
   });
 
+  it('marks only the items of the given job as read', async () => {
+    const recruiter = await createRecruiter(server);
+    const [reviewedJob, otherJob] = [await createJob(server, recruiter), await createJob(server, recruiter)];
+    await applyAsNewCandidates(reviewedJob, 1);
+    await applyAsNewCandidates(otherJob, 1);
+
+    await recruiter.client.post('/notifications/read').query({ jobId: reviewedJob.id }).expect(204);
+
+    const unreadItems = (await listNotifications(recruiter)).filter(({ read }) => !read);
+    expect(unreadItems).toMatchObject([{ jobId: otherJob.id }]);
+  });
+
+  it("removes a deleted job's items from its recruiter's inbox", async () => {
+    const recruiter = await createRecruiter(server);
+    const [deletedJob, otherJob] = [await createJob(server, recruiter), await createJob(server, recruiter)];
+    await applyAsNewCandidates(deletedJob, 1);
+    await applyAsNewCandidates(otherJob, 1);
+
+    await recruiter.client.delete(`/jobs/${deletedJob.id}`).expect(204);
+
+    expect(await listNotifications(recruiter)).toMatchObject([{ jobId: otherJob.id }]);
+  });
+
   it('lowers the unread count when one item is read', async () => {
     const candidate = await createCandidate(server);
     await createRewardNotifications(candidate, [10, 20]);

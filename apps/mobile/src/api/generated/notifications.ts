@@ -1,5 +1,6 @@
 import type {
   ListNotificationsParams,
+  MarkAllNotificationsReadParams,
   NotificationPageDto,
   PushSettingDto,
   PushSettingsDto,
@@ -20,8 +21,11 @@ export const listNotifications = (
 export const getUnreadNotificationCount = (options?: SecondParameter<typeof sendRequest<UnreadCountDto>>) => {
   return sendRequest<UnreadCountDto>({ url: `/notifications/unread-count`, method: 'GET' }, options);
 };
-export const markAllNotificationsRead = (options?: SecondParameter<typeof sendRequest<void>>) => {
-  return sendRequest<void>({ url: `/notifications/read`, method: 'POST' }, options);
+export const markAllNotificationsRead = (
+  params?: MarkAllNotificationsReadParams,
+  options?: SecondParameter<typeof sendRequest<void>>,
+) => {
+  return sendRequest<void>({ url: `/notifications/read`, method: 'POST', params }, options);
 };
 export const markNotificationRead = (id: string, options?: SecondParameter<typeof sendRequest<void>>) => {
   return sendRequest<void>({ url: `/notifications/${id}/read`, method: 'POST' }, options);

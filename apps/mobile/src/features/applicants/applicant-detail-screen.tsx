@@ -10,7 +10,7 @@ import { Screen } from '@/components/screen';
 import { TextCard } from '@/features/applications/text-card';
 import { Timeline } from '@/features/applications/timeline';
 import { formatNumber } from '@/lib/format-number';
-import { joinDetails, STATUS_LABELS } from '@/lib/labels';
+import { STATUS_LABELS } from '@/lib/labels';
 import { useIsOffline } from '@/lib/use-is-offline';
 import { useLastDefined } from '@/lib/use-last-defined';
 import type { ScreenProps } from '@/navigation/route-params';
@@ -114,11 +114,8 @@ export function ApplicantDetailScreen({ route, navigation }: ScreenProps<'Applic
   return (
     <Screen
       key={applicationId}
-      title="Applicant"
-      subtitle={joinDetails(
-        position && `${formatNumber(position.index + 1)} of ${formatNumber(position.totalCount)}`,
-        jobTitle,
-      )}
+      title={position ? `${formatNumber(position.index + 1)} of ${formatNumber(position.totalCount)}` : 'Applicant'}
+      subtitle={jobTitle}
       hidesBell={position !== undefined}
       headerRight={
         position && (

@@ -34,7 +34,7 @@ function listScores({ candidate, matchScore }: ApplicantDto): string[] {
   const { rank, bestTest } = candidate ?? {};
   return [
     matchScore !== null && `${matchScore}% match`,
-    rank && `rank ${formatNumber(rank)}`,
+    rank && `Rank ${formatNumber(rank)}`,
     bestTest && `${bestTest.bestScore} in ${TRACK_LABELS[bestTest.track]}`,
   ].filter((text) => typeof text === 'string');
 }
@@ -141,7 +141,7 @@ export function ApplicantRow({
               {joinDetails(candidate.city, candidate.degree)}
             </Text>
           )}
-          {candidate && isTextLarge && <Text variant="caption">{joinDetails(...listScores(applicant))}</Text>}
+          {candidate && isTextLarge && <Text variant="caption">{listScores(applicant).join('\n')}</Text>}
           <Row gap="xs">
             {candidate?.highlighted && <ProBadge />}
             {showsStatus && (

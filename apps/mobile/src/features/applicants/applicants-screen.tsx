@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ApplicantDto } from '@/api/generated/api.schemas';
 import { IconButton } from '@/components/icon-button';
@@ -7,6 +7,7 @@ import { PagedList } from '@/components/paged-list';
 import { getVisibleData } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { countApplications } from '@/features/applications/statuses';
+import { useMarkJobRead } from '@/features/notifications/queries';
 import { isRejectedRequest } from '@/lib/errors';
 import { getPageItems } from '@/lib/page';
 import { useLastDefined } from '@/lib/use-last-defined';
@@ -29,7 +30,7 @@ import {
   isSelected,
   toggleApplicant,
 } from './selection';
-import { TableSkeleton } from './skeletons';
+import { ChipsSkeleton, TableSkeleton } from './skeletons';
 import { TableHeader } from './table-header';
 
 function JobApplicants({ jobId }: { jobId: string }): ReactElement {
@@ -94,7 +95,11 @@ function JobApplicants({ jobId }: { jobId: string }): ReactElement {
         )
       }
       toolbar={
-        hasControls && <FilterChips params={params} statusCounts={summary.statusCounts} onChange={changeParams} />
+        hasControls ? (
+          <FilterChips params={params} statusCounts={summary.statusCounts} onChange={changeParams} />
+        ) : (
+          query.isLoading && <ChipsSkeleton />
+        )
       }
     >
       {(hasRows || query.isLoading) && (
@@ -145,6 +150,9 @@ function JobApplicants({ jobId }: { jobId: string }): ReactElement {
 
 export function ApplicantsScreen({ route }: ScreenProps<'Applicants'>): ReactElement {
   const { jobId } = route.params;
+  const { mutate: markJobRead } = useMarkJobRead();
+  useEffect(() => markJobRead(jobId), [jobId, markJobRead]);
+
   // A notification about another job reuses this screen, and a selection must not carry over to that job.
   return <JobApplicants key={jobId} jobId={jobId} />;
 }

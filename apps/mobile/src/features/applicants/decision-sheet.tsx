@@ -25,8 +25,8 @@ const REJECTION_TEMPLATES = {
 };
 
 const FINAL_WARNINGS: Partial<Record<Decision, string>> = {
-  offered: 'An offer is final. You can’t change it afterwards.',
-  rejected: 'A rejection is final. You can’t change it afterwards.',
+  offered: 'An offer can’t be undone.',
+  rejected: 'A rejection can’t be undone.',
 };
 
 export interface DecisionWording {

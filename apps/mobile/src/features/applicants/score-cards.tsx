@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { ApplicantProfileDto, ApplicantTestDto } from '@/api/generated/api.schemas';
 import { Card } from '@/components/card';
 import { Row } from '@/components/layout';
+import { ListRow } from '@/components/list-row';
 import { ScoreBar } from '@/components/progress';
 import { Text, type TextProps } from '@/components/text';
 import { formatCount } from '@/lib/format-number';
@@ -15,16 +16,12 @@ function Cell(props: TextProps): ReactElement {
   return <Text color="textSecondary" align="right" maxFontSizeMultiplier={1.15} style={styles.cell} {...props} />;
 }
 
-function describeTest({ firstScore, bestScore, attemptCount }: ApplicantTestDto): string {
-  return `first ${firstScore}, best ${bestScore}, ${formatCount(attemptCount, 'attempt')}`;
-}
-
 function TestRow({ test }: { test: ApplicantTestDto }): ReactElement {
   const trackLabel = TRACK_LABELS[test.track];
-  const description = `${trackLabel}: ${describeTest(test)}`;
-  if (useIsTextLarge()) return <Text>{description}</Text>;
+  const scores = `First ${test.firstScore}, best ${test.bestScore}, ${formatCount(test.attemptCount, 'attempt')}`;
+  if (useIsTextLarge()) return <ListRow title={trackLabel} subtitle={scores} />;
   return (
-    <Row accessible role="listitem" aria-label={description}>
+    <Row accessible role="listitem" aria-label={`${trackLabel}. ${scores}`}>
       <Text flex>{trackLabel}</Text>
       <Cell>{test.firstScore}</Cell>
       <Cell variant="subheading" color="text">

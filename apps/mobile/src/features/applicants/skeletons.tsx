@@ -6,8 +6,19 @@ import { Skeleton } from '@/components/skeleton';
 import { radii } from '@/theme';
 import { useTableStyles } from './table-layout';
 
+const CHIP_WIDTHS = [64, 76, 96];
 const TABLE_ROW_COUNT = 8;
 const SCORE_CARD_LINE_COUNTS = [3, 5];
+
+export function ChipsSkeleton(): ReactElement {
+  return (
+    <Row>
+      {CHIP_WIDTHS.map((width) => (
+        <Skeleton key={width} width={width} height={36} />
+      ))}
+    </Row>
+  );
+}
 
 export function TableSkeleton(): ReactElement {
   const styles = useTableStyles();

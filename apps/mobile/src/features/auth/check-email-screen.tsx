@@ -15,12 +15,14 @@ import { PageIntro } from '@/components/section-header';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import type { ScreenProps } from '@/navigation/route-params';
-import { typography } from '@/theme';
+import { spacing, typography, useIsTextLarge } from '@/theme';
 import { LoginLinkError } from './login-link-error';
 import { useSignIn } from './queries';
 import { ResendButton } from './resend-button';
 
 const CODE_LENGTH = 8;
+// The whole code must fit its field on a 360-point screen.
+const CODE_MAX_FONT_SCALE = 1.3;
 
 function normalizeCode(text: string): string {
   return text.replace(/[\s-]/g, '').toUpperCase();
@@ -32,6 +34,7 @@ const CODE_SCHEMA = z.object({
 
 export function CheckEmailScreen({ route, navigation }: ScreenProps<'CheckEmail'>): ReactElement {
   const { email } = route.params;
+  const isTextLarge = useIsTextLarge();
   const signIn = useSignIn();
   const form = useForm({ resolver: zodResolver(CODE_SCHEMA), defaultValues: { code: '' } });
   const {
@@ -65,7 +68,7 @@ export function CheckEmailScreen({ route, navigation }: ScreenProps<'CheckEmail'
       <LoginLinkError />
       <HeroCard>
         <Row gap="md">
-          <Icon name="mail-unread-outline" size={36} color="onHero" />
+          {!isTextLarge && <Icon name="mail-unread-outline" size={36} color="onHero" />}
           <Column flex gap="xxs">
             <Text variant="caption" color="onHeroSecondary">
               We sent a link to
@@ -93,6 +96,7 @@ export function CheckEmailScreen({ route, navigation }: ScreenProps<'CheckEmail'
           autoCorrect={false}
           returnKeyType="go"
           onSubmitEditing={() => void submit()}
+          maxFontSizeMultiplier={CODE_MAX_FONT_SCALE}
           style={styles.code}
         />
       </Card>
@@ -100,7 +104,7 @@ export function CheckEmailScreen({ route, navigation }: ScreenProps<'CheckEmail'
         <Text variant="caption" color="textSecondary" align="center">
           Nothing yet? Look in Spam or Promotions.
         </Text>
-        <Row gap="xxl" justify="center" wrap>
+        <Row justify="center" wrap style={styles.links}>
           <ResendButton email={email} onSent={resetCode} />
           <Button variant="link" label="Change address" onPress={navigation.goBack} />
         </Row>
@@ -110,6 +114,7 @@ export function CheckEmailScreen({ route, navigation }: ScreenProps<'CheckEmail'
 }
 
 const styles = StyleSheet.create({
+  links: { columnGap: spacing.xxl, rowGap: 0 },
   code: {
     fontFamily: typography.title.fontFamily,
     fontSize: typography.title.fontSize,

@@ -7,6 +7,7 @@ import { IconTile } from '@/components/icon-tile';
 import { Column, Row } from '@/components/layout';
 import { RadioMark } from '@/components/selection';
 import { Text } from '@/components/text';
+import { useIsTextLarge } from '@/theme';
 
 interface RoleDescription {
   icon: IconName;
@@ -43,11 +44,12 @@ interface RoleCardProps {
 }
 
 export function RoleCard({ role, selected, onPress }: RoleCardProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const { icon, title, audience, benefits } = ROLE_DESCRIPTIONS[role];
   return (
     <Card role="radio" aria-checked={selected} selected={selected} haptic="selection" gap="lg" onPress={onPress}>
       <Row gap="md">
-        <IconTile icon={icon} tone={selected ? 'hero' : 'success'} size={56} />
+        {!isTextLarge && <IconTile icon={icon} tone={selected ? 'hero' : 'success'} size={56} />}
         <Column flex gap="xxs">
           <Text variant="heading">{title}</Text>
           <Text color="textSecondary">{audience}</Text>

@@ -24,6 +24,7 @@ function CompanyEditForm({ company }: { company: CompanyDto }): ReactElement {
       title={TITLE}
       hidesBell
       gap="lg"
+      footerNote={editor.footerNote}
       footer={<Button label="Save changes" requiresNetwork loading={editor.isSaving} onPress={editor.save} />}
     >
       <CompanyFields editor={editor} />

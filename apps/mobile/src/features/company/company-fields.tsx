@@ -46,7 +46,7 @@ export function CompanyFields({ editor }: { editor: CompanyEditor }): ReactEleme
         optional
         icon="globe-outline"
         placeholder="example.com"
-        hint="If you sign in with an email at this address, your jobs show “Email verified”."
+        hint="Your jobs show “Email verified” if it matches your email."
         inputMode="url"
         autoCapitalize="none"
         autoComplete="url"

@@ -11,7 +11,7 @@ import { ListCard, ListRow } from '@/components/list-row';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { SectionHeader } from '@/components/section-header';
-import { SkeletonCards } from '@/components/skeleton';
+import { SkeletonPage } from '@/components/skeleton';
 import { formatReplyStatistics } from '@/features/discovery/company-signals';
 import { AccountLinks } from '@/features/profile/account-links';
 import { HERO_PICTURE_SIZE, HeroHeading } from '@/features/profile/hero-heading';
@@ -19,6 +19,8 @@ import { formatCount } from '@/lib/format-number';
 import { formatSizeBand, formatUrl } from '@/lib/labels';
 import { radii, spacing } from '@/theme';
 import { useOwnCompanyQuery } from './queries';
+
+const HERO_HEIGHT = 150;
 
 function CompanyHero({ company: { name, logoUrl, sizeBand, website } }: { company: CompanyDto }): ReactElement {
   return (
@@ -43,6 +45,7 @@ function CompanyHero({ company: { name, logoUrl, sizeBand, website } }: { compan
 }
 
 function TrustSignals({ company: { verifiedDomain, replyStatistics } }: { company: CompanyDto }): ReactElement {
+  const navigation = useNavigation();
   return (
     <ListCard>
       <ListRow
@@ -50,7 +53,7 @@ function TrustSignals({ company: { verifiedDomain, replyStatistics } }: { compan
         subtitle={
           verifiedDomain
             ? 'Shown on your jobs and company page'
-            : 'Candidates see a badge when your sign-in email is at your website’s address.'
+            : 'Add a website that matches your sign-in email to get the badge.'
         }
         leading={
           <IconTile
@@ -58,6 +61,7 @@ function TrustSignals({ company: { verifiedDomain, replyStatistics } }: { compan
             tone={verifiedDomain ? 'success' : 'neutral'}
           />
         }
+        onPress={verifiedDomain ? undefined : () => navigation.navigate('CompanyEdit')}
       />
       <ListRow
         title={replyStatistics ? formatReplyStatistics(replyStatistics) : 'No reply record yet'}
@@ -90,7 +94,7 @@ export function CompanyScreen(): ReactElement {
         />
       }
     >
-      <QueryView query={query} skeleton={<SkeletonCards count={2} />} compact>
+      <QueryView query={query} skeleton={<SkeletonPage cardHeight={HERO_HEIGHT} rowCount={2} />} compact>
         {(company) => (
           <>
             <CompanyHero company={company} />

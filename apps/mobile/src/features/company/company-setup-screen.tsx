@@ -22,6 +22,7 @@ export function CompanySetupScreen(): ReactElement {
       leading="close"
       onLeadingPress={confirmSignOut}
       gap="lg"
+      footerNote={editor.footerNote}
       footer={
         <Button
           label="Start hiring"

@@ -62,6 +62,7 @@ describe('Company Edit', () => {
     await pressButton('Save changes');
 
     expect(await screen.findByText('We can’t read this file.')).toBeOnTheScreen();
+    expect(screen.getByText('Change or remove the logo to continue.')).toBeOnTheScreen();
     expect(getCurrentRoute().name).toBe('ScreenUnderTest');
   });
 

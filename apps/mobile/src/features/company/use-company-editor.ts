@@ -27,6 +27,8 @@ export interface CompanyEditor {
   isSaved: boolean;
   /** From 0 to 1, while a new logo is being sent. */
   logoSentFraction?: number;
+  /** Points to the logo's error, which a small screen shows only after scrolling. */
+  footerNote?: string;
   save: () => Promise<void>;
 }
 
@@ -62,6 +64,7 @@ export function useCompanyEditor(company: CompanyDto | undefined, onSaved?: () =
     isSaving: saveMutation.isPending,
     isSaved: saveMutation.isSuccess,
     logoSentFraction: saveMutation.isPending && saveMutation.variables.logo?.part ? sentFraction : undefined,
+    footerNote: form.formState.errors.logo && 'Change or remove the logo to continue.',
     save: form.handleSubmit((values) => saveMutation.mutate(values)),
   };
 }

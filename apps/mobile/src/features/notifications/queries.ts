@@ -45,13 +45,21 @@ export function useNotificationsQuery(): UseInfiniteQueryResult<InfiniteData<Not
   });
 }
 
+const BACKGROUND_READ_OPTIONS = {
+  onSuccess: refreshNotifications,
+  // What is opened offline is marked once the API is reachable again.
+  networkMode: 'online',
+  meta: { isSilent: true, skipsInvalidation: true },
+} as const;
+
 export function useMarkRead(): UseMutationResult<void, Error, string> {
+  return useMutation({ ...BACKGROUND_READ_OPTIONS, mutationFn: (id: string) => markNotificationRead(id) });
+}
+
+export function useMarkJobRead(): UseMutationResult<void, Error, string> {
   return useMutation({
-    mutationFn: (id: string) => markNotificationRead(id),
-    onSuccess: refreshNotifications,
-    // An item opened offline is marked once the API is reachable again.
-    networkMode: 'online',
-    meta: { isSilent: true, skipsInvalidation: true },
+    ...BACKGROUND_READ_OPTIONS,
+    mutationFn: (jobId: string) => markAllNotificationsRead({ jobId }),
   });
 }
 

@@ -13,26 +13,21 @@ interface PlanNoticeProps {
   limitName?: PlanLimitName;
 }
 
-/** Says why the screen opened, and until when a paid plan lasts. */
-export function PlanNotice({ overview: { offers, entitlement }, limitName }: PlanNoticeProps): ReactElement {
+/** Says why the screen opened, or else until when a paid plan lasts. */
+export function PlanNotice({ overview: { offers, entitlement }, limitName }: PlanNoticeProps): ReactElement | null {
   const { plan, expiresAt } = entitlement;
   const planLabel = PLAN_LABELS[plan];
+  if (limitName) {
+    const { reasonTitle, formatReason } = LIMIT_WORDING[limitName];
+    const message = formatReason(planLabel, getLimit(getOffer(offers, plan), limitName));
+    return <Callout icon="lock-closed-outline" title={reasonTitle} message={message} />;
+  }
+  if (plan === 'free') return null;
   return (
-    <>
-      {limitName && (
-        <Callout
-          icon="lock-closed-outline"
-          title={LIMIT_WORDING[limitName].reasonTitle}
-          message={LIMIT_WORDING[limitName].formatReason(planLabel, getLimit(getOffer(offers, plan), limitName))}
-        />
-      )}
-      {plan !== 'free' && (
-        <Callout
-          icon="checkmark-circle"
-          tone="success"
-          title={`You’re on ${planLabel}${expiresAt ? ` until ${formatDate(expiresAt)}` : ''}`}
-        />
-      )}
-    </>
+    <Callout
+      icon="checkmark-circle"
+      tone="success"
+      title={`You’re on ${planLabel}${expiresAt ? ` until ${formatDate(expiresAt)}` : ''}`}
+    />
   );
 }

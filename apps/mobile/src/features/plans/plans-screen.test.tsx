@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { activationCodeBilling } from '@/adapters/activation-code-billing';
 import { mockApi, setNetworkConnected } from '@test/mock-api';
-import { createUser, getCurrentRoute, renderScreen } from '@test/render-app';
+import { createUser, getCurrentRoute, pressButton, renderScreen } from '@test/render-app';
 import { PlansScreen } from './plans-screen';
 
 function createOffer(plan, monthlyPrice, openJobs, candidateSearch) {
@@ -21,11 +21,6 @@ async function renderPlans({ plan = 'free', limit = undefined, adapters = undefi
   });
   await renderScreen(PlansScreen, { user: createUser({ role: 'recruiter', plan }), params: { limit }, adapters });
   await screen.findByText('Your usage');
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function activateWithCode(buttonName, code) {

@@ -3,22 +3,22 @@ import { useAdapters } from '@/adapters/adapters';
 import { useCurrentUser } from '@/api/current-user';
 import type { EntitlementDto, Plan, Role } from '@/api/generated/api.schemas';
 import { Button } from '@/components/button';
-import { Column, Row } from '@/components/layout';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { PageIntro } from '@/components/section-header';
-import { Skeleton, SkeletonRows } from '@/components/skeleton';
+import { Text } from '@/components/text';
 import { playHaptic } from '@/lib/haptics';
 import { PLAN_LABELS } from '@/lib/labels';
 import { showToast } from '@/lib/toast';
 import type { ScreenProps } from '@/navigation/route-params';
-import { radii } from '@/theme';
+import { useIsTextLarge } from '@/theme';
 import { ActivationCodeSheet } from './activation-code-sheet';
 import { PlanComparison } from './plan-comparison';
 import { PlanNotice } from './plan-notice';
 import { getUpgrades } from './plan-offers';
 import { PlanPicker } from './plan-picker';
 import { PlanUsage } from './plan-usage';
+import { PlansSkeleton } from './plans-skeleton';
 import { usePlanOverviewQuery, usePurchasePlan, useRestorePurchases } from './queries';
 
 const INTRODUCTIONS: Record<Role, { title: string; message: string }> = {
@@ -26,26 +26,10 @@ const INTRODUCTIONS: Record<Role, { title: string; message: string }> = {
   recruiter: { title: 'Hire faster', message: 'Open more jobs and search for graduates.' },
 };
 
-function PlansSkeleton(): ReactElement {
-  return (
-    <Column gap="md">
-      <Skeleton width="55%" height={32} />
-      <Skeleton width="85%" />
-      <Row>
-        {Object.keys(PLAN_LABELS).map((plan) => (
-          <Column key={plan} flex>
-            <Skeleton height={106} radius={radii.card} />
-          </Column>
-        ))}
-      </Row>
-      <SkeletonRows count={5} />
-    </Column>
-  );
-}
-
 export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactElement {
   const user = useCurrentUser();
   const { purchaseTerms } = useAdapters().billing;
+  const isTextLarge = useIsTextLarge();
   const query = usePlanOverviewQuery();
   const [chosenPlan, setChosenPlan] = useState<Plan>();
 
@@ -69,13 +53,25 @@ export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactE
   const purchase = usePurchasePlan(handleEntitlement);
   const restore = useRestorePurchases(handleEntitlement);
 
+  // With large text, this and the terms follow the prices, because the footer would fill a third of the screen.
+  const restoreButton = (
+    <Button
+      variant="link"
+      size="small"
+      label="Restore purchases"
+      loading={restore.isPending}
+      requiresNetwork
+      onPress={() => restore.mutate()}
+    />
+  );
+
   return (
     <Screen
       title="Plans"
       leading="close"
       hidesBell
       query={query}
-      footerNote={purchaseTerms}
+      footerNote={!isTextLarge && purchaseTerms}
       footer={
         query.data && (
           <>
@@ -85,14 +81,7 @@ export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactE
               requiresNetwork
               onPress={() => purchase.mutate(selectedPlan)}
             />
-            <Button
-              variant="link"
-              size="small"
-              label="Restore purchases"
-              loading={restore.isPending}
-              requiresNetwork
-              onPress={() => restore.mutate()}
-            />
+            {!isTextLarge && restoreButton}
           </>
         )
       }
@@ -108,6 +97,14 @@ export function PlansScreen({ route, navigation }: ScreenProps<'Plans'>): ReactE
               selectedPlan={selectedPlan}
               onSelect={setChosenPlan}
             />
+            {isTextLarge && (
+              <>
+                <Text variant="caption" color="textSecondary" align="center">
+                  {purchaseTerms}
+                </Text>
+                {restoreButton}
+              </>
+            )}
             <PlanComparison offers={offers} role={role} selectedPlan={selectedPlan} />
             <PlanUsage usage={overview.usage} />
           </>

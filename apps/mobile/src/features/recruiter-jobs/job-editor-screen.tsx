@@ -3,37 +3,52 @@ import type { JobState, OwnJobDto } from '@/api/generated/api.schemas';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
 import { IconButton } from '@/components/icon-button';
-import { AdaptiveRow } from '@/components/layout';
+import { Row } from '@/components/layout';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { SkeletonForm } from '@/components/skeleton';
 import type { SkillsFieldHandle } from '@/features/skills/skills-field';
 import { useIsOffline } from '@/lib/use-is-offline';
 import type { ScreenProps } from '@/navigation/route-params';
+import { useIsTextLarge } from '@/theme';
 import { RequiredSkillsFields, RoleFields } from './job-fields';
 import { JobMenu } from './job-menu';
 import { useEditableJobQuery } from './queries';
 import { SalaryFields } from './salary-fields';
 import { type SubmitAction, useJobEditor } from './use-job-editor';
 
-const STATE_WORDING: Record<JobState, { subtitle: string; saveLabel: string; publishLabel?: string }> = {
+interface StateWording {
+  subtitle: string;
+  saveLabel: string;
+  publishLabel?: string;
+}
+
+const STATE_WORDING: Record<JobState, StateWording> = {
   draft: { subtitle: 'Draft · Only you can see it', saveLabel: 'Save draft', publishLabel: 'Publish' },
   open: { subtitle: 'Open to applications', saveLabel: 'Save changes' },
   closed: { subtitle: 'Closed', saveLabel: 'Save', publishLabel: 'Save and reopen' },
+};
+
+// With large text, these keep the footer on one line, which leaves room for a field above the keyboard.
+const SHORT_WORDING: Record<JobState, Partial<StateWording>> = {
+  draft: { saveLabel: 'Save' },
+  open: {},
+  closed: { publishLabel: 'Reopen' },
 };
 
 function JobForm({ job }: { job?: OwnJobDto }): ReactElement {
   const { form, pendingAction, isKeptAsDraft, hasRestoredEdits, submit, discardRestoredEdits, leave } =
     useJobEditor(job);
   const isOffline = useIsOffline();
+  const isTextLarge = useIsTextLarge();
   const skillsRef = useRef<SkillsFieldHandle>(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const state = job?.state ?? 'draft';
-  const { subtitle, saveLabel, publishLabel } = STATE_WORDING[state];
+  const { subtitle, saveLabel, publishLabel } = { ...STATE_WORDING[state], ...(isTextLarge && SHORT_WORDING[state]) };
 
   function getFooterNote(): string | undefined {
     if (isOffline) return 'Kept on this phone. Reconnect to save.';
-    if (Object.keys(form.formState.errors).length > 0) return 'Fix the marked fields to continue.';
+    if (Object.keys(form.formState.errors).length > 0) return 'Fix the marked fields.';
     return isKeptAsDraft ? 'Saved as a draft. It isn’t published yet.' : undefined;
   }
 
@@ -64,10 +79,10 @@ function JobForm({ job }: { job?: OwnJobDto }): ReactElement {
       }
       footerNote={getFooterNote()}
       footer={
-        <AdaptiveRow align="stretch">
+        <Row align="stretch">
           {renderButton('save', saveLabel, !publishLabel)}
           {publishLabel && renderButton('publish', publishLabel, true)}
-        </AdaptiveRow>
+        </Row>
       }
     >
       {hasRestoredEdits && (

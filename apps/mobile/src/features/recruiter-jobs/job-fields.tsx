@@ -87,7 +87,7 @@ export function RoleFields({
 
 export function RequiredSkillsFields({ control, ref }: FieldsProps & { ref: Ref<SkillsFieldHandle> }): ReactElement {
   const {
-    field: { value: skills, onChange },
+    field: { ref: inputRef, value: skills, onChange },
     fieldState,
   } = useController({ control, name: 'skills' });
   const jobText = useWatch({ control, name: ['title', 'description'] }).join('\n');
@@ -100,6 +100,7 @@ export function RequiredSkillsFields({ control, ref }: FieldsProps & { ref: Ref<
       <Card>
         <SkillsField
           ref={ref}
+          inputRef={inputRef}
           hidesLabel
           label="Required skills"
           hint="Matches depend most on these, so list what the work really needs."

@@ -11,7 +11,7 @@ import { Text } from '@/components/text';
 import { PLAN_LABELS } from '@/lib/labels';
 import { openPlans } from '@/navigation/navigation-ref';
 import type { TabScreenProps } from '@/navigation/route-params';
-import { spacing } from '@/theme';
+import { spacing, useIsTextLarge } from '@/theme';
 import { EmptySegment, FirstJobPrompt } from './empty-jobs';
 import { JobCardMenu } from './job-card-menu';
 import { OwnJobCard } from './own-job-card';
@@ -28,8 +28,12 @@ const SEGMENTS: { value: JobState; label: string }[] = [
 function QuotaLine({ summary: { plan, openJobQuota } }: { summary: OwnJobPageDto }): ReactElement {
   const { used, limit } = openJobQuota;
   return (
-    <Row style={{ paddingHorizontal: spacing.xs, marginTop: limit === null ? 0 : -spacing.md }}>
-      <Text flex variant="caption" color="textSecondary">
+    <Row
+      wrap
+      justify="space-between"
+      style={{ paddingHorizontal: spacing.xs, marginTop: limit === null ? 0 : -spacing.md }}
+    >
+      <Text variant="caption" color="textSecondary">
         {limit === null ? 'Unlimited' : `${used} of ${limit}`} open jobs on {PLAN_LABELS[plan]}
       </Text>
       {limit !== null && <Button variant="link" label="See plans" onPress={() => openPlans()} />}
@@ -39,6 +43,7 @@ function QuotaLine({ summary: { plan, openJobQuota } }: { summary: OwnJobPageDto
 
 export function RecruiterHomeScreen(): ReactElement {
   const navigation = useNavigation<TabScreenProps<'Jobs'>['navigation']>();
+  const isTextLarge = useIsTextLarge();
   const { displayName } = useCurrentUser();
   const state = useRoute<TabScreenProps<'Jobs'>['route']>().params?.state ?? 'open';
   const query = useOwnJobsQuery(state);
@@ -53,6 +58,15 @@ export function RecruiterHomeScreen(): ReactElement {
     navigation.setParams({ state: value });
   }
 
+  // With large text the button scrolls with the list, because the pinned header would fill a third of the screen.
+  const postButton = !hasNoJobs && (
+    <Button label="Post a job" icon="add" size="medium" onPress={() => navigation.navigate('JobEditor')} />
+  );
+  const waitingNotice = hasWaitingApplicants && state !== 'draft' && (
+    <WaitingNotice waitingCounts={summary.waitingCounts} state={state} onStateChange={selectState} />
+  );
+  const hasListHeader = Boolean(waitingNotice || (isTextLarge && postButton));
+
   return (
     <Screen
       title="Jobs"
@@ -60,11 +74,7 @@ export function RecruiterHomeScreen(): ReactElement {
       leading="none"
       query={query}
       scroll={false}
-      headerRight={
-        !hasNoJobs && (
-          <Button label="Post a job" icon="add" size="medium" onPress={() => navigation.navigate('JobEditor')} />
-        )
-      }
+      headerRight={!isTextLarge && postButton}
       toolbar={
         !hasNoJobs && (
           <SegmentedControl
@@ -82,10 +92,11 @@ export function RecruiterHomeScreen(): ReactElement {
         getKey={(job) => job.id}
         renderItem={(job) => <OwnJobCard job={job} onMenuPress={() => setMenuJob(job)} />}
         header={
-          summary &&
-          state !== 'draft' &&
-          hasWaitingApplicants && (
-            <WaitingNotice waitingCounts={summary.waitingCounts} state={state} onStateChange={selectState} />
+          hasListHeader && (
+            <>
+              {isTextLarge && postButton}
+              {waitingNotice}
+            </>
           )
         }
         skeleton={<OwnJobSkeletons />}

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { mockApi, setNetworkConnected } from '@test/mock-api';
-import { renderScreen } from '@test/render-app';
+import { pressButton, renderScreen } from '@test/render-app';
 import { DeleteAccountScreen } from './delete-account-screen';
 import { HiddenCompaniesScreen } from './hidden-companies-screen';
 import { SettingsScreen } from './settings-screen';
@@ -12,10 +12,6 @@ function createPushSettings(enabled) {
 
 function findSwitch(name) {
   return screen.findByRole('switch', { name });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('Settings', () => {

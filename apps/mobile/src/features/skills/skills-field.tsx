@@ -1,4 +1,5 @@
 import { type ReactElement, type Ref, useImperativeHandle, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { Button } from '@/components/button';
 import { Field, type FieldProps } from '@/components/field';
 import { Row } from '@/components/layout';
@@ -23,10 +24,20 @@ interface SkillsFieldProps extends FieldProps {
   onChange: (skills: string[]) => void;
   maxCount: number;
   ref?: Ref<SkillsFieldHandle>;
+  /** Lets a form focus the input, which brings its error into view. */
+  inputRef?: Ref<TextInput>;
 }
 
 /** Removable skill tags above an input that suggests canonical names and splits pasted lists. */
-export function SkillsField({ value, onChange, maxCount, error, ref, ...fieldProps }: SkillsFieldProps): ReactElement {
+export function SkillsField({
+  value,
+  onChange,
+  maxCount,
+  error,
+  ref,
+  inputRef,
+  ...fieldProps
+}: SkillsFieldProps): ReactElement {
   const [text, setText] = useState('');
   const suggestions = useSuggestions('skills', text).filter((name) => !value.includes(name));
   const canonicalization = useCanonicalizeSkills(({ items }, submittedSkills) => {
@@ -68,6 +79,7 @@ export function SkillsField({ value, onChange, maxCount, error, ref, ...fieldPro
         </Row>
       )}
       <TextField
+        ref={inputRef}
         label="Add a skill"
         hidesLabel
         icon="search-outline"

@@ -79,7 +79,7 @@ export const PAGE_STYLES = html`<style>
     color: var(--secondary);
   }
   ul {
-    padding-left: 20px;
+    padding-left: 1.25em;
   }
   li + li {
     margin-top: 8px;

@@ -6,6 +6,7 @@ import {
   type NotificationType,
 } from '../../common/enums.js';
 import { createPageDto } from '../../common/pagination.js';
+import { UuidField } from '../../common/validation/fields.js';
 
 export class NotificationDto {
   @ApiProperty()
@@ -37,6 +38,11 @@ export class NotificationDto {
 }
 
 export class NotificationPageDto extends createPageDto(NotificationDto) {}
+
+export class MarkReadQueryDto {
+  @UuidField({ optional: true, description: 'Marks only the new applicants, invitation or takedown of this job.' })
+  jobId?: string;
+}
 
 export class UnreadCountDto {
   @ApiProperty()
