@@ -41,3 +41,12 @@ jest.mock('use-debounce', () => ({ ...jest.requireActual('use-debounce'), useDeb
 
 // jest-expo's mock of the native module lacks the function that this calls.
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), performAndroidHapticsAsync: jest.fn() }));
+
+jest.mock('expo-secure-store', () => {
+  const values = new Map();
+  return {
+    getItemAsync: async (key) => values.get(key) ?? null,
+    setItemAsync: async (key, value) => void values.set(key, value),
+    deleteItemAsync: async (key) => void values.delete(key),
+  };
+});

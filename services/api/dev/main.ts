@@ -1,6 +1,8 @@
+import { createServer } from 'node:http';
 import { networkInterfaces } from 'node:os';
 import { z } from 'zod';
 import { Clock } from '../src/common/clock.js';
+import { bindServer } from '../src/common/listen.js';
 import { runEntryPoint } from '../src/common/startup-error.js';
 import { loadEnvironment, parseEnvironment, portSchema } from '../src/config/environment.js';
 import { APP_LINK_PATH, createAppLinkRedirect } from './app-link-redirect.js';
@@ -17,6 +19,12 @@ function findLanAddress(): string {
   return addresses.find((address) => address?.family === 'IPv4' && !address.internal)?.address ?? 'localhost';
 }
 
+async function assertPortIsFree(port: number, settingName: string): Promise<void> {
+  const server = createServer();
+  await bindServer(server, port, settingName);
+  server.close();
+}
+
 await runEntryPoint(async () => {
   const settingsSchema = z.object({
     PORT: portSchema.default(3000),
@@ -25,6 +33,8 @@ await runEntryPoint(async () => {
     DEV_HOST: z.string().optional(),
   });
   const { PORT, LAB_PORT, EXPO_PORT, DEV_HOST } = parseEnvironment(settingsSchema, loadEnvironment());
+  // Expo would offer another port, which the emailed links do not know.
+  await assertPortIsFree(EXPO_PORT, 'EXPO_PORT');
   const databaseUrl = await createDatabase('firstrung_dev');
   const inbox = await startMailInbox(INBOX_PORT);
   const lanAddress = DEV_HOST ?? findLanAddress();

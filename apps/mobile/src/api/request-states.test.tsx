@@ -1,6 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { emitSocketEvent, mockApi, setNetworkConnected } from '@test/mock-api';
+import { AppState } from 'react-native';
+import { getSocket } from '@test/fake-socket';
+import { emitAppState, emitSocketEvent, mockApi, setNetworkConnected } from '@test/mock-api';
 import { getCurrentRoute, renderScreen } from '@test/render-app';
 import { Button } from '@/components/button';
 import { QueryView } from '@/components/query-view';
@@ -99,6 +101,18 @@ describe('error responses', () => {
     expect(screen.getByText('First note')).toBeOnTheScreen();
   });
 
+  it.each([429, 503])('repeats a read from the toast after a %i', async (status) => {
+    await renderLoadedNotes();
+    mockApi.onGet('/notes').reply(status);
+    await refetchNotes();
+    const retryButton = await screen.findByRole('button', { name: 'Retry' });
+    mockApi.onGet('/notes').reply(200, ['Second note']);
+
+    fireEvent.press(retryButton);
+
+    expect(await screen.findByText('Second note')).toBeOnTheScreen();
+  });
+
   it.each([429, 503])('repeats a write from the toast after a %i', async (status) => {
     await renderLoadedNotes();
     mockApi.onPost('/notes').replyOnce(status).onPost('/notes').replyOnce(201);
@@ -136,6 +150,29 @@ describe('freshness', () => {
     await emitSocketEvent('connect');
 
     expect(await screen.findByText('Missed note')).toBeOnTheScreen();
+  });
+
+  it('refetches on returning to the foreground', async () => {
+    jest.mocked(AppState.addEventListener).mockClear();
+    await renderLoadedNotes();
+    await emitAppState('background');
+    mockApi.onGet('/notes').reply(200, ['Missed note']);
+
+    await emitAppState('active');
+
+    expect(await screen.findByText('Missed note')).toBeOnTheScreen();
+  });
+
+  it('reconnects a socket that the server refused', async () => {
+    jest.useFakeTimers();
+    await renderLoadedNotes();
+    const connect = jest.spyOn(getSocket(), 'connect');
+    getSocket().active = false;
+
+    await emitSocketEvent('connect_error');
+    await advanceTime(15_000);
+
+    expect(connect).toHaveBeenCalledTimes(1);
   });
 
   it('polls every 15 seconds while the socket is down', async () => {

@@ -7,7 +7,7 @@ import { renderScreen } from '@test/render-app';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { sendRequest } from './http-client';
+import { sendRequest, trackUploadProgress } from './http-client';
 import { queryClient } from './query-client';
 import { endSession, startSession } from './session';
 import { useSessionStore } from './session-store';
@@ -50,6 +50,18 @@ it.each([
   await sendRequest({ url: '/notes', method: 'PUT', data });
 
   expect(mockApi.history.put[0].timeout).toBe(expectedTimeout);
+});
+
+it('reports the progress of an upload', async () => {
+  mockApi.onPut('/notes').reply(({ onUploadProgress }) => {
+    onUploadProgress({ loaded: 1, total: 4, progress: 0.25 });
+    return [200];
+  });
+  const onProgress = jest.fn();
+
+  await sendRequest({ url: '/notes', method: 'PUT', data: new FormData() }, trackUploadProgress(onProgress));
+
+  expect(onProgress).toHaveBeenCalledWith(0.25);
 });
 
 it('signs out on a 401', async () => {

@@ -72,6 +72,18 @@ describe('PUT /applications/{id}/status', () => {
     ]);
   });
 
+  it("sends nothing to another candidate's socket", async () => {
+    const { recruiter, job, application } = await createJobWithApplicant(server);
+    const other = await createApplicant(server, job);
+    const socket = await connectSocket(server.origin, other.candidate.sessionToken);
+    const firstEvent = waitForEvent(socket, 'application:status');
+
+    await changeStatus(recruiter, application, { status: 'shortlisted' }).expect(200);
+    await changeStatus(recruiter, other.application, { status: 'rejected' }).expect(200);
+
+    expect(await firstEvent).toMatchObject({ applicationId: other.application.id });
+  });
+
   it('tells the recruiter live about a withdrawal', async () => {
     const { recruiter, candidate, job, application } = await createJobWithApplicant(server);
     const event = waitForEvent(await connectSocket(server.origin, recruiter.sessionToken), 'applicants:changed');

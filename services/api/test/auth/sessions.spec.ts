@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { Session } from '../../src/database/entities/index.js';
 import { createCandidate, createUser } from '../factories/users.js';
 import { connectSocket, waitForEvent } from '../support/socket.js';
 import { useTestServer } from '../support/test-server.js';
@@ -21,6 +22,24 @@ describe('session', () => {
     server.clock.advanceSeconds(60 * DAY_SECONDS);
 
     await user.client.get('/me').expect(200);
+  });
+
+  it('records its use once a day', async () => {
+    const user = await createUser(server);
+    const { lastUsedAt } = await server.manager.findOneByOrFail(Session, { userId: user.id });
+    server.clock.advanceSeconds(DAY_SECONDS / 2);
+
+    await user.client.get('/me').expect(200);
+
+    expect(await server.manager.findOneBy(Session, { userId: user.id })).toMatchObject({ lastUsedAt });
+  });
+
+  it('is stored only as a hash', async () => {
+    const user = await createUser(server);
+
+    const session = await server.manager.findOneByOrFail(Session, { userId: user.id });
+
+    expect(JSON.stringify(session)).not.toContain(user.sessionToken);
   });
 
   it('ends at sign-out', async () => {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { generateEmail } from '../factories/users.js';
+import { createUser, generateEmail } from '../factories/users.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -73,6 +73,27 @@ describe('login link', () => {
     const storedRows = JSON.stringify(await server.manager.query('SELECT * FROM login_requests'));
 
     expect(storedRows).not.toMatch(new RegExp(`${token}|${code}`));
+  });
+
+  it('is queued with nothing but the id of its request', async () => {
+    await requestLink(generateEmail()).expect(204);
+
+    const tasks = await server.manager.query('SELECT payload FROM graphile_worker._private_jobs');
+
+    expect(tasks).toEqual([{ payload: { loginRequestId: expect.any(String) } }]);
+    await server.runTasks();
+  });
+
+  it('gets the same answer whether or not the account exists', async () => {
+    const { email } = await createUser(server);
+
+    const responses = [await requestLink(email), await requestLink(generateEmail())];
+
+    expect(responses).toMatchObject([
+      { status: 204, text: '' },
+      { status: 204, text: '' },
+    ]);
+    await server.runTasks();
   });
 
   it('is refused for the sixth time in 15 minutes', async () => {

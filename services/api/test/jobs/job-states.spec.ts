@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns';
 import { expect, it } from 'vitest';
 import { Entitlement, Job } from '../../src/database/entities/index.js';
+import { createApplicant } from '../factories/applications.js';
 import { createJob } from '../factories/jobs.js';
 import { createRecruiter } from '../factories/users.js';
 import { useTestServer } from '../support/test-server.js';
@@ -94,4 +95,26 @@ it('keeps jobs open and editable after the plan expires', async () => {
   await recruiter.client.patch(`/jobs/${job.id}`).send({ title: 'Java Trainee' }).expect(200);
 
   expect((await recruiter.client.get('/me/jobs')).body.openJobQuota).toMatchObject({ used: 3, limit: 2, remaining: 0 });
+});
+
+it('blocks publishing above the Free limit after the plan expires', async () => {
+  const recruiter = await createRecruiter(server, { plan: 'premium' });
+  await createJobs(recruiter, 'open', 2);
+  const [draft] = await createJobs(recruiter, 'draft', 1);
+  await server.manager.update(Entitlement, { userId: recruiter.id }, { expiresAt: server.clock.now() });
+
+  const { body } = await setState(recruiter, draft, 'open').expect(403);
+
+  expect(body.code).toBe('plan_limit_reached');
+});
+
+it('keeps applicants readable after the plan expires', async () => {
+  const recruiter = await createRecruiter(server, { plan: 'premium' });
+  const jobs = await createJobs(recruiter, 'open', 3);
+  const { application } = await createApplicant(server, jobs[2]);
+  await server.manager.update(Entitlement, { userId: recruiter.id }, { expiresAt: server.clock.now() });
+
+  const { body } = await recruiter.client.get(`/jobs/${jobs[2].id}/applications`).expect(200);
+
+  expect(body.items).toMatchObject([{ id: application.id }]);
 });

@@ -66,6 +66,15 @@ describe('qualifying a referral', () => {
     expect(inbox.items).toMatchObject([{ title: 'You earned 100 points' }]);
   });
 
+  it('gives the referrer no rank points', async () => {
+    const referrer = await createCandidate(server);
+
+    await completeBothSteps(await createReferee(referrer));
+
+    expect(await getPoints(referrer)).toBe(100);
+    expect((await referrer.client.get('/me/rank').expect(200)).body.standing).toBeNull();
+  });
+
   it('rewards the referrer after a test and then a profile', async () => {
     const referrer = await createCandidate(server);
     const referee = await createReferee(referrer);
