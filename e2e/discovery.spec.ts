@@ -46,3 +46,23 @@ test('a warm launch shows the cached feed before any response arrives', async ({
 
   await expect(page.getByText(job.title)).toBeVisible();
 });
+
+for (const { tabName, path, topText, loadedText } of [
+  { tabName: 'Home', path: '/home', topText: 'Referrals', loadedText: /^\d+ jobs?$/ },
+  { tabName: 'Profile', path: '/profile', topText: 'Ananya Rao', loadedText: 'Take a mock test' },
+]) {
+  test(`pressing the active ${tabName} tab scrolls to the top`, async ({ page, server }) => {
+    await createJob(await createRecruiter(server));
+    await page.setViewportSize({ width: 360, height: 480 });
+    await openApp(page, await createCandidate(server), path);
+    const topElement = page.getByText(topText, { exact: true });
+    await page.getByText(loadedText).waitFor();
+    await topElement.hover();
+    await page.mouse.wheel(0, 1000);
+    await expect(topElement).not.toBeInViewport();
+
+    await page.getByRole('tab', { name: tabName }).click();
+
+    await expect(topElement).toBeInViewport();
+  });
+}

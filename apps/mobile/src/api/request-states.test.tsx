@@ -87,7 +87,7 @@ describe('error responses', () => {
 
     await refetchNotes();
 
-    expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
+    expect(await screen.findByText('It may have been removed.')).toBeOnTheScreen();
     expect(screen.queryByText('Offline')).toBeNull();
   });
 

@@ -64,6 +64,12 @@ export function EmptyState({
   );
 }
 
+const REJECTION_MESSAGES: Record<string, string> = {
+  not_found: 'It may have been removed.',
+  // A read fails validation only when a link holds a malformed id.
+  validation_failed: 'This link doesn’t work.',
+};
+
 function RejectedState({ error, compact }: { error: ApiError; compact?: boolean }): ReactElement {
   const navigation = useContext(NavigationContext);
   const canGoBack = !compact && navigation?.getState().type === 'stack' && navigation.canGoBack();
@@ -73,8 +79,7 @@ function RejectedState({ error, compact }: { error: ApiError; compact?: boolean 
       compact={compact}
       icon="eye-off-outline"
       title="Not available"
-      // A read fails validation only when a link holds a malformed id.
-      message={error.code === 'validation_failed' ? 'This link doesn’t work.' : getErrorMessage(error)}
+      message={REJECTION_MESSAGES[error.code] ?? getErrorMessage(error)}
       action={canGoBack ? { label: 'Go back', variant: 'secondary', onPress: navigation.goBack } : undefined}
     />
   );

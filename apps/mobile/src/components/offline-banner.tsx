@@ -12,7 +12,7 @@ import { Text } from './text';
 function LastUpdated({ time }: { time: number }): ReactElement {
   const now = useNow(30_000);
   return (
-    <Text variant="caption" color="onAction">
+    <Text variant="caption" color="onHero">
       Last updated {formatTimeAgo(time, now).toLowerCase()}
     </Text>
   );
@@ -29,8 +29,8 @@ export function OfflineBanner({ query }: { query?: QueryState }): ReactElement |
   return (
     <Row accessible role="status" aria-live="polite" wrap justify="space-between" style={styles.banner}>
       <Row>
-        <Icon name={isOffline ? 'cloud-offline-outline' : 'warning-outline'} color="onAction" />
-        <Text variant="label" color="onAction">
+        <Icon name={isOffline ? 'cloud-offline-outline' : 'warning-outline'} color="onHero" />
+        <Text variant="label" color="onHero">
           {isOffline ? 'Offline' : 'Couldn’t refresh'}
         </Text>
       </Row>
@@ -49,6 +49,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.medium,
-    backgroundColor: colors.action,
+    backgroundColor: colors.heroStart,
   },
 }));

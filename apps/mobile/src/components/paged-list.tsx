@@ -1,6 +1,7 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useContext, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { getPageItems, type Page } from '@/lib/page';
 import { spacing, useTheme } from '@/theme';
@@ -50,6 +51,8 @@ export function PagedList<Item>({
   const { colors } = useTheme();
   const paddingBottom = useContext(ContentBottomPaddingContext);
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
   const data = getVisibleData(query);
   // An item that moved in the order between two page requests arrives twice.
   const items = useMemo(
@@ -70,6 +73,7 @@ export function PagedList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => renderItem(item, index, items)}

@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { createContext, useContext, useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -29,7 +30,7 @@ interface ScreenProps extends ScreenHeaderProps {
   onRefresh?: () => Promise<unknown>;
   /** False for content that scrolls by itself, such as a `PagedList`. It then gets no padding. */
   scroll?: boolean;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
   gap?: SpacingName;
   /** Stays between the header and the content. When text is large, it scrolls with the content. */
   toolbar?: ReactNode;
@@ -56,6 +57,8 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const ownScrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollRef ?? ownScrollRef);
   const [footerHeight, setFooterHeight] = useState(0);
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
@@ -79,7 +82,7 @@ export function Screen({
       {!scrollsSubheader && subheader}
       {scroll ? (
         <KeyboardAwareScrollView
-          ref={scrollRef}
+          ref={scrollRef ?? ownScrollRef}
           bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyles, radii, spacing } from '@/theme';
+import { createStyles, radii, spacing, useIsTextLarge } from '@/theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -16,6 +16,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option) => {
@@ -28,7 +29,7 @@ export function SegmentedControl<Value extends string>({
             haptic="selection"
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, isTextLarge && styles.contentWidth, isSelected && styles.selected]}
           >
             <Text variant="label" color={isSelected ? 'text' : 'textSecondary'} align="center">
               {option.label}
@@ -46,9 +47,16 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createStyles(({ colors, scheme }) => ({
-  track: { flexDirection: 'row', padding: spacing.xs, borderRadius: radii.card, backgroundColor: colors.surfaceMuted },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceMuted,
+  },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
@@ -58,6 +66,7 @@ const useStyles = createStyles(({ colors, scheme }) => ({
     minHeight: 36,
     borderRadius: radii.card - spacing.xs,
   },
+  contentWidth: { flexBasis: 'auto', paddingHorizontal: spacing.sm },
   // The dark theme's surface is darker than the track.
   selected: { backgroundColor: colors.surface, ...(scheme === 'dark' && { boxShadow: `0 0 0 1px ${colors.outline}` }) },
 }));

@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xxs,
-    borderRadius: radii.pill,
+    borderRadius: radii.card,
   },
 });

@@ -6,9 +6,11 @@ import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palette';
 export interface Theme {
   scheme: 'light' | 'dark';
   colors: Palette;
-  /** Values for the `boxShadow` style. The dark theme has only a hairline, which separates a bar from the cards below it. */
-  shadows: { card?: string; bar?: string; floating?: string };
+  /** Values for the `boxShadow` style. The dark theme has only hairlines, where one surface lies on another. */
+  shadows: { card?: string; bar?: string; floating?: string; outline?: string };
 }
+
+const DARK_OUTLINE = `0px 0px 0px 1px ${DARK_PALETTE.divider}`;
 
 const THEMES: Record<Theme['scheme'], Theme> = {
   light: {
@@ -20,7 +22,11 @@ const THEMES: Record<Theme['scheme'], Theme> = {
       floating: '0px 8px 24px rgba(20, 35, 63, 0.2)',
     },
   },
-  dark: { scheme: 'dark', colors: DARK_PALETTE, shadows: { bar: `0px -1px 0px ${DARK_PALETTE.divider}` } },
+  dark: {
+    scheme: 'dark',
+    colors: DARK_PALETTE,
+    shadows: { bar: `0px -1px 0px ${DARK_PALETTE.divider}`, floating: DARK_OUTLINE, outline: DARK_OUTLINE },
+  },
 };
 
 const ThemeContext = createContext(THEMES.light);

@@ -2024,6 +2024,13 @@ export type ListNotificationsParams = {
   limit?: number;
 };
 
+export type MarkAllNotificationsReadParams = {
+  /**
+   * Marks only the new applicants, invitation or takedown of this job.
+   */
+  jobId?: string;
+};
+
 export type UploadResumeBody = {
   file: Blob;
 };

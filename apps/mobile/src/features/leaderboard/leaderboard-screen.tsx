@@ -1,20 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { RankSummaryDto, RankTrack } from '@/api/generated/api.schemas';
 import { Chip, ChipRow } from '@/components/chip';
-import { EmptyState } from '@/components/empty-state';
-import { Column } from '@/components/layout';
 import { getVisibleData, QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { Skeleton, SkeletonPage } from '@/components/skeleton';
-import { useRefreshControl } from '@/components/use-refresh-control';
 import { TRACK_LABELS } from '@/lib/labels';
-import { radii, spacing, useIsTextLarge } from '@/theme';
-import { LeaderCardEnd, LeaderCardStart, LeaderRow } from './leader-row';
+import { radii } from '@/theme';
+import { LeaderList } from './leader-list';
 import { OwnRankCard, UnrankedCard } from './own-rank-card';
-import { Podium, PODIUM_SIZE } from './podium';
 import { PointsCard } from './points-card';
 import { useLeaderboardQuery, useRankSummaryQuery } from './queries';
 
@@ -42,41 +36,15 @@ export function LeaderboardScreen(): ReactElement {
     () => Promise.all([refetchLeaderboard({ cancelRefetch: false }), refetchSummary({ cancelRefetch: false })]),
     [refetchLeaderboard, refetchSummary],
   );
-  const refreshControl = useRefreshControl(refetchRanks);
-  const entries = getVisibleData(leaderboardQuery)?.items ?? [];
-  const podiumSize = useIsTextLarge() ? 0 : PODIUM_SIZE;
   // The tab stays mounted, and other candidates' results move the ranks without any event.
   useFocusEffect(useCallback(() => void refetchRanks(), [refetchRanks]));
-
-  const cardTop = podiumSize > 0 ? <Podium entries={entries.slice(0, podiumSize)} /> : <LeaderCardStart />;
-  const header = (
-    <QueryView query={leaderboardQuery} skeleton={<SkeletonPage cardHeight={SUMMARY_HEIGHT} rowCount={6} />}>
-      {() => (
-        <Column gap="md">
-          <QueryView query={summaryQuery} compact skeleton={<Skeleton height={SUMMARY_HEIGHT} radius={radii.card} />}>
-            {(summary) => <RankSummary summary={summary} track={track} />}
-          </QueryView>
-          {entries.length > 0 ? (
-            cardTop
-          ) : (
-            <EmptyState
-              icon="podium-outline"
-              badgeIcon="trophy"
-              title="First place is open"
-              message="Nobody has points here yet."
-            />
-          )}
-        </Column>
-      )}
-    </QueryView>
-  );
 
   return (
     <Screen
       title="Leaderboard"
       leading="none"
       query={leaderboardQuery}
-      scroll={false}
+      scroll={getVisibleData(leaderboardQuery) === undefined}
       toolbar={
         <ChipRow>
           {BOARDS.map((board) => (
@@ -85,21 +53,24 @@ export function LeaderboardScreen(): ReactElement {
         </ChipRow>
       }
     >
-      <FlashList
-        key={track}
-        data={entries.slice(podiumSize)}
-        keyExtractor={({ rank }) => String(rank)}
-        renderItem={({ item, index }) => <LeaderRow entry={item} hasDivider={index > 0} />}
-        ListHeaderComponent={header}
-        ListFooterComponent={entries.length > 0 ? <LeaderCardEnd /> : null}
-        refreshControl={refreshControl}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
-      />
+      <QueryView query={leaderboardQuery} skeleton={<SkeletonPage cardHeight={SUMMARY_HEIGHT} rowCount={6} />}>
+        {({ items }) => (
+          <LeaderList
+            key={track}
+            entries={items}
+            onRefresh={refetchRanks}
+            header={
+              <QueryView
+                query={summaryQuery}
+                compact
+                skeleton={<Skeleton height={SUMMARY_HEIGHT} radius={radii.card} />}
+              >
+                {(summary) => <RankSummary summary={summary} track={track} />}
+              </QueryView>
+            }
+          />
+        )}
+      </QueryView>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
-});

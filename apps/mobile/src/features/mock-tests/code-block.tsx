@@ -44,13 +44,14 @@ export function CodeBlock({ code, track, compact }: CodeBlockProps): ReactElemen
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, shadows }) => ({
   block: {
     flexDirection: 'row',
     paddingLeft: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
     overflow: 'hidden',
+    boxShadow: shadows.outline,
     backgroundColor: colors.codeBackground,
   },
   compactBlock: { paddingLeft: spacing.md, paddingVertical: 0, borderRadius: radii.medium },

@@ -62,7 +62,7 @@ export function QuestionView({ question, track, answer, onAnswer }: QuestionView
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  heading: { paddingHorizontal: spacing.xs },
+  heading: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
   option: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingVertical: spacing.sm },
   letter: {
     alignItems: 'center',

@@ -2,6 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { TrainingPathDto } from '@/api/generated/api.schemas';
+import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
 import { HeroCard } from '@/components/card';
 import { IconText } from '@/components/icon-text';
@@ -67,7 +68,7 @@ function MonthList({ path, highlightedWeek, onHighlightLayout }: MonthListProps)
   );
 }
 
-export function PathDetailScreen({ route }: ScreenProps<'PathDetail'>): ReactElement {
+export function PathDetailScreen({ route, navigation }: ScreenProps<'PathDetail'>): ReactElement {
   const { track, week: linkedWeek } = route.params;
   const query = useTrainingPathsQuery();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -113,10 +114,15 @@ export function PathDetailScreen({ route }: ScreenProps<'PathDetail'>): ReactEle
               )}
               <MonthList
                 path={path}
-                highlightedWeek={linkedWeek ?? path.nextWeek}
+                highlightedWeek={
+                  path.modules.find(({ week, done }) => week === linkedWeek && !done)?.week ?? path.nextWeek
+                }
                 onHighlightLayout={scrollToLinkedWeek}
               />
               {path.enrollment?.state === 'active' && <DropButton path={path} />}
+              {path.enrollment?.state === 'completed' && (
+                <Button label="Choose another path" onPress={() => navigation.popTo('TrainingCatalog')} />
+              )}
             </>
           )
         }

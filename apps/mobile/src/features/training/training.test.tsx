@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { mockApi, setNetworkConnected } from '@test/mock-api';
-import { getCurrentRoute, renderScreen } from '@test/render-app';
+import { getCurrentRoute, pressButton, renderScreen } from '@test/render-app';
 import type { EnrollmentState, TrainingPathDto } from '@/api/generated/api.schemas';
 import { LabScreen } from './lab-screen';
 import { PathDetailScreen } from './path-detail-screen';
@@ -40,10 +40,6 @@ function createPath({
 function mockPath(path: TrainingPathDto) {
   mockApi.onGet('/training-paths').reply(200, { items: [path], nextCursor: null });
   return path;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('catalog and Learn section', () => {
@@ -108,6 +104,24 @@ describe('path detail', () => {
     await pressButton('Week 2 · Topic 2 · Locked');
 
     expect(getCurrentRoute()).toMatchObject({ name: 'Plans', params: { limit: 'trainingWeeks' } });
+  });
+
+  it('highlights the next week once the linked week is done', async () => {
+    mockPath(createPath({ state: 'active', doneCount: 1 }));
+    await renderScreen(PathDetailScreen, { params: { track: 'java', week: 1 } });
+
+    await pressButton('Open lab');
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'Lab', params: { week: 2 } });
+  });
+
+  it('leads from a completed path to the catalog', async () => {
+    mockPath(createPath({ state: 'completed', doneCount: 24 }));
+    await renderScreen(PathDetailScreen, { params: { track: 'java' } });
+
+    await pressButton('Choose another path');
+
+    expect(getCurrentRoute()?.name).toBe('TrainingCatalog');
   });
 
   it('highlights a linked week', async () => {

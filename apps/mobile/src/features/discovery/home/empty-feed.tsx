@@ -15,8 +15,8 @@ export function EmptyFeed({ lacksSkills, isFiltered, onClear }: EmptyFeedProps):
   if (lacksSkills) {
     return (
       <EmptyState
-        compact
         icon="sparkles-outline"
+        badgeIcon="add"
         title="Add skills to see matches"
         message="Tell us what you know, and we’ll show the jobs that fit you best."
         action={{ label: 'Add skills', icon: 'add', onPress: () => navigation.navigate('ProfileEdit') }}
