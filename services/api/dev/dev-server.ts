@@ -1,5 +1,5 @@
-import type { INestApplication } from '@nestjs/common';
-import type { RequestHandler } from 'express';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import type { FastifyPluginAsync } from 'fastify';
 import { listenOnPort } from '../src/common/listen.js';
 import { JsonLogger } from '../src/common/logging.js';
 import { parseConfig } from '../src/config/config.js';
@@ -19,16 +19,17 @@ import { SocketPushGateway } from './socket-push-gateway.js';
 export interface DevServerOptions {
   /** Overrides `DEV_ENVIRONMENT`. */
   environment: Environment;
-  leadingMiddleware: RequestHandler[];
+  /** Routes outside the API. */
+  extraRoutes: FastifyPluginAsync;
   includeDemo: boolean;
 }
 
 /** Migrates the database and starts the API with its stand-ins and dev routes. */
 export async function startDevServer({
   environment,
-  leadingMiddleware,
+  extraRoutes,
   includeDemo,
-}: DevServerOptions): Promise<INestApplication> {
+}: DevServerOptions): Promise<NestFastifyApplication> {
   const config = parseConfig({ ...DEV_ENVIRONMENT, ...environment });
   await runMigrations(config.DATABASE_URL);
 
@@ -40,13 +41,10 @@ export async function startDevServer({
     pushGateway,
     storeReceiptVerifiers: [new SandboxReceiptVerifier()],
   };
-  const app = await createHttpApp(
-    DevModule.register(dependencies),
-    new JsonLogger(config.LOG_LEVEL),
-    leadingMiddleware,
-  );
+  const app = await createHttpApp(DevModule.register(dependencies), config, new JsonLogger(config.LOG_LEVEL));
+  await app.register(extraRoutes);
   // The browser preview runs on another origin. Phones need no CORS, so production has none.
-  app.enableCors({ exposedHeaders: ['Content-Disposition', 'Date'], maxAge: 3600 });
+  app.enableCors({ methods: '*', exposedHeaders: ['Content-Disposition', 'Date'], maxAge: 3600 });
   pushGateway.acceptConnections(app.getHttpServer());
   await app.init();
   await app.get(ContentImporters).importContent();

@@ -5,7 +5,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import express, { type RequestHandler } from 'express';
 import getPort from 'get-port';
 import { Clock } from '../src/common/clock.js';
 import { runEntryPoint } from '../src/common/startup-error.js';
@@ -15,13 +14,7 @@ import { startDevServer } from './dev-server.js';
 import { startDevLabServer } from './labs/dev-lab-server.js';
 import { StandInRunner } from './labs/stand-in-runner.js';
 import { startMailInbox } from './mail-inbox.js';
-
-function createWebBuildRouter(webDirectory: string): RequestHandler {
-  const router = express.Router();
-  router.use(express.static(webDirectory));
-  router.get(/^(?!\/api\/)/, (_request, response) => response.sendFile('index.html', { root: webDirectory }));
-  return router;
-}
+import { createWebBuildRoutes } from './web-build-routes.js';
 
 await runEntryPoint(async () => {
   const { values } = parseArgs({
@@ -50,7 +43,7 @@ await runEntryPoint(async () => {
         SMTP_URL: inbox.smtpUrl,
         STORAGE_DIRECTORY: storageDirectory,
       },
-      leadingMiddleware: [createWebBuildRouter(resolve(values['web-directory']))],
+      extraRoutes: createWebBuildRoutes(resolve(values['web-directory'])),
       includeDemo: values.demo,
     });
     const labRunner = values['lab-sandbox'] ? new SandboxRunner(await prepareSandbox()) : new StandInRunner();

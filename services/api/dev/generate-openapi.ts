@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { DocumentBuilder, getSchemaPath, SwaggerModule } from '@nestjs/swagger';
 import { AppModule } from '../src/app.module.js';
 import { ErrorDto } from '../src/common/errors/error.dto.js';
@@ -11,7 +12,7 @@ import { DEV_ENVIRONMENT } from './dev-environment.js';
 
 // Preview mode resolves the modules without instantiating them, so no database is needed.
 const rootModule = AppModule.register(createDependencies(parseConfig(DEV_ENVIRONMENT)));
-const app = await NestFactory.create(rootModule, { preview: true, logger: ['error'] });
+const app = await NestFactory.create(rootModule, new FastifyAdapter(), { preview: true, logger: ['error'] });
 
 const description = new DocumentBuilder()
   .setTitle('Firstrung API')

@@ -50,7 +50,7 @@ await runEntryPoint(async () => {
       APP_URL: publicUrl + APP_LINK_PATH,
       SMTP_URL: inbox.smtpUrl,
     },
-    leadingMiddleware: [createAppLinkRedirect(lanAddress, EXPO_PORT)],
+    extraRoutes: createAppLinkRedirect(lanAddress, EXPO_PORT),
     includeDemo: true,
   });
   app.enableShutdownHooks(undefined, { useProcessExit: true });

@@ -14,7 +14,7 @@ import { TaskWorker } from './tasks/task-worker.js';
 await runEntryPoint(async () => {
   const config = parseConfig(loadEnvironment());
   const logger = new JsonLogger(config.LOG_LEVEL);
-  const app = await createHttpApp(AppModule.register(createDependencies(config)), logger);
+  const app = await createHttpApp(AppModule.register(createDependencies(config)), config, logger);
   app.enableShutdownHooks(undefined, { useProcessExit: true });
   if (config.METRICS_PORT) await startMetricsServer(app, config.METRICS_PORT, config.METRICS_HOST);
   await Promise.all([app.get(OpenJobsService).preloadIndex(), app.get(CandidateIndexService).getIndex()]);

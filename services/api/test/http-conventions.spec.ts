@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { createCandidate } from './factories/users.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
@@ -46,3 +47,22 @@ it('names an unknown field', async () => {
 
   expect(body.fieldErrors).toHaveProperty('emial');
 });
+
+it('accepts an empty body with the JSON content type', async () => {
+  const { client } = await createCandidate(server);
+
+  await client.post('/notifications/read').type('json').expect(204);
+});
+
+it('answers a malformed path in the error format', async () => {
+  const { body } = await server.createClient().get('/jobs/%zz').expect(400);
+
+  expect(body).toMatchObject({ statusCode: 400, code: 'invalid_request' });
+});
+
+it.each(['/terms', '/privacy', '/delete-account', '/confirm-deletion', '/auth/open', '/invite/ABCD2345'])(
+  'serves %s as HTML',
+  async (path) => {
+    expect((await server.createClient().get(path)).type).toBe('text/html');
+  },
+);

@@ -1,6 +1,7 @@
 import { type ArgumentsHost, Catch, type ExceptionFilter } from '@nestjs/common';
-import type { Request, Response } from 'express';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../common/errors/api-error.js';
+import { HTML_CONTENT_TYPE } from '../common/html/html-response.js';
 import { renderRequestPage } from './deletion-messages.js';
 
 function getMessage({ code, details }: ApiError): string {
@@ -13,8 +14,8 @@ function getMessage({ code, details }: ApiError): string {
 export class DeletionErrorFilter implements ExceptionFilter {
   catch(error: ApiError, host: ArgumentsHost): void {
     const http = host.switchToHttp();
-    const typedEmail: unknown = http.getRequest<Request>().body?.email;
+    const typedEmail = http.getRequest<FastifyRequest<{ Body?: { email?: unknown } }>>().body?.email;
     const page = renderRequestPage(typeof typedEmail === 'string' ? typedEmail : '', getMessage(error));
-    http.getResponse<Response>().status(error.statusCode).send(page);
+    http.getResponse<FastifyReply>().status(error.statusCode).type(HTML_CONTENT_TYPE).send(page);
   }
 }

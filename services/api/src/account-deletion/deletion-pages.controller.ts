@@ -1,6 +1,6 @@
 import { Body, Controller, Get, Header, HttpCode, Ip, Post, Query, UseFilters } from '@nestjs/common';
-import { ApiExcludeController } from '@nestjs/swagger';
 import { Public } from '../common/access.js';
+import { HtmlResponse } from '../common/html/html-response.js';
 import { AccountDeletionService } from './account-deletion.service.js';
 import { DeletionErrorFilter } from './deletion-error.filter.js';
 import {
@@ -13,7 +13,6 @@ import { DeletionRequestsService } from './deletion-requests.service.js';
 import { ConfirmDeletionDto, RequestDeletionDto } from './dto/deletion.dto.js';
 
 /** The web pages for deleting an account without the app, which Google Play requires. */
-@ApiExcludeController()
 @Public()
 @UseFilters(DeletionErrorFilter)
 @Controller()
@@ -24,11 +23,13 @@ export class DeletionPagesController {
   ) {}
 
   @Get('delete-account')
+  @HtmlResponse()
   getRequestPage(): string {
     return renderRequestPage();
   }
 
   @Post('delete-account')
+  @HtmlResponse()
   @HttpCode(200)
   async requestDeletion(@Body() { email }: RequestDeletionDto, @Ip() clientAddress: string): Promise<string> {
     await this.deletionRequestsService.requestDeletion(email, clientAddress);
@@ -37,6 +38,7 @@ export class DeletionPagesController {
 
   /** The target of the emailed link. It deletes nothing, because mail scanners open links. */
   @Get('confirm-deletion')
+  @HtmlResponse()
   @Header('Cache-Control', 'no-store')
   async getConfirmationPage(@Query('token') token: string = ''): Promise<string> {
     const { email } = await this.deletionRequestsService.getTokenOwner(token);
@@ -44,6 +46,7 @@ export class DeletionPagesController {
   }
 
   @Post('confirm-deletion')
+  @HtmlResponse()
   @HttpCode(200)
   async confirmDeletion(@Body() { token }: ConfirmDeletionDto): Promise<string> {
     const { id } = await this.deletionRequestsService.getTokenOwner(token);

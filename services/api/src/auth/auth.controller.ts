@@ -1,6 +1,7 @@
 import { Body, Controller, Delete, Get, Header, HttpCode, Ip, Post, Query } from '@nestjs/common';
-import { ApiExcludeEndpoint, ApiNoContentResponse, ApiOkResponse, ApiTags } from '@nestjs/swagger';
+import { ApiNoContentResponse, ApiOkResponse, ApiTags } from '@nestjs/swagger';
 import { CurrentUser, Public, type SessionUser } from '../common/access.js';
+import { HtmlResponse } from '../common/html/html-response.js';
 import { type Config, InjectConfig } from '../config/config.js';
 import { AuthService } from './auth.service.js';
 import { RequestLoginLinkDto, SessionDto, VerifyLoginDto } from './dto/auth.dto.js';
@@ -28,7 +29,7 @@ export class AuthController {
   @Get('open')
   @Public()
   @Header('Cache-Control', 'no-store')
-  @ApiExcludeEndpoint()
+  @HtmlResponse()
   getLoginPage(@Query('token') token: string = ''): string {
     return renderLoginPage(`${this.config.APP_URL}auth?${new URLSearchParams({ token }).toString()}`);
   }

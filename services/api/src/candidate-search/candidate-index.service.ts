@@ -2,7 +2,7 @@ import { Injectable, Logger } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { queryPrepared } from '../database/query-prepared.js';
 import { buildMatchCandidateSql } from '../matching/match-candidate-sql.js';
-import { findCandidateChanges } from './candidate-changes.js';
+import { findCandidateChanges } from '../users/candidate-changes.js';
 import { CandidateIndex, type IndexedCandidate } from './candidate-index.js';
 import { IS_SEARCHABLE_SQL } from './candidate-sql.js';
 

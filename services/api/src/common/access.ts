@@ -1,6 +1,6 @@
 import { createParamDecorator, type ExecutionContext, SetMetadata, applyDecorators } from '@nestjs/common';
 import { ApiExtension } from '@nestjs/swagger';
-import type { Request } from 'express';
+import type { FastifyRequest } from 'fastify';
 import type { Plan, Role } from './enums.js';
 
 export const ACCESS_METADATA_KEY = 'access';
@@ -15,7 +15,7 @@ export interface SessionUser {
   plan: Plan;
 }
 
-export interface SessionRequest extends Request {
+export interface SessionRequest extends FastifyRequest {
   sessionUser: SessionUser;
 }
 

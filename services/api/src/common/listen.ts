@@ -1,12 +1,18 @@
-import { once } from 'node:events';
-import type { Server } from 'node:http';
-import type { INestApplication } from '@nestjs/common';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import type { FastifyInstance } from 'fastify';
 import { StartupError } from './startup-error.js';
 
-/** Without `host`, the server listens on every interface. */
-export async function bindServer(server: Server, port: number, settingName: string, host?: string): Promise<void> {
+// Node then binds IPv6 and IPv4, or IPv4 alone on a host without IPv6. Fastify's default is localhost.
+const ALL_INTERFACES = '';
+
+export async function bindServer(
+  server: FastifyInstance,
+  port: number,
+  settingName: string,
+  host: string,
+): Promise<void> {
   try {
-    await once(server.listen(port, host), 'listening');
+    await server.listen({ port, host });
   } catch (error) {
     if (error instanceof Error && 'code' in error && error.code === 'EADDRINUSE') {
       throw new StartupError(`Port ${port} is in use. Stop the program that holds it, or set ${settingName}.`);
@@ -15,8 +21,8 @@ export async function bindServer(server: Server, port: number, settingName: stri
   }
 }
 
-/** Unlike `app.listen`, does not also log the error that it throws. */
-export async function listenOnPort(app: INestApplication, port: number, settingName: string): Promise<void> {
+/** Listens on every interface. Unlike `app.listen`, it does not also log the error that it throws. */
+export async function listenOnPort(app: NestFastifyApplication, port: number, settingName: string): Promise<void> {
   await app.init();
-  await bindServer(app.getHttpServer(), port, settingName);
+  await bindServer(app.getHttpAdapter().getInstance(), port, settingName, ALL_INTERFACES);
 }

@@ -1,5 +1,5 @@
 import type { LoggerService } from '@nestjs/common';
-import type { RequestHandler } from 'express';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { type Logger, pino } from 'pino';
 import { observeRequests } from './request-observer.js';
 import { StartupError } from './startup-error.js';
@@ -30,8 +30,8 @@ export class JsonLogger implements LoggerService {
     this.output.info(message);
   }
 
-  createRequestMiddleware(): RequestHandler {
-    return observeRequests((summary) =>
+  logRequests(app: NestFastifyApplication): void {
+    observeRequests(app, (summary) =>
       this.output.info({ ...summary, durationMs: Math.round(summary.durationMs) }, 'request'),
     );
   }

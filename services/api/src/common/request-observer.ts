@@ -1,4 +1,4 @@
-import type { RequestHandler } from 'express';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 
 /** Holds the route pattern, never the URL, headers or body, which hold tokens and personal data. */
 export interface RequestSummary {
@@ -8,19 +8,16 @@ export interface RequestSummary {
   durationMs: number;
 }
 
-/** Returns middleware that calls `onFinish` after each response. */
-export function observeRequests(onFinish: (summary: RequestSummary) => void): RequestHandler {
-  return (request, response, next) => {
-    const startTime = performance.now();
-    response.once('finish', () => {
-      const route: { path: string } | undefined = request.route;
-      onFinish({
-        method: request.method,
-        route: route?.path ?? 'unmatched',
-        status: response.statusCode,
-        durationMs: performance.now() - startTime,
-      });
+/** Calls `onFinish` after each response. Call it before `app` is initialised. */
+export function observeRequests(app: NestFastifyApplication, onFinish: (summary: RequestSummary) => void): void {
+  const server = app.getHttpAdapter().getInstance();
+  server.addHook('onResponse', (request, reply, done) => {
+    onFinish({
+      method: request.method,
+      route: request.routeOptions.url ?? 'unmatched',
+      status: reply.statusCode,
+      durationMs: reply.elapsedTime,
     });
-    next();
-  };
+    done();
+  });
 }

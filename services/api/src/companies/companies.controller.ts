@@ -1,9 +1,9 @@
 import { Body, Controller, Delete, Get, Put, Res } from '@nestjs/common';
 import { ApiOkResponse, ApiProduces, ApiTags } from '@nestjs/swagger';
-import type { Response } from 'express';
+import type { FastifyReply } from 'fastify';
 import { CurrentUser, Public, RequireRole, type SessionUser } from '../common/access.js';
 import { UuidParam } from '../common/validation/params.js';
-import { AcceptUpload, Upload } from '../storage/uploads.js';
+import { AcceptUpload, Upload, type UploadedContent } from '../storage/uploads.js';
 import { CompaniesService } from './companies.service.js';
 import { CompanyDto, SaveCompanyDto } from './dto/company.dto.js';
 import { MAX_LOGO_BYTES } from './logo-image.js';
@@ -41,7 +41,7 @@ export class CompaniesController {
   @RequireRole('recruiter')
   @AcceptUpload(MAX_LOGO_BYTES)
   @ApiOkResponse({ type: CompanyDto })
-  uploadLogo(@CurrentUser() user: SessionUser, @Upload() file: Express.Multer.File): Promise<CompanyDto> {
+  uploadLogo(@CurrentUser() user: SessionUser, @Upload() file: UploadedContent): Promise<CompanyDto> {
     return this.logosService.uploadLogo(user.id, file.buffer);
   }
 
@@ -56,9 +56,9 @@ export class CompaniesController {
   @Public()
   @ApiProduces('image/webp')
   @ApiOkResponse({ schema: { type: 'string', format: 'binary' } })
-  async getLogo(@UuidParam('id') id: string, @Res() response: Response): Promise<void> {
+  async getLogo(@UuidParam('id') id: string, @Res() reply: FastifyReply): Promise<void> {
     const image = await this.logosService.readLogo(id);
     // Every upload gets a new id, so a cached copy is never stale.
-    response.set('Cache-Control', 'public, max-age=31536000, immutable').type('webp').send(image);
+    await reply.header('Cache-Control', 'public, max-age=31536000, immutable').type('image/webp').send(image);
   }
 }

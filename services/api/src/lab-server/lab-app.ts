@@ -1,16 +1,14 @@
 import { join } from 'node:path';
-import { NestFactory } from '@nestjs/core';
-import type { NestExpressApplication } from '@nestjs/platform-express';
-import compression from 'compression';
-import express, { type Router } from 'express';
-import helmet from 'helmet';
-import { ErrorFilter } from '../common/errors/error.filter.js';
+import compress from '@fastify/compress';
+import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
+import serveStatic from '@fastify/static';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { createApp } from '../common/create-app.js';
 import { JsonLogger } from '../common/logging.js';
-import { createValidationPipe } from '../common/validation/validation-pipe.js';
 import { type LabDependencies, LabServerModule } from './lab-server.module.js';
 
 // The page may be framed: it uses no cookies and shows nothing without a token in its own URL.
-const securityHeaders = helmet({
+const SECURITY_HEADERS: FastifyHelmetOptions = {
   xFrameOptions: false,
   contentSecurityPolicy: {
     useDefaults: false,
@@ -23,27 +21,25 @@ const securityHeaders = helmet({
       frameSrc: ["'none'"],
     },
   },
-});
-
-function createPageRouter(pageDirectory: string): Router {
-  const router = express.Router();
-  router.use('/assets', express.static(join(pageDirectory, 'assets'), { immutable: true, maxAge: '1y' }));
-  router.get('/labs/:track/:module', (_request, response) => response.sendFile('index.html', { root: pageDirectory }));
-  return router;
-}
+};
 
 /** `pageDirectory` holds the build of lab-page/. */
 export async function createLabApp(
   dependencies: LabDependencies,
   pageDirectory: string,
-): Promise<NestExpressApplication> {
-  const logger = new JsonLogger(dependencies.config.LOG_LEVEL);
-  const app = await NestFactory.create<NestExpressApplication>(LabServerModule.register(dependencies), {
-    logger,
-    abortOnError: false,
+): Promise<NestFastifyApplication> {
+  const app = await createApp(LabServerModule.register(dependencies), new JsonLogger(dependencies.config.LOG_LEVEL));
+  await app.register(helmet, SECURITY_HEADERS);
+  await app.register(compress);
+  await app.register(serveStatic, {
+    root: join(pageDirectory, 'assets'),
+    prefix: '/assets/',
+    immutable: true,
+    maxAge: '1y',
   });
-  app.use(logger.createRequestMiddleware(), securityHeaders, compression(), createPageRouter(pageDirectory));
-  app.useGlobalPipes(createValidationPipe());
-  app.useGlobalFilters(new ErrorFilter());
+  const server = app.getHttpAdapter().getInstance();
+  server.get('/labs/:track/:module', (_request, reply) =>
+    reply.sendFile('index.html', pageDirectory, { immutable: false, maxAge: 0 }),
+  );
   return app;
 }

@@ -1,10 +1,10 @@
 import { type CanActivate, createParamDecorator, type ExecutionContext, Injectable } from '@nestjs/common';
 import { ThrottlerGuard, type ThrottlerLimitDetail } from '@nestjs/throttler';
-import type { Request } from 'express';
+import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../common/errors/api-error.js';
 import { type LabClaims, LabTokens } from './lab-tokens.js';
 
-interface LabRequest extends Request {
+interface LabRequest extends FastifyRequest {
   labClaims: LabClaims;
 }
 

@@ -1,6 +1,7 @@
 import { Controller, Get } from '@nestjs/common';
-import { ApiExcludeEndpoint, ApiOkResponse, ApiTags } from '@nestjs/swagger';
+import { ApiOkResponse, ApiTags } from '@nestjs/swagger';
 import { Public } from '../common/access.js';
+import { HtmlResponse } from '../common/html/html-response.js';
 import { type Config, InjectConfig } from '../config/config.js';
 import { SupportContactDto } from './dto/support-contact.dto.js';
 import { renderPrivacyPage } from './privacy-page.js';
@@ -13,13 +14,13 @@ export class LegalController {
   constructor(@InjectConfig() private readonly config: Config) {}
 
   @Get('terms')
-  @ApiExcludeEndpoint()
+  @HtmlResponse()
   getTermsPage(): string {
     return renderTermsPage(this.config.SUPPORT_EMAIL);
   }
 
   @Get('privacy')
-  @ApiExcludeEndpoint()
+  @HtmlResponse()
   getPrivacyPage(): string {
     return renderPrivacyPage(this.config.SUPPORT_EMAIL);
   }

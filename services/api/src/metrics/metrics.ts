@@ -1,4 +1,4 @@
-import type { RequestHandler } from 'express';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import type { Pool } from 'pg';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { DataSource } from 'typeorm';
@@ -70,12 +70,12 @@ export function createRegistry(dataSource: DataSource, realtime: RealtimeService
   return registry;
 }
 
-export function createDurationMiddleware(registry: Registry): RequestHandler {
+export function measureRequestDurations(app: NestFastifyApplication, registry: Registry): void {
   const histogram = new Histogram({
     name: 'firstrung_http_request_duration_seconds',
     help: 'Time to answer a request, by route pattern.',
     labelNames: ['method', 'route', 'status'],
     registers: [registry],
   });
-  return observeRequests(({ durationMs, ...labels }) => histogram.observe(labels, durationMs / 1000));
+  observeRequests(app, ({ durationMs, ...labels }) => histogram.observe(labels, durationMs / 1000));
 }

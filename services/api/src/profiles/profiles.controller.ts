@@ -1,7 +1,7 @@
 import { Body, Controller, Get, Header, Put, type StreamableFile } from '@nestjs/common';
 import { ApiOkResponse, ApiProduces, ApiTags } from '@nestjs/swagger';
 import { CurrentUser, RequireRole, type SessionUser } from '../common/access.js';
-import { AcceptUpload, Upload } from '../storage/uploads.js';
+import { AcceptUpload, Upload, type UploadedContent } from '../storage/uploads.js';
 import { ProfileDto, SaveProfileDto } from './dto/profile.dto.js';
 import { UploadedResumeDto } from './dto/resume.dto.js';
 import { ProfilesService } from './profiles.service.js';
@@ -31,7 +31,7 @@ export class ProfilesController {
   @Put('resume')
   @AcceptUpload(MAX_RESUME_BYTES)
   @ApiOkResponse({ type: UploadedResumeDto })
-  uploadResume(@CurrentUser() user: SessionUser, @Upload() file: Express.Multer.File): Promise<UploadedResumeDto> {
+  uploadResume(@CurrentUser() user: SessionUser, @Upload() file: UploadedContent): Promise<UploadedResumeDto> {
     return this.resumesService.uploadResume(user.id, file);
   }
 

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
-import { recordCandidateChange } from '../candidate-search/candidate-changes.js';
+import { recordCandidateChange } from '../users/candidate-changes.js';
 import { getCalendarYear } from '../common/calendar.js';
 import { Clock } from '../common/clock.js';
 import { ValidationError } from '../common/errors/api-error.js';

@@ -7,6 +7,7 @@ import { NotFoundError } from '../common/errors/api-error.js';
 import { CandidateProfile } from '../database/entities/index.js';
 import { RateLimitsService } from '../rate-limits/rate-limits.service.js';
 import { StoredFilesService } from '../storage/stored-files.service.js';
+import type { UploadedContent } from '../storage/uploads.js';
 import { BYTES_PER_MEGABYTE } from '../storage/uploads.js';
 import { suggestProfileFields } from './autofill/suggest-profile-fields.js';
 import type { UploadedResumeDto } from './dto/resume.dto.js';
@@ -27,10 +28,7 @@ export class ResumesService {
     private readonly storedFilesService: StoredFilesService,
   ) {}
 
-  async uploadResume(
-    userId: string,
-    file: Pick<Express.Multer.File, 'buffer' | 'originalname'>,
-  ): Promise<UploadedResumeDto> {
+  async uploadResume(userId: string, file: UploadedContent): Promise<UploadedResumeDto> {
     await this.rateLimitsService.countRequest('uploadsPerUser', userId);
     const suggestions = suggestProfileFields(await this.pdfReader.readTextItems(file.buffer));
     const fileName = normalizeResumeFileName(file.originalname);

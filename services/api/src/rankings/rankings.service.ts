@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
-import { recordCandidateChange } from '../candidate-search/candidate-changes.js';
+import { recordCandidateChange } from '../users/candidate-changes.js';
 import { Clock } from '../common/clock.js';
 import { queryPrepared } from '../database/query-prepared.js';
 import { EXPECTED_STANDINGS_SQL } from './rank-points.js';

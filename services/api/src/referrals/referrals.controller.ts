@@ -1,6 +1,7 @@
 import { Controller, Get, Param, Query } from '@nestjs/common';
-import { ApiExcludeEndpoint, ApiOkResponse, ApiTags } from '@nestjs/swagger';
+import { ApiOkResponse, ApiTags } from '@nestjs/swagger';
 import { CurrentUser, Public, RequireRole, type SessionUser } from '../common/access.js';
+import { HtmlResponse } from '../common/html/html-response.js';
 import { PageQueryDto } from '../common/pagination.js';
 import { normalizeCode } from '../common/tokens.js';
 import { type Config, InjectConfig } from '../config/config.js';
@@ -33,7 +34,7 @@ export class ReferralsController {
   /** The target of a shared invite. WhatsApp makes only http(s) links tappable. */
   @Get('invite/:code')
   @Public()
-  @ApiExcludeEndpoint()
+  @HtmlResponse()
   getInvitePage(@Param('code') code: string): string {
     return renderInvitePage(normalizeCode(code), this.config);
   }

@@ -1,7 +1,13 @@
 import { applyDecorators, ParseFilePipe, UploadedFile, UseInterceptors } from '@nestjs/common';
-import { FileInterceptor } from '@nestjs/platform-express';
+import { FileInterceptor } from '@nestjs/platform-fastify/multipart';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import { ValidationError } from '../common/errors/api-error.js';
+
+/** The value of an `Upload` parameter. */
+export interface UploadedContent {
+  originalname: string;
+  buffer: Buffer;
+}
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 

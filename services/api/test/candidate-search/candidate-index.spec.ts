@@ -1,6 +1,6 @@
 import { DataSource } from 'typeorm';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { recordCandidateChange } from '../../src/candidate-search/candidate-changes.js';
+import { recordCandidateChange } from '../../src/users/candidate-changes.js';
 import { CandidateProfile } from '../../src/database/entities/index.js';
 import { SuspensionsService } from '../../src/moderation/suspensions.service.js';
 import { createJob } from '../factories/jobs.js';

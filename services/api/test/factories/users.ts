@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Disk } from 'flydrive';
 import { AuthService } from '../../src/auth/auth.service.js';
 import type { Plan, Role } from '../../src/common/enums.js';
-import { recordCandidateChange } from '../../src/candidate-search/candidate-changes.js';
+import { recordCandidateChange } from '../../src/users/candidate-changes.js';
 import { CandidateProfile, Company, Entitlement, User } from '../../src/database/entities/index.js';
 import { getCityKeys } from '../../src/skills/city-vocabulary.js';
 import { getSkillKey } from '../../src/skills/skill-vocabulary.js';

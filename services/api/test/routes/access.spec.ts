@@ -21,11 +21,10 @@ async function createOtherUsers({ access }: Operation) {
 }
 
 it('serves only the routes that these tests call', () => {
-  const servedRoutes = server.app
-    .getHttpAdapter()
-    .getInstance()
-    .router.stack.filter(({ route }) => route)
-    .map(({ route }) => `${Object.keys(route.methods)[0]} ${route.path.replace(/:(\w+)/g, '{$1}')}`);
+  // Every GET route answers HEAD too, through the same guards.
+  const servedRoutes = server.routes
+    .filter(({ method }) => method !== 'HEAD')
+    .map(({ method, url }) => `${method.toLowerCase()} ${url.replace(/:(\w+)/g, '{$1}')}`);
 
   expect(servedRoutes.toSorted()).toEqual(
     OPERATIONS.map(({ method, path }) => `${method} /${API_PREFIX}${path}`).toSorted(),

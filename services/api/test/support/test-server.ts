@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { NestExpressApplication } from '@nestjs/platform-express';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import supertest from 'supertest';
 import { DataSource, type EntityManager } from 'typeorm';
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
@@ -32,8 +32,9 @@ export function createApiClient(origin: string, sessionToken?: string) {
 export class TestServer {
   readonly clock = new AdjustableClock();
   readonly sentMail: MailMessage[] = [];
+  readonly routes: { method: string; url: string }[] = [];
   private readonly databaseName = generateTestDatabaseName();
-  app: NestExpressApplication;
+  app: NestFastifyApplication;
   manager: EntityManager;
   dependencies: Dependencies;
   environment: Environment;
@@ -50,7 +51,11 @@ export class TestServer {
     const config = parseConfig(this.environment);
     const mailer = { sendMail: async (message) => void this.sentMail.push(message) };
     this.dependencies = { ...createDependencies(config), clock: this.clock, mailer, ...options.dependencies };
-    this.app = await createHttpApp(AppModule.register(this.dependencies), new JsonLogger(config.LOG_LEVEL));
+    this.app = await createHttpApp(AppModule.register(this.dependencies), config, new JsonLogger(config.LOG_LEVEL));
+    this.app
+      .getHttpAdapter()
+      .getInstance()
+      .addHook('onRoute', ({ method, url }) => void this.routes.push({ method: String(method), url }));
     await this.app.listen(0, '127.0.0.1');
     this.origin = await this.app.getUrl();
     this.manager = this.app.get(DataSource).manager;
