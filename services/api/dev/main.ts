@@ -1,5 +1,5 @@
-import { createServer } from 'node:http';
 import { networkInterfaces } from 'node:os';
+import { fastify } from 'fastify';
 import { z } from 'zod';
 import { Clock } from '../src/common/clock.js';
 import { bindServer } from '../src/common/listen.js';
@@ -20,9 +20,9 @@ function findLanAddress(): string {
 }
 
 async function assertPortIsFree(port: number, settingName: string): Promise<void> {
-  const server = createServer();
+  const server = fastify();
   await bindServer(server, port, settingName);
-  server.close();
+  await server.close();
 }
 
 await runEntryPoint(async () => {

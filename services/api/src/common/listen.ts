@@ -9,7 +9,7 @@ export async function bindServer(
   server: FastifyInstance,
   port: number,
   settingName: string,
-  host: string,
+  host: string = ALL_INTERFACES,
 ): Promise<void> {
   try {
     await server.listen({ port, host });
@@ -24,5 +24,5 @@ export async function bindServer(
 /** Listens on every interface. Unlike `app.listen`, it does not also log the error that it throws. */
 export async function listenOnPort(app: NestFastifyApplication, port: number, settingName: string): Promise<void> {
   await app.init();
-  await bindServer(app.getHttpAdapter().getInstance(), port, settingName, ALL_INTERFACES);
+  await bindServer(app.getHttpAdapter().getInstance(), port, settingName);
 }
