@@ -52,6 +52,8 @@ export async function captureStates(
 ): Promise<void> {
   await page.route(requestUrl, () => undefined);
   await Promise.all([page.waitForRequest(requestUrl), openApp(page, user, path)]);
+  // The request may have come from the previous page, and the app has no header until the user has loaded.
+  await expect(page.getByRole('heading').first()).toBeVisible();
   await capture(page, `${name}-loading`);
 
   await page.route(requestUrl, (route) => route.fulfill({ status: 500, json: { code: 'internal_error' } }));

@@ -59,7 +59,6 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     top: 44,
     width: 224,
     height: 60,
-    opacity: 0.7,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },

@@ -1,12 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { RankSummaryDto, RankTrack } from '@/api/generated/api.schemas';
 import { Chip, ChipRow } from '@/components/chip';
 import { getVisibleData, QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { Skeleton, SkeletonPage } from '@/components/skeleton';
 import { TRACK_LABELS } from '@/lib/labels';
-import { radii } from '@/theme';
+import { radii, spacing } from '@/theme';
 import { LeaderList } from './leader-list';
 import { OwnRankCard, UnrankedCard } from './own-rank-card';
 import { PointsCard } from './points-card';
@@ -36,6 +37,7 @@ export function LeaderboardScreen(): ReactElement {
     () => Promise.all([refetchLeaderboard({ cancelRefetch: false }), refetchSummary({ cancelRefetch: false })]),
     [refetchLeaderboard, refetchSummary],
   );
+  const entries = getVisibleData(leaderboardQuery)?.items;
   // The tab stays mounted, and other candidates' results move the ranks without any event.
   useFocusEffect(useCallback(() => void refetchRanks(), [refetchRanks]));
 
@@ -44,7 +46,7 @@ export function LeaderboardScreen(): ReactElement {
       title="Leaderboard"
       leading="none"
       query={leaderboardQuery}
-      scroll={getVisibleData(leaderboardQuery) === undefined}
+      scroll={false}
       toolbar={
         <ChipRow>
           {BOARDS.map((board) => (
@@ -53,24 +55,26 @@ export function LeaderboardScreen(): ReactElement {
         </ChipRow>
       }
     >
-      <QueryView query={leaderboardQuery} skeleton={<SkeletonPage cardHeight={SUMMARY_HEIGHT} rowCount={6} />}>
-        {({ items }) => (
-          <LeaderList
-            key={track}
-            entries={items}
-            onRefresh={refetchRanks}
-            header={
-              <QueryView
-                query={summaryQuery}
-                compact
-                skeleton={<Skeleton height={SUMMARY_HEIGHT} radius={radii.card} />}
-              >
-                {(summary) => <RankSummary summary={summary} track={track} />}
-              </QueryView>
-            }
-          />
-        )}
-      </QueryView>
+      {entries ? (
+        <LeaderList
+          key={track}
+          entries={entries}
+          onRefresh={refetchRanks}
+          header={
+            <QueryView query={summaryQuery} compact skeleton={<Skeleton height={SUMMARY_HEIGHT} radius={radii.card} />}>
+              {(summary) => <RankSummary summary={summary} track={track} />}
+            </QueryView>
+          }
+        />
+      ) : (
+        <ScrollView contentContainerStyle={styles.placeholder}>
+          <QueryView query={leaderboardQuery} skeleton={<SkeletonPage cardHeight={SUMMARY_HEIGHT} rowCount={6} />} />
+        </ScrollView>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  placeholder: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

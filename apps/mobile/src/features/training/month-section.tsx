@@ -7,7 +7,7 @@ import { ListRow } from '@/components/list-row';
 import { ScoreRing } from '@/components/score-ring';
 import { Text } from '@/components/text';
 import { joinDetails } from '@/lib/labels';
-import { spacing } from '@/theme';
+import { spacing, useIsTextLarge } from '@/theme';
 import { countDoneModules, WEEKS_PER_MONTH } from './path-progress';
 import { HighlightedWeekRow, WEEK_ICON_SIZE, WeekRow } from './week-row';
 
@@ -42,6 +42,7 @@ interface MonthSectionProps {
 export function MonthSection({ path, month, highlightedWeek }: MonthSectionProps): ReactElement {
   const lastWeek = month * WEEKS_PER_MONTH;
   const modules = path.modules.slice(lastWeek - WEEKS_PER_MONTH, lastWeek);
+  const isTextLarge = useIsTextLarge();
   const [chosenIsOpen, setChosenIsOpen] = useState<boolean>();
   const isOpen = chosenIsOpen ?? modules.some((module) => module.week === highlightedWeek);
 
@@ -49,7 +50,7 @@ export function MonthSection({ path, month, highlightedWeek }: MonthSectionProps
     <View style={isOpen && styles.open}>
       <ListRow
         title={path.monthTitles[month - 1]}
-        subtitle={joinDetails(`Month ${month}`, `Weeks ${modules[0].week}–${lastWeek}`)}
+        subtitle={joinDetails(!isTextLarge && `Month ${month}`, `Weeks ${modules[0].week}–${lastWeek}`)}
         leading={<MonthBadge month={month} modules={modules} />}
         trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />}
         aria-expanded={isOpen}
