@@ -6,6 +6,7 @@ import { Clock } from '../common/clock.js';
 import type { Track } from '../common/enums.js';
 import { ApiError } from '../common/errors/api-error.js';
 import { TestAttempt } from '../database/entities/index.js';
+import { queryPrepared } from '../database/query-prepared.js';
 import { assertWithinPlanLimit } from '../plans/plan-limits.js';
 import { QuotasService } from '../plans/quotas.service.js';
 import { UsersService } from '../users/users.service.js';
@@ -63,7 +64,8 @@ export class TestAttemptsService {
   }
 
   private async createAttempt(manager: EntityManager, candidateId: string, track: Track): Promise<TestAttempt> {
-    const bank = await manager.query<SelectableQuestion[]>(
+    const bank = await queryPrepared<SelectableQuestion>(
+      manager,
       `WITH seen AS (
          SELECT question_id, count(*)::int AS seen_count
          FROM test_attempts, unnest(question_version_ids) AS version_id

@@ -1,8 +1,7 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
-import { Injectable, Logger } from '@nestjs/common';
+import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { fileTypeFromBuffer } from 'file-type';
 import PQueue from 'p-queue';
+import { Piscina } from 'piscina';
 import { ApiError, ValidationError } from '../../common/errors/api-error.js';
 import { BYTES_PER_MEGABYTE } from '../../storage/uploads.js';
 import type { PdfReadResult, TextItem } from './pdf-text.js';
@@ -11,7 +10,10 @@ const WORKER_URL = new URL('./pdf-worker.js', import.meta.url);
 const MAX_WORKER_COUNT = 2;
 const MAX_WAITING_COUNT = 30;
 const TIMEOUT_MS = 15_000;
+// Loading the PDF library takes several times longer than reading a résumé, so a worker waits for the next one.
+const WORKER_IDLE_TIMEOUT_MS = 30_000;
 const MAX_MEMORY_MEGABYTES = 192;
+const YOUNG_GENERATION_MEGABYTES = 8;
 const MEMORY_CHECK_INTERVAL_MS = 50;
 // PDF viewers accept a header anywhere in this many leading bytes.
 const HEADER_SEARCH_LENGTH = 1024;
@@ -30,9 +32,24 @@ async function assertPdfHeader(content: Buffer): Promise<void> {
 
 /** Reads PDFs in worker threads, so that a slow or huge one delays no other request. */
 @Injectable()
-export class PdfReader {
+export class PdfReader implements OnApplicationShutdown {
   private readonly logger = new Logger(PdfReader.name);
+  // The pool has a queue too, but the time and memory limits must not count the wait in it.
   private readonly queue = new PQueue({ concurrency: MAX_WORKER_COUNT });
+  private readonly pool = new Piscina<Uint8Array, PdfReadResult>({
+    filename: WORKER_URL.href,
+    minThreads: 0,
+    maxThreads: MAX_WORKER_COUNT,
+    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
+    resourceLimits: {
+      maxOldGenerationSizeMb: MAX_MEMORY_MEGABYTES,
+      maxYoungGenerationSizeMb: YOUNG_GENERATION_MEGABYTES,
+    },
+  }).on('error', (error) => this.logger.warn(`An idle PDF worker failed: ${String(error)}`));
+
+  onApplicationShutdown(): Promise<void> {
+    return this.pool.destroy();
+  }
 
   /** Returns the text of the first pages, or none for a scan or a file past the time or memory limit. */
   async readTextItems(content: Buffer): Promise<TextItem[]> {
@@ -46,10 +63,6 @@ export class PdfReader {
   }
 
   private async runWorker(content: Buffer): Promise<PdfReadResult> {
-    const worker = new Worker(WORKER_URL, {
-      workerData: new Uint8Array(content),
-      resourceLimits: { maxOldGenerationSizeMb: MAX_MEMORY_MEGABYTES },
-    });
     const abortController = new AbortController();
     const timeoutTimer = setTimeout(() => abortController.abort(), TIMEOUT_MS);
     // resourceLimits covers only the JavaScript heap, and decompressed streams are allocated outside it.
@@ -59,15 +72,14 @@ export class PdfReader {
     }, MEMORY_CHECK_INTERVAL_MS);
 
     try {
-      const [result] = (await once(worker, 'message', { signal: abortController.signal })) as [PdfReadResult];
-      return result;
+      // An abort ends the worker.
+      return await this.pool.run(new Uint8Array(content), { signal: abortController.signal });
     } catch (error) {
       this.logger.warn(`Stopped reading a PDF of ${content.length} bytes: ${String(error)}`);
       return { status: 'read', items: [] };
     } finally {
       clearTimeout(timeoutTimer);
       clearInterval(memoryTimer);
-      await worker.terminate();
     }
   }
 }

@@ -1,5 +1,4 @@
 // JavaScript with checked types: a worker thread loads this file directly, also when the tests run from src/.
-import { parentPort, workerData } from 'node:worker_threads';
 import { getDocumentProxy } from 'unpdf';
 
 const MAX_PAGE_COUNT = 4;
@@ -28,21 +27,24 @@ async function readPage(document, pageNumber) {
  * @param {Uint8Array} content
  * @returns {Promise<import('./pdf-text.js').PdfReadResult>}
  */
-async function readPdf(content) {
+export default async function readPdf(content) {
+  let document;
   try {
-    const document = await getDocumentProxy(content, { verbosity: 0 });
+    document = await getDocumentProxy(content, { verbosity: 0 });
     const pageNumbers = Array.from({ length: Math.min(document.numPages, MAX_PAGE_COUNT) }, (_, index) => index + 1);
-    const items = (await Promise.all(pageNumbers.map((pageNumber) => readPage(document, pageNumber)))).flat();
+    const pages = [];
+    for (const pageNumber of pageNumbers) pages.push(await readPage(document, pageNumber));
     let characterCount = 0;
     return {
       status: 'read',
-      items: items
+      items: pages
+        .flat()
         .slice(0, MAX_ITEM_COUNT)
         .filter((item) => (characterCount += item.text.length) <= MAX_CHARACTER_COUNT),
     };
   } catch (error) {
     return { status: error instanceof Error && error.name === 'PasswordException' ? 'password-protected' : 'damaged' };
+  } finally {
+    await document?.destroy();
   }
 }
-
-parentPort?.postMessage(await readPdf(workerData));
