@@ -37,8 +37,8 @@ export async function insertApplicants(server: Server, job: { id: string }, appl
        SELECT application_id, $1, user_id, 'applied', jsonb_build_array(jsonb_build_object('status', 'applied', 'at', applied_at)), applied_at, applied_at
        FROM applicants
      )
-     INSERT INTO matches (application_id, score, reason, computed_at)
-     SELECT application_id, index * 37 % 101, 'Has 2 of 3 skills.', applied_at FROM applicants`,
+     INSERT INTO matches (application_id, job_id, score, reason, computed_at)
+     SELECT application_id, $1, index * 37 % 101, 'Has 2 of 3 skills.', applied_at FROM applicants`,
     [job.id, applicantCount],
   );
 }

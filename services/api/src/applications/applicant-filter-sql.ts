@@ -12,7 +12,7 @@ const BEST_SCORE_SQL = '(SELECT max(best_score) FROM track_scores WHERE candidat
 /** For each sort: the join that it needs and its two ascending keys. A missing value sorts last. */
 const SORT_CLAUSES: Record<ApplicantSort, { join: string; firstKey: string; secondKey: string }> = {
   match: {
-    join: 'LEFT JOIN matches ON matches.application_id = applications.id',
+    join: 'LEFT JOIN matches ON matches.job_id = applications.job_id AND matches.application_id = applications.id',
     firstKey: 'COALESCE(-matches.score, 1)',
     secondKey: APPLIED_AT_SQL,
   },

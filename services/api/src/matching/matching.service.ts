@@ -67,8 +67,9 @@ export class MatchingService {
     });
     await queryPrepared(
       manager,
-      `INSERT INTO matches (application_id, score, reason, computed_at)
-       SELECT input.*, $2 FROM json_to_recordset($1) AS input (id uuid, score int, reason text)
+      `INSERT INTO matches (application_id, score, reason, job_id, computed_at)
+       SELECT input.*, (SELECT job_id FROM applications WHERE id = input.id), $2
+       FROM json_to_recordset($1) AS input (id uuid, score int, reason text)
        ON CONFLICT (application_id) DO UPDATE SET score = excluded.score, reason = excluded.reason, computed_at = excluded.computed_at`,
       [JSON.stringify(matches), this.clock.now()],
     );

@@ -31,6 +31,7 @@ export async function createApplication(
     }),
   );
   await server.manager.insert(Match, {
+    jobId: job.id,
     applicationId: application.id,
     score: matchScore,
     reason: 'Has 2 of 3 skills.',
