@@ -61,6 +61,7 @@ test("a push tapped while the app is closed opens the job's applicants and is ma
   await launchFromPush(page, items[0]);
 
   await expect(page.getByText('Sneha Gupta')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
 });
 

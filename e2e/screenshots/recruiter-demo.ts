@@ -13,6 +13,8 @@ test('a recruiter with a hiring history', async ({ page, server }) => {
 
   await page.getByRole('tab', { name: 'Jobs' }).click();
   await page.getByRole('button', { name: /^Junior Backend Engineer ·/ }).click();
+  await page.getByRole('button', { name: /^Viewed/ }).click();
+  await expect(page.getByText('New', { exact: true })).toHaveCount(1);
   const checkboxes = page.getByRole('checkbox');
   await checkboxes.nth(0).click();
   await checkboxes.nth(1).click();

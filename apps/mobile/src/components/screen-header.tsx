@@ -30,7 +30,7 @@ export function ScreenTitles({ title, subtitle, overline, leading }: ScreenHeade
   return (
     <Column style={styles.titles}>
       {overline ? (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {overline}
         </Text>
       ) : null}

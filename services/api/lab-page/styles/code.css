@@ -58,12 +58,15 @@ pre {
 
 .editor header {
   display: flex;
+  flex-wrap: wrap;
+  justify-content: flex-end;
   align-items: center;
   padding: 0 8px 0 16px;
 }
 
 .editor header .caption {
-  flex: 1;
+  flex: auto;
+  padding-block: 8px;
   color: var(--code-comment);
 }
 

@@ -155,7 +155,7 @@ summary::-webkit-details-marker {
 
 .prose ul,
 .prose ol {
-  padding-left: 20px;
+  padding-left: 1.4em;
 }
 
 .prose strong {

@@ -25,8 +25,8 @@ const REJECTION_TEMPLATES = {
 };
 
 const FINAL_WARNINGS: Partial<Record<Decision, string>> = {
-  offered: 'An offer can’t be undone.',
-  rejected: 'A rejection can’t be undone.',
+  offered: 'An offer is final.',
+  rejected: 'A rejection is final.',
 };
 
 export interface DecisionWording {

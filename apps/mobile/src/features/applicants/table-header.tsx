@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { ApplicantSort } from '@/api/generated/api.schemas';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { MIN_TOUCH_SIZE, radii, spacing, useIsTextLarge } from '@/theme';
+import { createStyles, MIN_TOUCH_SIZE, radii, spacing, useIsTextLarge } from '@/theme';
 import { SORT_LABELS } from './applicant-labels';
 import { CellText } from './cell-text';
 import { useTableStyles } from './table-layout';
@@ -19,6 +19,7 @@ interface TableHeaderProps {
 
 /** Stays above the list while its rows scroll. */
 export function TableHeader({ sort, onSortChange, onSelectPress }: TableHeaderProps): ReactElement {
+  const styles = useStyles();
   const tableStyles = useTableStyles();
   const columns = useIsTextLarge() ? [] : SORTABLE_COLUMNS;
   return (
@@ -50,18 +51,20 @@ export function TableHeader({ sort, onSortChange, onSelectPress }: TableHeaderPr
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   header: {
     zIndex: 1,
-    minHeight: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE + 1,
     marginHorizontal: spacing.lg,
     marginTop: spacing.xs,
-    // Covers the list's top padding.
-    marginBottom: -spacing.xs,
+    // Covers the list's top padding and the first row's border.
+    marginBottom: -spacing.xs - 1,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
   selectButton: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   sortButton: { flexDirection: 'row', alignItems: 'center' },
   sortLabel: { flexShrink: 0 },
-});
+}));

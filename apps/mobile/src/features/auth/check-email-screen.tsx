@@ -15,7 +15,7 @@ import { PageIntro } from '@/components/section-header';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import type { ScreenProps } from '@/navigation/route-params';
-import { spacing, typography, useIsTextLarge } from '@/theme';
+import { typography, useIsTextLarge } from '@/theme';
 import { LoginLinkError } from './login-link-error';
 import { useSignIn } from './queries';
 import { ResendButton } from './resend-button';
@@ -104,7 +104,7 @@ export function CheckEmailScreen({ route, navigation }: ScreenProps<'CheckEmail'
         <Text variant="caption" color="textSecondary" align="center">
           Nothing yet? Look in Spam or Promotions.
         </Text>
-        <Row justify="center" wrap style={styles.links}>
+        <Row gap="xxl" justify="center" wrap style={{ rowGap: 0 }}>
           <ResendButton email={email} onSent={resetCode} />
           <Button variant="link" label="Change address" onPress={navigation.goBack} />
         </Row>
@@ -114,7 +114,6 @@ export function CheckEmailScreen({ route, navigation }: ScreenProps<'CheckEmail'
 }
 
 const styles = StyleSheet.create({
-  links: { columnGap: spacing.xxl, rowGap: 0 },
   code: {
     fontFamily: typography.title.fontFamily,
     fontSize: typography.title.fontSize,

@@ -99,7 +99,7 @@ export function PlanComparison({ offers, role, selectedPlan }: PlanComparisonPro
 const useStyles = createStyles(({ colors }) => ({
   table: { gap: 0, paddingVertical: 0, paddingRight: 0, overflow: 'hidden' },
   row: { minHeight: 60, borderTopWidth: 1, borderTopColor: colors.divider },
-  labelCell: { flex: 1.3, justifyContent: 'center', paddingVertical: spacing.sm },
+  labelCell: { flex: 1.2, justifyContent: 'center', paddingVertical: spacing.sm },
   labelLine: { paddingVertical: spacing.sm, paddingRight: spacing.lg },
   cells: { flexDirection: 'row' },
   cell: { flex: 1, minHeight: 44, alignItems: 'center', justifyContent: 'center' },

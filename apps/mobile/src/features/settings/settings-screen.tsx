@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useCurrentUser } from '@/api/current-user';
 import { openApiPage } from '@/api/open-api-page';
 import { refetchActiveQueries } from '@/api/query-client';
-import { Avatar } from '@/components/avatar';
+import { Avatar, CompanyAvatar } from '@/components/avatar';
 import { Icon } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
 import { ListCard, ListRow } from '@/components/list-row';
@@ -12,6 +12,7 @@ import { SectionHeader } from '@/components/section-header';
 import { SegmentedControl } from '@/components/segmented-control';
 import { Text } from '@/components/text';
 import { useSignOutPrompt } from '@/features/auth/use-sign-out-prompt';
+import { useOwnCompanyQuery } from '@/features/company/queries';
 import { PLAN_LABELS } from '@/lib/labels';
 import { openPlans } from '@/navigation/navigation-ref';
 import type { ScreenProps } from '@/navigation/route-params';
@@ -20,11 +21,17 @@ import { NotificationSettings } from './notification-settings';
 import { PrivacySettings } from './privacy-settings';
 import { useContactSupport } from './use-contact-support';
 
+const AVATAR_SIZE = 40;
+
 const APPEARANCE_OPTIONS = [
   { value: 'system', label: 'System' },
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
 ] as const;
+
+function OwnCompanyAvatar({ name }: { name: string }): ReactElement {
+  return <CompanyAvatar name={name} logoUrl={useOwnCompanyQuery().data?.logoUrl} size={AVATAR_SIZE} />;
+}
 
 function HelpLinks(): ReactElement {
   const contactSupport = useContactSupport();
@@ -55,13 +62,18 @@ function HelpLinks(): ReactElement {
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { displayName, email, plan, role } = useCurrentUser();
+  const name = displayName ?? email;
   const appearance = useAppearanceStore((state) => state.appearance);
   const { confirmSignOut, isSigningOut } = useSignOutPrompt();
 
   return (
     <Screen title="Settings" onRefresh={refetchActiveQueries}>
       <ListCard>
-        <ListRow title={displayName ?? email} subtitle={email} leading={<Avatar name={displayName ?? email} />} />
+        <ListRow
+          title={name}
+          subtitle={email}
+          leading={role === 'recruiter' ? <OwnCompanyAvatar name={name} /> : <Avatar name={name} size={AVATAR_SIZE} />}
+        />
         <ListRow
           title={`${PLAN_LABELS[plan]} plan`}
           subtitle="Usage and upgrades"
