@@ -1,9 +1,6 @@
-import { createContext, useContext, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { MAX_FONT_SCALE, MAX_FONT_SCALES, typography, useTheme, type ColorName, type TextVariant } from '@/theme';
-
-/** Limits the font scale of the text in a region of fixed width, such as a table's column. */
-export const MaxFontScaleContext = createContext<number>(MAX_FONT_SCALE);
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -15,10 +12,9 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', align, flex, style, ...props }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE, maxFontScale)}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },
