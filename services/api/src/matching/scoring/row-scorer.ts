@@ -32,7 +32,9 @@ interface AttributeSource {
 
 const OVERLAP_WEIGHT = 0.6;
 const FIT_WEIGHT = 0.4;
-const MAX_SCORE_WITHOUT_OVERLAP = 100 * FIT_WEIGHT;
+const MAX_FIT_SCORE = 100;
+// A job has at most 15 skills, so one shared skill adds at least 4 to this.
+const MAX_SCORE_WITHOUT_OVERLAP = FIT_WEIGHT * MAX_FIT_SCORE;
 
 function computeScore(overlap: number, fitScore: number): number {
   return Math.round(Number.isNaN(fitScore) ? overlap : OVERLAP_WEIGHT * overlap + FIT_WEIGHT * fitScore);
@@ -122,9 +124,7 @@ export class RowScorer {
     for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
       const row = rows[rowIndex];
       if (sharedSkillCounts[row] === 0) continue;
-      // Rounding up keeps every row with a shared skill above MAX_SCORE_WITHOUT_OVERLAP.
-      const maxScore = Math.ceil(OVERLAP_WEIGHT * this.getOverlap(row) + MAX_SCORE_WITHOUT_OVERLAP);
-      (rowsByMaxScore[maxScore] ??= []).push(row);
+      (rowsByMaxScore[computeScore(this.getOverlap(row), MAX_FIT_SCORE)] ??= []).push(row);
     }
     return rowsByMaxScore;
   }
