@@ -29,7 +29,10 @@ function normalizeCode(text: string): string {
 }
 
 const CODE_SCHEMA = z.object({
-  code: z.string().overwrite(normalizeCode).length(CODE_LENGTH, `Enter the ${CODE_LENGTH} characters from the email.`),
+  code: z
+    .string()
+    .transform(normalizeCode)
+    .pipe(z.string().length(CODE_LENGTH, `Enter the ${CODE_LENGTH} characters from the email.`)),
 });
 
 export function CheckEmailScreen({ route, navigation }: ScreenProps<'CheckEmail'>): ReactElement {

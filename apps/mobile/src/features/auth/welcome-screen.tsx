@@ -21,6 +21,8 @@ import { LoginLinkError } from './login-link-error';
 import { sendLoginLink } from './queries';
 import { WelcomeHero } from './welcome-hero';
 
+// Only the shape, so that no address the server accepts is refused here.
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+$/;
 const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 
 const EMAIL_SCHEMA = z.object({
@@ -29,7 +31,7 @@ const EMAIL_SCHEMA = z.object({
     .trim()
     .toLowerCase()
     .max(requestLoginLinkBodyEmailMax, INVALID_EMAIL_MESSAGE)
-    .regex(z.regexes.unicodeEmail, INVALID_EMAIL_MESSAGE),
+    .regex(EMAIL_PATTERN, INVALID_EMAIL_MESSAGE),
 });
 
 // Keeps the field's error and the button below it above the keyboard.

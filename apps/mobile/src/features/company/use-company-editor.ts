@@ -14,7 +14,7 @@ import { OWN_COMPANY_KEY } from './queries';
 const COMPANY_SCHEMA = z.object({
   name: createTextSchema(saveCompanyBodyNameMax).min(1, 'Enter your company’s name.'),
   website: createTextSchema(saveCompanyBodyWebsiteMax),
-  sizeBand: z.enum(SizeBand, 'Choose a size.'),
+  sizeBand: z.nativeEnum(SizeBand, { message: 'Choose a size.' }),
   /** Has a `part` until it is uploaded. */
   logo: z.object({ uri: z.string(), part: z.custom<Blob>().optional() }).nullable(),
 });

@@ -20,7 +20,7 @@ export const JOB_FORM_SCHEMA = z
       .trim()
       .min(createJobBodyTitleMin, 'Add a job title.')
       .max(createJobBodyTitleMax, `Use at most ${createJobBodyTitleMax} characters.`),
-    type: z.enum(JobType),
+    type: z.nativeEnum(JobType),
     location: createTextSchema(createJobBodyLocationMax),
     remote: z.boolean(),
     description: z

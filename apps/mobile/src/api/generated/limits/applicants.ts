@@ -26,7 +26,7 @@ export const changeApplicantStatusesBody = zod.object({
     .describe('Shown to the candidate.'),
   interview: zod
     .object({
-      startsAt: zod.iso.datetime({}),
+      startsAt: zod.string().datetime({}),
       location: zod
         .string()
         .min(changeApplicantStatusesBodyInterviewLocationMin)
@@ -37,7 +37,7 @@ export const changeApplicantStatusesBody = zod.object({
     .optional()
     .describe('Required with the status interview. Needs a location or a meetingUrl.'),
   applicationIds: zod
-    .array(zod.uuid())
+    .array(zod.string().uuid())
     .max(changeApplicantStatusesBodyApplicationIdsMax)
     .optional()
     .describe('Send either this or filter.'),
@@ -72,11 +72,12 @@ export const changeApplicantStatusesBody = zod.object({
         .optional()
         .describe('Leaves out applicants in these statuses.'),
       excludedIds: zod
-        .array(zod.uuid())
+        .array(zod.string().uuid())
         .max(changeApplicantStatusesBodyFilterExcludedIdsMax)
         .optional()
         .describe('Leaves out these applications.'),
-      appliedUntil: zod.iso
+      appliedUntil: zod
+        .string()
         .datetime({})
         .optional()
         .describe('The listedAt of the list on screen, so that later arrivals are left out.'),

@@ -23,7 +23,7 @@ export const changeApplicationStatusBody = zod.object({
     .describe('Shown to the candidate.'),
   interview: zod
     .object({
-      startsAt: zod.iso.datetime({}),
+      startsAt: zod.string().datetime({}),
       location: zod
         .string()
         .min(changeApplicationStatusBodyInterviewLocationMin)

@@ -3,7 +3,7 @@ import zod from 'zod';
 export const requestLoginLinkBodyEmailMax = 254;
 
 export const requestLoginLinkBody = zod.object({
-  email: zod.email().max(requestLoginLinkBodyEmailMax),
+  email: zod.string().email().max(requestLoginLinkBodyEmailMax),
 });
 
 export const verifyLoginBodyTokenMin = 0;
@@ -14,6 +14,6 @@ export const verifyLoginBodyCodeMax = 20;
 
 export const verifyLoginBody = zod.object({
   token: zod.string().min(verifyLoginBodyTokenMin).max(verifyLoginBodyTokenMax).optional(),
-  email: zod.email().max(verifyLoginBodyEmailMax).optional(),
+  email: zod.string().email().max(verifyLoginBodyEmailMax).optional(),
   code: zod.string().min(verifyLoginBodyCodeMin).max(verifyLoginBodyCodeMax).optional(),
 });

@@ -1,5 +1,5 @@
 import zod from 'zod';
 
 export const inviteCandidateBody = zod.object({
-  candidateId: zod.uuid(),
+  candidateId: zod.string().uuid(),
 });
