@@ -59,7 +59,7 @@ export class StatusChangesService {
     const changes = await this.dataSource.transaction(async (manager) => {
       const currentStatus = await this.lockApplication(manager, user.id, applicationId);
       const isReschedule = currentStatus === event.status;
-      if (!STATUS_TRANSITIONS[currentStatus][role].includes(event.status)) {
+      if (!STATUS_TRANSITIONS[currentStatus][role].includes(event.status) || (isReschedule && !event.interview)) {
         throw new ApiError(
           'invalid_status_transition',
           `Cannot change status from "${currentStatus}" to "${event.status}" as ${role}`,

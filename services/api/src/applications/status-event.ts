@@ -19,9 +19,6 @@ export function createStatusEvent({ status, message, interview }: ChangeStatusDt
   if (interview && status !== 'interview') {
     throw new ValidationError({ interview: 'Interview details can be sent only with an interview.' });
   }
-  if (!interview && status === 'interview') {
-    throw new ValidationError({ interview: 'Add the time, and an address or a meeting link.' });
-  }
   // The app signs every message with the company's name.
   if (message && status === 'withdrawn') {
     throw new ValidationError({ message: 'A withdrawal cannot carry a message.' });

@@ -154,7 +154,7 @@ export interface BulkStatusChangeDto {
    * @maxLength 1000
    */
   message?: string;
-  /** Required with the status interview. Needs a location or a meetingUrl. */
+  /** Needs a location or a meetingUrl. Required to reschedule. */
   interview?: InterviewDto;
   /**
    * Send either this or filter.
@@ -374,7 +374,7 @@ export interface ChangeStatusDto {
    * @maxLength 1000
    */
   message?: string;
-  /** Required with the status interview. Needs a location or a meetingUrl. */
+  /** Needs a location or a meetingUrl. Required to reschedule. */
   interview?: InterviewDto;
 }
 

@@ -26,7 +26,7 @@ export class ChangeStatusDto {
 
   @ObjectField(InterviewDto, {
     optional: true,
-    description: 'Required with the status interview. Needs a location or a meetingUrl.',
+    description: 'Needs a location or a meetingUrl. Required to reschedule.',
   })
   interview?: InterviewDto;
 }

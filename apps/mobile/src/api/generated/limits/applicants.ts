@@ -35,7 +35,7 @@ export const changeApplicantStatusesBody = zod.object({
       meetingUrl: zod.string().max(changeApplicantStatusesBodyInterviewMeetingUrlMax).optional(),
     })
     .optional()
-    .describe('Required with the status interview. Needs a location or a meetingUrl.'),
+    .describe('Needs a location or a meetingUrl. Required to reschedule.'),
   applicationIds: zod
     .array(zod.string().uuid())
     .max(changeApplicantStatusesBodyApplicationIdsMax)

@@ -32,5 +32,5 @@ export const changeApplicationStatusBody = zod.object({
       meetingUrl: zod.string().max(changeApplicationStatusBodyInterviewMeetingUrlMax).optional(),
     })
     .optional()
-    .describe('Required with the status interview. Needs a location or a meetingUrl.'),
+    .describe('Needs a location or a meetingUrl. Required to reschedule.'),
 });
