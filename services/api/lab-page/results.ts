@@ -3,7 +3,6 @@ import type { ExceededLimit } from '../src/lab-server/sandbox/sandbox-limits.js'
 import { createElement, getElement } from './dom.js';
 
 const MAX_INLINE_OUTPUT_LENGTH = 40;
-const HIDDEN_CHECK_TEXT = 'This check keeps its answer hidden; the task says what to do. Your code gave';
 
 const STATUS_LABELS: Record<CheckResult['status'], string> = { passed: 'Passed', failed: 'Failed', skipped: 'Not run' };
 
@@ -30,10 +29,6 @@ export function showProblem(problem: Problem | null): void {
 }
 
 function createOutputComparison({ expected, actual }: CheckResult): HTMLElement {
-  if (expected === null) {
-    const output = createElement('pre', '', actual || 'no output');
-    return createElement('div', 'check-output caption', HIDDEN_CHECK_TEXT, output);
-  }
   const [expectedText, actualText] = [expected, actual].map((output) => output || 'no output');
   const isShort = [expectedText, actualText].every(
     (text) => text.length <= MAX_INLINE_OUTPUT_LENGTH && !text.includes('\n'),

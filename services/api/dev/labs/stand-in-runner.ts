@@ -1,5 +1,5 @@
 import type { Lab } from '../../src/lab-server/content/training-content.js';
-import { getVisibleExpectedOutput, type LabRunner, type RunResult } from '../../src/lab-server/runner/lab-runner.js';
+import type { LabRunner, RunResult } from '../../src/lab-server/runner/lab-runner.js';
 
 /** For machines without the sandbox. It executes nothing: the starter fails and any other code passes. */
 export class StandInRunner implements LabRunner {
@@ -8,10 +8,10 @@ export class StandInRunner implements LabRunner {
   async run(lab: Lab, code: string): Promise<RunResult> {
     const status = code.trim() === lab.starter.trim() ? 'failed' : 'passed';
     return {
-      checks: lab.checks.map((check) => ({
-        name: check.name,
+      checks: lab.checks.map(({ name, expected }) => ({
+        name,
         status,
-        expected: getVisibleExpectedOutput(check),
+        expected: expected.trim(),
         actual: '(not run)',
       })),
       loadError: null,

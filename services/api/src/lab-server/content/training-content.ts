@@ -23,14 +23,7 @@ const moduleSchema = z.strictObject({
   fileName: z.string().regex(/^\.?\w[\w.-]*$/),
   hints: z.array(textSchema).min(2).max(3),
   checks: z
-    .array(
-      z.strictObject({
-        name: textSchema,
-        code: z.string().min(1),
-        expected: z.string(),
-        hidden: z.boolean().optional(),
-      }),
-    )
+    .array(z.strictObject({ name: textSchema, code: z.string().min(1), expected: z.string() }))
     .min(3)
     .max(6),
 });

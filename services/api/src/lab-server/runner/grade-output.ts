@@ -1,6 +1,6 @@
 import type { Lab } from '../content/training-content.js';
 import type { SandboxResult } from '../sandbox/sandbox.js';
-import { type CheckResult, getVisibleExpectedOutput, type RunResult } from './lab-runner.js';
+import type { CheckResult, RunResult } from './lab-runner.js';
 
 // A harness prints CHECK_START before each check, CHECK_END after it, and ERROR_START before an uncaught error.
 const CHECK_START = '\u001c';
@@ -9,15 +9,20 @@ const ERROR_START = '\u001e';
 
 const HARNESS_STACK_FRAME_PATTERN = /^ +at .*harness\.cjs.*\n/gm;
 
-function gradeCheck(check: Lab['checks'][number], section: string | undefined): CheckResult {
-  const { name } = check;
-  const expected = getVisibleExpectedOutput(check);
-  if (section === undefined) return { name, status: 'skipped', expected, actual: '' };
-
+function gradeCheck({ name, expected }: Lab['checks'][number], section: string | undefined): CheckResult {
+  const expectedOutput = expected.trim();
+  if (section === undefined) {
+    return { name, status: 'skipped', expected: expectedOutput, actual: '' };
+  }
   const [output] = section.split(CHECK_END);
   const actual = output.replaceAll(ERROR_START, '').trim();
   const isCompleted = section.includes(CHECK_END) && !output.includes(ERROR_START);
-  return { name, status: isCompleted && actual === check.expected.trim() ? 'passed' : 'failed', expected, actual };
+  return {
+    name,
+    status: isCompleted && actual === expectedOutput ? 'passed' : 'failed',
+    expected: expectedOutput,
+    actual,
+  };
 }
 
 export function gradeOutput(checks: Lab['checks'], { stdout, stderr, exceededLimit }: SandboxResult): RunResult {

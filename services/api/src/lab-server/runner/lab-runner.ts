@@ -5,8 +5,7 @@ export interface CheckResult {
   name: string;
   /** `skipped` when the run ended before this check started. */
   status: 'passed' | 'failed' | 'skipped';
-  /** Null for a hidden check, so that printing the values shown on the page cannot pass a lab. */
-  expected: string | null;
+  expected: string;
   actual: string;
 }
 
@@ -27,8 +26,4 @@ export abstract class LabRunner {
 
 export function hasPassed(result: RunResult): boolean {
   return result.checks.every((check) => check.status === 'passed');
-}
-
-export function getVisibleExpectedOutput({ expected, hidden }: Lab['checks'][number]): string | null {
-  return hidden ? null : expected.trim();
 }

@@ -31,7 +31,6 @@ checks:
   expected: |
     None None 0
 - name: Leaves the list in its original order
-  hidden: true
   code: |
     marks = [80, 20, 50]
     print(float(get_median(marks)), marks)

@@ -31,7 +31,6 @@ checks:
   expected: |
     ['Vada']
 - name: Breaks ties alphabetically
-  hidden: true
   code: |
     orders = [
         {"dish": "Poha", "plates": 3},

@@ -24,7 +24,6 @@ checks:
   expected: |
     [('Bilaspur, HP', 12.0)]
 - name: Reads an Excel file with a missing value
-  hidden: true
   code: |
     from pathlib import Path
     Path("rain.csv").write_text("district,rain_mm\nPuri,7\nGaya,NA\n", encoding="utf-8-sig")

@@ -30,7 +30,6 @@ checks:
   expected: |
     [('Food', 1000.0), ('Rent', 7000.0), ('Travel', 1000.0)]
 - name: Ranks categories by share
-  hidden: true
   code: |
     keys = ["category", "amount", "type", "status"]
     rows = [dict(zip(keys, values)) for values in [

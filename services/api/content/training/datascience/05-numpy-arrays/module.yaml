@@ -31,7 +31,6 @@ checks:
   expected: |
     [100.0, 150.0, 230.0]
 - name: Centres each home on its own mean
-  hidden: true
   code: |
     import numpy as np
     usage = np.array([[80, 100, 180], [120, 200, 280]])

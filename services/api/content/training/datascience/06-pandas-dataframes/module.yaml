@@ -48,7 +48,6 @@ checks:
   expected: |
     ['Baner', 'Kothrud', 'Wakad']
 - name: Leaves the input unchanged
-  hidden: true
   code: |
     import pandas as pd
     flats = pd.DataFrame({

@@ -48,7 +48,6 @@ checks:
   expected: |
     [0.625, 1.0, 0.25, 0.125]
 - name: Pivots totals and fills gaps with 0
-  hidden: true
   code: |
     import pandas as pd
     sales = pd.DataFrame({

@@ -43,7 +43,6 @@ checks:
   expected: |
     0 nan
 - name: Ranks only batters with enough balls
-  hidden: true
   code: |
     import pandas as pd
     balls = pd.DataFrame([

@@ -40,7 +40,6 @@ checks:
   expected: |
     [200.0, 260.0, 260.0, 500.0, 40.0, 20.0, 0.0, nan]
 - name: Flags gaps and leaves the input unchanged
-  hidden: true
   code: |
     import pandas as pd
     readings = pd.DataFrame({

@@ -31,7 +31,6 @@ checks:
   expected: |
     ['missing', 'missing', '9000000004']
 - name: Keeps the latest row of each valid phone
-  hidden: true
   code: |
     import pandas as pd
     customers = pd.DataFrame([

@@ -34,7 +34,6 @@ checks:
   expected: |
     [nan, 1416.0]
 - name: Refuses a catalogue with a repeated SKU
-  hidden: true
   code: |
     import pandas as pd
     products = pd.DataFrame({"sku": ["TEA", "TEA"], "price": [200, 220], "gst": [5, 5]})

@@ -54,7 +54,6 @@ checks:
     ['2024-12', '2025-01', '2025-02', '2025-03']
     [2000.0, 2500.0, 0.0, 400.0]
 - name: Gives growth only where it is defined
-  hidden: true
   code: |
     import pandas as pd
     orders = pd.DataFrame([

@@ -25,7 +25,6 @@ checks:
   expected: |
     [(2, 450), (3, 300)]
 - name: Ranks cities by total
-  hidden: true
   code: |
     import sqlite3
     database = sqlite3.connect(":memory:")

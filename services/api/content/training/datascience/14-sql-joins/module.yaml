@@ -49,7 +49,6 @@ checks:
   expected: |
     [('Rahul', 1, 5), ('Rahul', 1, 8)]
 - name: Lists students with no offer at all
-  hidden: true
   code: |
     import sqlite3
     database = sqlite3.connect(":memory:")

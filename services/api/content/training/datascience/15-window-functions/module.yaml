@@ -40,7 +40,6 @@ checks:
   expected: |
     [('Salem', 1, 20, None), ('Salem', 2, 55, 15), ('Salem', 3, 85, -5)]
 - name: Starts again for each city
-  hidden: true
   code: |
     import sqlite3
     database = sqlite3.connect(":memory:")

@@ -53,7 +53,6 @@ checks:
   expected: |
     [('2024-12-01', 1, 1, 100.0)]
 - name: Ignores orders that were not delivered
-  hidden: true
   code: |
     import sqlite3
     database = sqlite3.connect(":memory:")

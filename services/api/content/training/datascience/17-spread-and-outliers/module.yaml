@@ -30,7 +30,6 @@ checks:
   expected: |
     [95, 2]
 - name: Keeps values exactly on a limit
-  hidden: true
   code: |
     import numpy as np
     print([int(value) for value in find_outliers(np.array([5, 20, 25, 30, 45]))])

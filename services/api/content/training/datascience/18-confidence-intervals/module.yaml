@@ -22,7 +22,6 @@ checks:
   expected: |
     0.180 0.220
 - name: Gives the interval for a mean
-  hidden: true
   code: |
     lower, upper = estimate_mean([100, 200, 300] * 12)
     print(f"{lower:.2f} {upper:.2f}")

@@ -24,7 +24,6 @@ checks:
   expected: |
     rain
 - name: Predicts from the fitted line
-  hidden: true
   code: |
     import numpy as np
     temps = np.array([25, 30, 35, 40])

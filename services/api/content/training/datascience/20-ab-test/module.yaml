@@ -22,7 +22,6 @@ checks:
   expected: |
     [1, 2] [0, 1]
 - name: Gives a two-sided p-value in either direction
-  hidden: true
   code: |
     a, b = (50, 500), (60, 400)
     print(f"{get_p_value(a, b):.4f} {get_p_value(b, a):.4f}")

@@ -18,7 +18,6 @@ checks:
   expected: |
     6 [2, 6]
 - name: Learns one slope per feature
-  hidden: true
   code: |
     import pandas as pd
     train = pd.DataFrame({

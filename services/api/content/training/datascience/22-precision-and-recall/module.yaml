@@ -27,7 +27,6 @@ checks:
   expected: |
     0.50 0.67
 - name: Gives 0 when nothing is flagged
-  hidden: true
   code: |
     import numpy as np
     actual = np.array([1, 0, 1, 0, 0, 1, 0, 0])

@@ -31,7 +31,6 @@ checks:
   expected: |
     3
 - name: Fits the best tree on all the rows
-  hidden: true
   code: |
     import numpy as np
     ages = np.arange(80) * 37 % 80 / 2 + 20

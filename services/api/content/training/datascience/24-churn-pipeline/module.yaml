@@ -56,7 +56,6 @@ checks:
   expected: |
     [0.68]
 - name: Lists the riskiest customers first
-  hidden: true
   code: |
     import pandas as pd
     history = pd.DataFrame({

@@ -33,7 +33,6 @@ checks:
     expected: |
       1.0.0
   - name: "Appends to the log on every run"
-    hidden: true
     code: |
       echo 'CITY=Indore' > sample.env
       bash setup.sh >/dev/null

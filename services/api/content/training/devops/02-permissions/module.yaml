@@ -35,7 +35,6 @@ checks:
     expected: |
       drwxr-x--- reports
   - name: "Lets the group read each report"
-    hidden: true
     code: |
       mkdir reports
       touch db.env deploy.sh reports/gst.csv reports/sales.csv

@@ -16,7 +16,6 @@ checks:
       Kaveri
       Narmada
   - name: "Accepts a lower-case status"
-    hidden: true
     code: |
       printf '%s\n' failed,Tapti,timeout FAILED,Ganga,limit > payments.log
       bash failures.sh

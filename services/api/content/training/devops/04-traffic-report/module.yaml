@@ -29,7 +29,6 @@ checks:
       Server errors: 0
       /roll/502 2
   - name: "Orders tied paths alphabetically"
-    hidden: true
     code: |
       printf 'c1 GET %s 200 1\n' /results /fees /login > access.log
       bash report.sh

@@ -32,7 +32,6 @@ checks:
       CRITICAL 100%
       exit 2
   - name: "Rejects missing and non-numeric input"
-    hidden: true
     code: |
       bash disk.sh 2>/dev/null; echo "exit $?"
       bash disk.sh 8x 2>error.txt; echo "exit $?"

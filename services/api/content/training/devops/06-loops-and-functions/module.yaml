@@ -28,7 +28,6 @@ checks:
       Compressed: 0
       idle.log
   - name: "Handles spaces in names"
-    hidden: true
     code: |
       mkdir 'pune branch'
       echo 'counter 4 opened' > 'pune branch/day one.log'

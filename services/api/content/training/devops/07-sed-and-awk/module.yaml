@@ -23,7 +23,6 @@ checks:
     expected: |
       /otp/XXXXXX3210 800ms
   - name: "Masks two numbers on one line"
-    hidden: true
     code: |
       write_requests() { printf '%s\n' path,status,millis "$@" > requests.csv; }
       write_requests /send/9000000001/9000000002,200,700

@@ -29,7 +29,6 @@ checks:
       backup-2026-03-04.tar.gz
       backup-2026-03-05.tar.gz
   - name: "Changes nothing when the source is missing"
-    hidden: true
     code: |
       mkdir backups
       touch backups/backup-2026-03-0{1,2,3,4}.tar.gz

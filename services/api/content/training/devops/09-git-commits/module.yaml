@@ -35,7 +35,6 @@ checks:
       README.md
       src/app.js
   - name: "Keeps ignored files on disk"
-    hidden: true
     code: |
       mkdir -p project/{src,node_modules} && cd project
       touch README.md src/app.js src/debug.log node_modules/library.js .env

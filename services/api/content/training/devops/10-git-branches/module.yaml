@@ -54,7 +54,6 @@ checks:
       fee.txt
       menu.txt
   - name: "Ends on main without the hotfix branch"
-    hidden: true
     code: |
       git init -q shop && cd shop
       commit_file() { echo "$2" > "$1"; git add .; git commit -qm "$3"; }

@@ -24,7 +24,6 @@ checks:
       {"city":"Pune","stdCode":"020"}
       {"city":"Chennai","stdCode":"044"}
   - name: "Keeps the notice on two lines"
-    hidden: true
     code: |
       yaml-to-json config.yaml | jq -r .notice
     expected: |

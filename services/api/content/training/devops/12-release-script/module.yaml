@@ -43,7 +43,6 @@ checks:
     expected: |
       tag v1.9.4
   - name: "Refuses an empty release"
-    hidden: true
     code: |
       git init -q app && cd app
       create_commit() { git commit -q --allow-empty -m "$1"; }

@@ -38,7 +38,6 @@ checks:
     expected: |
       3000
   - name: "Starts the server without a shell"
-    hidden: true
     code: |
       query_dockerfile() { dockerfile-to-json Dockerfile | jq -r "$1"; }
       query_dockerfile '.[] | select(.instruction == "CMD") | .arguments | try (fromjson | tojson) catch "shell form"'

@@ -39,7 +39,6 @@ checks:
       User: 10001
       java -jar /app/app.jar
   - name: "Has no password in any stage"
-    hidden: true
     code: |
       query_dockerfile() { dockerfile-to-json Dockerfile | jq -r "$1"; }
       query_final_stage() { query_dockerfile ".[(map(.instruction) | rindex(\"FROM\")):] | $1"; }

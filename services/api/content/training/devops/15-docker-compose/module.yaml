@@ -28,7 +28,6 @@ checks:
     expected: |
       redis:7-alpine, published ports: 0
   - name: "Stores the data in a declared volume"
-    hidden: true
     code: |
       query_compose() { yaml-to-json compose.yaml | jq -r "$1"; }
       query_compose '(.services.cache.volumes[]? | if type == "object" then "\(.source):\(.target)" else . end), "Declared: \(.volumes // {} | keys | join(", "))"'

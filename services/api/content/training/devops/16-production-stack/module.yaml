@@ -35,7 +35,6 @@ checks:
     expected: |
       api 80:3000
   - name: "Keeps the database in a declared volume"
-    hidden: true
     code: |
       query_compose() { yaml-to-json compose.yaml | jq -r "$1"; }
       query_compose '(.services.db.volumes[]? | if type == "object" then "\(.source):\(.target)" else . end), "Declared: \(.volumes // {} | keys | join(", "))"'

@@ -27,7 +27,6 @@ checks:
     expected: |
       ${{matrix.node}}
   - name: "Runs the steps in order"
-    hidden: true
     code: |
       query_workflow() { yaml-to-json ci.yaml | jq -r "$1"; }
       query_workflow '.jobs.test.steps[] | .uses // (.run | splits("\n| *&& *") | select(. != ""))'

@@ -27,7 +27,6 @@ checks:
     expected: |
       api example/tickets:2.1.0 8080
   - name: "Sets the requests and the limit"
-    hidden: true
     code: |
       query_manifest() { yaml-to-json deployment.yaml | jq -r "$1"; }
       query_manifest '.spec.template.spec.containers[0].resources | "Requests: \(.requests.cpu) \(.requests.memory)", "Limit: \(.limits.memory)"'

@@ -21,7 +21,6 @@ checks:
     expected: |
       DB_PASSWORD from orders-db, key password
   - name: "Has an internal Service that selects the Pods"
-    hidden: true
     code: |
       query_kind() { yaml-to-json app.yaml | jq -r "select(.kind == \"$1\") | $2"; }
       query_kind Service '"\(.apiVersion) \(.metadata.name) \(.spec.type // "ClusterIP") \(.spec.selector | tojson)"'

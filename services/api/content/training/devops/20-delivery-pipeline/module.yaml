@@ -41,7 +41,6 @@ checks:
       docker build -t example/shop:4f2a9c1 .
       docker push example/shop:4f2a9c1
   - name: "Deploys that image and waits for the rollout"
-    hidden: true
     code: |
       run_job() {
         export GITHUB_SHA=4f2a9c1

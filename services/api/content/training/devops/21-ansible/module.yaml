@@ -33,7 +33,6 @@ checks:
       nginx present
       nginx started, enabled: true
   - name: "Reloads nginx when the settings change"
-    hidden: true
     code: |
       query_play() {
         yaml-to-json playbook.yaml | jq -r '.[0] | walk(if type == "object" then with_entries(.key |= ltrimstr("ansible.builtin.")) elif . == "yes" then true else . end) | '"$1"

@@ -23,7 +23,6 @@ checks:
       All healthy
       exit 0
   - name: "Alerts at 5.5%"
-    hidden: true
     code: |
       run_alerts() { echo "{\"services\": [$1]}" > metrics.json; bash alerts.sh metrics.json; echo "exit $?"; }
       run_alerts '{"name":"cart","requests":200,"errors":11}'

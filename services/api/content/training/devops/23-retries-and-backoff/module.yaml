@@ -42,7 +42,6 @@ checks:
       attempt 4
       exit 0
   - name: "Gives up with the command's exit code"
-    hidden: true
     code: |
       sleep() { echo "sleep ${1%s}"; }
       call_gateway() {

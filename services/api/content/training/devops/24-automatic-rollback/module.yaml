@@ -57,7 +57,6 @@ checks:
       Unknown release v99
       exit 3, live: v7
   - name: "Appends every outcome to the log"
-    hidden: true
     code: |
       create_release() { mkdir -p "releases/$1"; echo "exit $2" > "releases/$1/health.sh"; }
       run_deploy() { bash deploy.sh "$1" 2>&1; echo "exit $?, live: $(basename "$(readlink current)")"; }

@@ -19,7 +19,6 @@ checks:
     expected: |
       30
   - name: Keeps the decimal part of a share
-    hidden: true
     code: |
       System.out.println(Fare.getShare(75, 2));
     expected: |

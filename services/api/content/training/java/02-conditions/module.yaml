@@ -26,7 +26,6 @@ checks:
     expected: |
       1200
   - name: Subsidises only homes up to 150 units
-    hidden: true
     code: |
       System.out.println(PowerBill.hasSubsidy(150, true));
       System.out.println(PowerBill.hasSubsidy(151, true));

@@ -7,7 +7,6 @@ hints:
   - Count the current dry spell, reset it on a rainy day, and update the longest after every day.
 checks:
   - name: Adds the rain of every day
-    hidden: true
     code: |
       System.out.println(Rainfall.getTotal(new int[] {12, 0, 30, 5}));
     expected: |

@@ -18,7 +18,6 @@ checks:
     expected: |
       8/0 (0.1)
   - name: Starts a new over after six balls
-    hidden: true
     code: |
       System.out.println(Scoreboard.getScore("1,1,2,0,4,W,6"));
     expected: |

@@ -27,7 +27,6 @@ checks:
       false
       3000
   - name: Refuses zero and negative amounts
-    hidden: true
     code: |
       var card = new MetroCard(100);
       System.out.println(card.addMoney(-5) + " " + card.addMoney(0));

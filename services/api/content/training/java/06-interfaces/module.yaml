@@ -14,7 +14,6 @@ checks:
       0
       100
   - name: Caps only the capped offer
-    hidden: true
     code: |
       System.out.println(new PercentOffer().getDiscount(2009));
       System.out.println(new CappedOffer().getDiscount(2009));

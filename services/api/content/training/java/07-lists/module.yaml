@@ -15,7 +15,6 @@ checks:
       [Dhun, Megha, Safar, Nila]
       [Dhun]
   - name: Moves a repeated song to the front
-    hidden: true
     code: |
       var recent = new ArrayList<>(List.of("Megha", "Safar", "Nila"));
       System.out.println(Playlist.addRecent(recent, "Safar", 3));

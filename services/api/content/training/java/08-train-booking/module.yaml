@@ -25,7 +25,6 @@ checks:
     expected: |
       [NONE, CNF, CNF, WL1]
   - name: Frees no seat when a waiting passenger leaves
-    hidden: true
     code: |
       var coach = new Coach(2);
       var names = List.of("Asha", "Bala", "Charu", "Dev");

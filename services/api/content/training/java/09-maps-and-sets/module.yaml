@@ -15,7 +15,6 @@ checks:
       {biryani=1, chaat=1, dosa=1, idli=1, poha=2, vada=1}
       poha
   - name: Counts only a voter's first vote
-    hidden: true
     code: |
       System.out.println(Poll.countVotes(new String[][] {{"A", "upma"}, {"A", "dosa"}, {"A", "upma"}}));
     expected: |

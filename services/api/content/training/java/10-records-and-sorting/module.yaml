@@ -19,7 +19,6 @@ checks:
     expected: |
       [9, 4, 7]
   - name: Removes repeats without changing the input
-    hidden: true
     code: |
       var tickets = new ArrayList<>(List.of(new Ticket(5, Priority.LOW, 2), new Ticket(6, Priority.HIGH, 2), new Ticket(5, Priority.LOW, 2)));
       System.out.println(Helpdesk.sortTickets(tickets).stream().map(Ticket::id).toList());

@@ -17,7 +17,6 @@ checks:
     expected: |
       Page[items=[50], pageCount=3]
   - name: Returns no items past the end
-    hidden: true
     code: |
       System.out.println(Pages.getPage(List.of(10, 20), 4, 2));
       System.out.println(Pages.getPage(List.of(), 1, 5));

@@ -45,7 +45,6 @@ checks:
     expected: |
       Optional[65] Optional.empty
   - name: Evicts nothing on an update
-    hidden: true
     code: |
       var cache = new Cache<String, Integer>(2);
       cache.put("rice", 60);

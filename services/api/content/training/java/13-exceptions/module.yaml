@@ -25,7 +25,6 @@ checks:
       out of range
       out of range
   - name: Reports every failure in a batch
-    hidden: true
     code: |
       System.out.println(Upi.listErrors(List.of("ten", "250", "-4")));
     expected: |

@@ -29,7 +29,6 @@ checks:
     expected: |
       []
   - name: Totals each city in order
-    hidden: true
     code: |
       var orders = List.of(
         new Order("Zoya", "Pune", 500, true),

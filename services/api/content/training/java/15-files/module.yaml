@@ -29,7 +29,6 @@ checks:
       0
       []
   - name: Keeps the report when the log is missing
-    hidden: true
     code: |
       var directory = Files.createTempDirectory(Path.of("."), "logs");
       var input = directory.resolve("app.log");

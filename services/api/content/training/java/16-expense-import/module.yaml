@@ -21,7 +21,6 @@ checks:
     expected: |
       Report[totals={food=50}, badLines=[3]]
   - name: Rejects every kind of invalid row
-    hidden: true
     code: |
       var path = Path.of("expenses.csv");
       Files.write(path, List.of("category,amount", "rent", "rent,5,", " ,40", "tea,0", "tea,-2"));

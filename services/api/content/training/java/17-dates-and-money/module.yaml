@@ -29,7 +29,6 @@ checks:
     expected: |
       2025-05-01
   - name: Moves a Sunday to Monday
-    hidden: true
     code: |
       System.out.println(Invoice.getDueDate(Instant.parse("2025-05-02T06:00:00Z")));
     expected: |

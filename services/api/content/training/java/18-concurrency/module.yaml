@@ -35,7 +35,6 @@ checks:
     expected: |
       200000
   - name: Makes a buyer wait while the sale is locked
-    hidden: true
     code: |
       var sale = new Sale(1);
       var buyer = new Thread(sale::reserveItem);

@@ -28,7 +28,6 @@ checks:
       -1
       -1
   - name: Searches ten lakh times in 100 reads
-    hidden: true
     code: |
       var times = new AbstractList<Integer>() {
         int readCount;

@@ -23,7 +23,6 @@ checks:
       [Fort, Lake, Stadium, Airport]
       [College, Bazaar, Fort]
   - name: Stays at the same station
-    hidden: true
     code: |
       Map<String, List<String>> network = Map.of(
         "Fort", List.of("Bazaar", "Lake"),

@@ -24,7 +24,6 @@ checks:
     expected: |
       No AssertionError
   - name: Catches wrong fees at 0, 199 and 200
-    hidden: true
     code: |
       IntUnaryOperator correctFee = total -> {
         if (total < 0) throw new IllegalArgumentException("total is negative");

@@ -17,7 +17,6 @@ checks:
       200
       Response[status=200, body=60]
   - name: Stores nothing for an invalid price
-    hidden: true
     code: |
       var api = new MenuApi();
       for (var body : List.of("", "-5", "12345")) {

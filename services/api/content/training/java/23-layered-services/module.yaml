@@ -73,7 +73,6 @@ checks:
     expected: |
       IllegalStateException
   - name: Sends nothing when saving fails
-    hidden: true
     code: |
       var users = new UserRepository() {
         boolean isOffline;

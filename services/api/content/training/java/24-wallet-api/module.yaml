@@ -49,7 +49,6 @@ checks:
       404
       {asha=500, ravi=100}
   - name: Lets a refused payment be tried again
-    hidden: true
     code: |
       var balances = new TreeMap<>(Map.of("asha", 500L, "ravi", 100L));
       var api = new Controller(new WalletService(balances));

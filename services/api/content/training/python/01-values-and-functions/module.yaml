@@ -19,7 +19,6 @@ checks:
     expected: |
       6w 3d
   - name: Shows zero weeks and zero days
-    hidden: true
     code: |
       print(format_validity(5))
       print(format_validity(28))

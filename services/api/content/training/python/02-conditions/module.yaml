@@ -22,7 +22,6 @@ checks:
     expected: |
       80 80 40
   - name: Adds the weekend charge
-    hidden: true
     code: |
       print(get_price(10, True), get_price(30, True), get_price(70, True))
     expected: |

@@ -7,7 +7,6 @@ hints:
   - Loop over `enumerate(get_totals(amounts), 1)` and return as soon as a total is too large.
 checks:
   - name: Builds running totals in a new list
-    hidden: true
     code: |
       amounts = [120, 0, 80, 300]
       print(get_totals(amounts))

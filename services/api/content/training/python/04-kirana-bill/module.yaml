@@ -19,7 +19,6 @@ checks:
     expected: |
       0.00 25.00
   - name: Shows and subtracts the discount
-    hidden: true
     code: |
       print(format_bill([("Ghee", 1, 600), ("Tea", 2, 100)]))
     expected: |

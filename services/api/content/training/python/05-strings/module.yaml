@@ -12,7 +12,6 @@ checks:
     expected: |
       Priya Nair
   - name: Removes prefixes and separators
-    hidden: true
     code: |
       print(clean_phone("+91 90000-00001"))
       print(clean_phone(" 090000 00002"))

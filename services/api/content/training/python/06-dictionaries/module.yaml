@@ -14,7 +14,6 @@ checks:
     expected: |
       [('balm', 4), ('ors', 16), ('zinc', 2)]
   - name: Finds short and unknown medicines
-    hidden: true
     code: |
       stock = {"balm": 4, "ors": 10}
       print(sorted(find_shortages(stock, {"balm": 7, "gauze": 2}).items()))

@@ -12,7 +12,6 @@ checks:
     expected: |
       ['git', 'sql']
   - name: Ranks by matches, then by name
-    hidden: true
     code: |
       print(rank_candidates(["SQL", "Git"], {"Tara": ["sql"], "Uday": ["GIT", "SQL"], "Bina": ["Git", "C", "Go"]}))
     expected: |

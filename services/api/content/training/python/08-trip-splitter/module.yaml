@@ -23,7 +23,6 @@ checks:
     expected: |
       [('Anu', 68), ('Dev', -34), ('Raj', -34)]
   - name: Lists the largest debt first
-    hidden: true
     code: |
       print(list_debtors({"Raj": -20, "Anu": 90, "Zoya": -50, "Dev": -20, "Om": 0}))
     expected: |

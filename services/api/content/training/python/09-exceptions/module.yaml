@@ -23,7 +23,6 @@ checks:
       not from 0 to 100
       not from 0 to 100
   - name: Carries on after bad rows
-    hidden: true
     code: |
       marks, errors = parse_marks(["82", "absent", "0", "140"])
       print(marks)

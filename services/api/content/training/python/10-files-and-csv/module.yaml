@@ -32,7 +32,6 @@ checks:
       branch,total
       "MG Road, Pune",90
   - name: Reads a file saved by a spreadsheet
-    hidden: true
     code: |
       from pathlib import Path
       def print_totals(text):

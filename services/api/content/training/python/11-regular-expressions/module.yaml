@@ -17,7 +17,6 @@ checks:
     expected: |
       ['560001', '110020']
   - name: Masks every mobile number
-    hidden: true
     code: |
       print(mask_phones("Call 9000000001 or 7000001234."))
     expected: |

@@ -23,7 +23,6 @@ checks:
     expected: |
       None
   - name: Totals each payee as JSON
-    hidden: true
     code: |
       import json
       inbox = ["Rs 20 paid to chai@upi", "Win Rs 900 today", "Rs 45.50 paid to metro@upi", "Rs 15 paid to CHAI@upi"]

@@ -20,7 +20,6 @@ checks:
       85
       40
   - name: Refuses a quantity below 1
-    hidden: true
     code: |
       cart = Cart()
       for quantity in [0, -2]:

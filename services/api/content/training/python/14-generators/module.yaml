@@ -24,7 +24,6 @@ checks:
       [[1, 2, 3]]
       []
   - name: Reads only as far as needed
-    hidden: true
     code: |
       source = iter(range(1000))
       batches = generate_batches(skip_repeats(source), 3)

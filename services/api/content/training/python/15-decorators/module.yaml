@@ -21,7 +21,6 @@ checks:
       41 S4 3
       42 B1 6
   - name: Raises the error of the last attempt
-    hidden: true
     code: |
       calls = []
       @retry_call(2)

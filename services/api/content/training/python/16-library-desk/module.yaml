@@ -28,7 +28,6 @@ checks:
       0
       15
   - name: Refuses a book that is out and a third book
-    hidden: true
     code: |
       from datetime import date
       library = Library()

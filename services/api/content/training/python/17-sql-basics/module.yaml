@@ -52,7 +52,6 @@ checks:
     expected: |
       []
   - name: Treats apostrophes as plain text
-    hidden: true
     code: |
       import sqlite3
       db = sqlite3.connect(":memory:")

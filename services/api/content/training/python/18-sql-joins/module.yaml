@@ -54,7 +54,6 @@ checks:
     expected: |
       ['Isha', 'Ravi'] ['Ravi']
   - name: Keeps customers with the same name apart
-    hidden: true
     code: |
       import sqlite3
       db = sqlite3.connect(":memory:")

@@ -25,7 +25,6 @@ checks:
     expected: |
       Tests pass
   - name: Catches wrong fees on days 0, 3 and 4
-    hidden: true
     code: |
       import unittest
       from unittest.mock import patch

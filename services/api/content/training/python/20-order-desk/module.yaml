@@ -78,7 +78,6 @@ checks:
       [('diya', 10), ('lamp', 2)]
       []
   - name: Refuses empty, invalid and unknown items
-    hidden: true
     code: |
       import sqlite3
       db = sqlite3.connect(":memory:")

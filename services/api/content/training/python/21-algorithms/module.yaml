@@ -28,7 +28,6 @@ checks:
     expected: |
       None None
   - name: Handles one lakh values
-    hidden: true
     code: |
       values = list(range(100000))
       print(find_pair(values, 199997))

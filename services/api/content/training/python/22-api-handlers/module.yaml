@@ -47,7 +47,6 @@ checks:
       422 {"fields": ["rating", "text"]}
       []
   - name: Refuses values of the wrong type
-    hidden: true
     code: |
       import json
       reviews = []

@@ -35,7 +35,6 @@ checks:
       ['CV.PDF', 'bill.pdf', 'notes']
       ['CV.PDF', 'bill.pdf', 'notes']
   - name: Never overwrites a file
-    hidden: true
     code: |
       import tempfile
       from pathlib import Path

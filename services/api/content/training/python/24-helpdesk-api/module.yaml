@@ -66,7 +66,6 @@ checks:
       404 null
       200 {"id": 2, "status": "open", "title": "Tap"}
   - name: Closes one ticket, once
-    hidden: true
     code: |
       import json, sqlite3
       db = sqlite3.connect(":memory:")

@@ -23,7 +23,6 @@ checks:
     expected: |
       69
   - name: "Formats the destination and fare"
-    hidden: true
     code: |
       console.log(formatFare('Indiranagar', 126));
     expected: |

@@ -20,7 +20,6 @@ checks:
     expected: |
       163 0
   - name: "Returns the top two, highest first"
-    hidden: true
     code: |
       const players = [{ name: 'Asha', runs: 50 }, { name: 'Ravi', runs: 9 }, { name: 'Meena', runs: 104 }];
       console.log(getTopScorers(players, 2).map((player) => player.name).join(', '));

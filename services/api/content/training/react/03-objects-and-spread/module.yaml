@@ -15,7 +15,6 @@ checks:
     expected: |
       Irfan Pune MH
   - name: "Adds a skill only once"
-    hidden: true
     code: |
       const profile = { name: 'Irfan', address: { city: 'Nagpur', state: 'MH' }, skills: ['HTML'] };
       const updated = addSkill(addSkill(profile, 'CSS'), 'CSS');

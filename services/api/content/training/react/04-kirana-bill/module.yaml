@@ -35,7 +35,6 @@ checks:
     expected: |
       50000 + 0 + 0 = 50000
   - name: "Does not count tax towards free delivery"
-    hidden: true
     code: |
       const printBill = (items) => {
         const { subtotal, tax, delivery, total } = createBill(items);

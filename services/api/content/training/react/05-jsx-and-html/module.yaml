@@ -26,7 +26,6 @@ checks:
     expected: |
       /lakshmi.jpg
   - name: "Links to the phone number"
-    hidden: true
     code: |
       render(<ShopCard />);
       console.log(screen.getByRole('link', { name: 'Call shop' }).getAttribute('href'));

@@ -38,7 +38,6 @@ checks:
     expected: |
       Saree | ₹999 | Sold out
   - name: "Shows the children last"
-    hidden: true
     code: |
       const printProduct = (element) => {
         render(element);

@@ -23,7 +23,6 @@ checks:
     expected: |
       absent, present, absent
   - name: "Shows a message instead of an empty list"
-    hidden: true
     code: |
       const { container } = render(<Attendance students={[]} />);
       console.log(container.textContent);

@@ -20,7 +20,6 @@ checks:
       06:05 | Shatabdi | On time
       16:55 | Rajdhani | Late by 35 min
   - name: "Shows Cancelled even when there is a delay"
-    hidden: true
     code: |
       const trains = [
         { id: 1, name: 'Rajdhani', time: '16:55', delayMinutes: 35, isCancelled: false },

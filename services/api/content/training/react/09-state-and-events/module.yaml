@@ -25,7 +25,6 @@ checks:
     expected: |
       disabled
   - name: "Stops at the maximum"
-    hidden: true
     code: |
       const { rerender } = render(<TicketPicker price={180} maxCount={3} />);
       const clickButtons = (...names) => names.forEach((name) => fireEvent.click(screen.getByText(name)));

@@ -22,7 +22,6 @@ checks:
     expected: |
       ["9876543210"]
   - name: "Shows an error and keeps the typed text"
-    hidden: true
     code: |
       const sentNumbers = [];
       render(<RechargeForm onRecharge={(mobile) => sentNumbers.push(mobile)} />);

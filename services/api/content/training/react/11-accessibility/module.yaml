@@ -24,7 +24,6 @@ checks:
       Enter 10 characters
       aria-invalid: true
   - name: "Describes each input with its own error"
-    hidden: true
     code: |
       render(<><Field label="PAN" error="Too short" /><Field label="IFSC" error="Unknown bank" /></>);
       for (const input of screen.getAllByRole('textbox')) console.log(document.getElementById(input.getAttribute('aria-describedby'))?.textContent ?? 'no description');

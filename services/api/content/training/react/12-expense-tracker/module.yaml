@@ -34,7 +34,6 @@ checks:
     expected: |
       ₹15 | Total: ₹15
   - name: "Deletes one of two equal amounts"
-    hidden: true
     code: |
       render(<Expenses />);
       const addAmounts = (...values) => values.forEach((value) => {

@@ -29,7 +29,6 @@ checks:
       Inbox (3)
       Inbox (4)
   - name: "Removes its listeners on unmount"
-    hidden: true
     code: |
       const { addEventListener, removeEventListener } = window;
       let listeners = [];

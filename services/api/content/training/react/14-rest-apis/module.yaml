@@ -24,7 +24,6 @@ checks:
     expected: |
       /api/jobs Hubballi & Dharwad
   - name: "Posts the application as JSON"
-    hidden: true
     code: |
       globalThis.fetch = async (url, options = {}) => {
         console.log(options.method?.toUpperCase(), url, new Headers(options.headers).get('content-type'), String(options.body));

@@ -46,7 +46,6 @@ checks:
       Loading
       ₹28 per kg
   - name: "Loads again for a different crop"
-    hidden: true
     code: |
       const requests = [];
       globalThis.fetch = (url) => new Promise((resolve, reject) => requests.push({ url, resolve, reject }));

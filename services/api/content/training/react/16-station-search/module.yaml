@@ -33,7 +33,6 @@ checks:
       Searching /api/stations?q=ma
       Madurai, Mathura
   - name: "Tells no results apart from a failure"
-    hidden: true
     code: |
       const requests = [];
       globalThis.fetch = (url) => new Promise((resolve) => requests.push({ url, resolve }));

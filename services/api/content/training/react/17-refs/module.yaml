@@ -54,7 +54,6 @@ checks:
     expected: |
       Payments: 1
   - name: "Keeps two forms independent"
-    hidden: true
     code: |
       const payments = [];
       const createForms = () => <><PayForm onPay={(upiId) => payments.push(upiId)} /><PayForm onPay={(upiId) => payments.push(upiId)} /></>;

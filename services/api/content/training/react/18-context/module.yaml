@@ -19,7 +19,6 @@ checks:
     expected: |
       Hello
   - name: "Switches every greeting in its own provider"
-    hidden: true
     code: |
       render(<>
         <LanguageProvider initialLanguage="en"><Greeting /><HindiButton /><Greeting /></LanguageProvider>

@@ -35,7 +35,6 @@ checks:
     expected: |
       [] confirmed: false
   - name: "Locks the seats after confirmation"
-    hidden: true
     code: |
       const initialState = { seats: [], isConfirmed: false };
       const toggleSeats = (...seats) => seats.map((seat) => ({ type: 'toggled', seat }));

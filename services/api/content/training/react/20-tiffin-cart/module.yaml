@@ -57,7 +57,6 @@ checks:
     expected: |
       Items: 1, total: ₹60
   - name: "Never goes below zero"
-    hidden: true
     code: |
       render(
         <CartProvider>

@@ -31,7 +31,6 @@ checks:
       3/3 [Erode]
       2/3 [Cuttack, Delhi]
   - name: "Moves to the last page when the list shrinks"
-    hidden: true
     code: |
       const cities = ['Agra', 'Bhopal', 'Cuttack', 'Delhi', 'Erode'];
       const { result, rerender } = renderHook((items) => usePagination(items, 2), { initialProps: cities });

@@ -22,7 +22,6 @@ checks:
     expected: |
       Rankings: 1
   - name: "Re-renders only the rows that changed"
-    hidden: true
     code: |
       let rankCount = 0;
       const renderedNames = [];

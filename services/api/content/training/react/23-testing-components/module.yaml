@@ -80,7 +80,6 @@ checks:
     expected: |
       Your test threw an error
   - name: "Catches a discount applied twice"
-    hidden: true
     code: |
       const runTest = (getNextPrice) => {
         function CouponBox() {

@@ -61,7 +61,6 @@ checks:
     expected: |
       pressed: true, enabled, Try again
   - name: "Recovers from a network failure"
-    hidden: true
     code: |
       const requests = [];
       globalThis.fetch = (url, options) => new Promise((resolve, reject) => requests.push({ url, method: options?.method, resolve, reject }));
