@@ -28,6 +28,12 @@ it('refuses a JSON array as a body', async () => {
     .expect(400);
 });
 
+it('refuses null as a body', async () => {
+  const { client } = await createCandidate(server);
+
+  await client.put('/me/profile').type('json').send('null').expect(400);
+});
+
 it('refuses a body over 100 KB', async () => {
   const { body } = await server
     .createClient()

@@ -13,8 +13,7 @@ const BATCH_SIZE = 500;
 export class CandidateIndexService {
   private readonly logger = new Logger(CandidateIndexService.name);
   private readonly index = new CandidateIndex((error) => this.logger.error(error));
-  private readonly outdatedIds: string[] = [];
-  private snapshot: string | undefined;
+  private snapshot: string | null = null;
   private latestLoad: Promise<void> = Promise.resolve();
   private isLoadQueued = false;
 
@@ -28,21 +27,24 @@ export class CandidateIndexService {
     return this.index;
   }
 
-  /** Makes the next load read these candidates again. */
-  markOutdated(candidateIds: string[]): void {
-    this.outdatedIds.push(...candidateIds);
-  }
-
   private async loadChangesAfter(previousLoad: Promise<void>): Promise<void> {
     this.isLoadQueued = true;
     await Promise.allSettled([previousLoad]);
     this.isLoadQueued = false;
 
-    const { candidateIds, snapshot } = await findCandidateChanges(this.dataSource.manager, this.snapshot);
-    candidateIds.push(...this.outdatedIds.splice(0));
-    for (let start = 0; start < candidateIds.length; start += BATCH_SIZE)
-      await this.loadCandidates(candidateIds.slice(start, start + BATCH_SIZE));
+    const { candidateIds, hasPurge, snapshot } = await findCandidateChanges(this.dataSource.manager, this.snapshot);
+    if (hasPurge) this.index.rows.retainRows(new Set(await this.findOptedInIds()));
+    const outdatedIds = this.snapshot ? candidateIds : await this.findOptedInIds();
+    for (let start = 0; start < outdatedIds.length; start += BATCH_SIZE)
+      await this.loadCandidates(outdatedIds.slice(start, start + BATCH_SIZE));
     this.snapshot = snapshot;
+  }
+
+  private async findOptedInIds(): Promise<string[]> {
+    const [{ ids }] = await this.dataSource.query<{ ids: string[] }[]>(
+      'SELECT to_json(ARRAY(SELECT user_id FROM candidate_profiles WHERE searchable)) AS ids',
+    );
+    return ids;
   }
 
   private async loadCandidates(candidateIds: string[]): Promise<void> {

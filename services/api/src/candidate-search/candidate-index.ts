@@ -51,11 +51,15 @@ export class CandidateIndex {
   } {
     const skillKeys = canonicalizeSkills([skill ?? '']).map(getSkillKey);
     const excludedRows = new Set(this.rows.findRows(excludedIds));
-    const tests = skillKeys.map((key) => this.table.skills.createAnyKeyTest([key]));
-    if (city) tests.push(this.table.cities.createAnyKeyTest(getCityKeys(city)));
+    const skillCounts = skillKeys.length > 0 ? this.table.skills.countKeys(skillKeys) : undefined;
+    const cityCounts = city ? this.table.cities.countKeys(getCityKeys(city)) : undefined;
     return {
       rows: this.narrowRows(includedIds, skillKeys),
-      isIncluded: (row) => tests.every((test) => test(row)) && this.rows.isUsed(row) && !excludedRows.has(row),
+      isIncluded: (row) =>
+        (!skillCounts || skillCounts[row] === skillKeys.length) &&
+        (!cityCounts || cityCounts[row] > 0) &&
+        this.rows.isUsed(row) &&
+        !excludedRows.has(row),
     };
   }
 

@@ -50,17 +50,11 @@ export class CandidateSearchService {
     const { rows, isIncluded } = index.selectRows({ ...query, ...inputs });
     const rankedRows = rankRows(index.rows, rows, { scorer, isIncluded, count: query.limit + 1, after });
     const page = createPage(rankedRows, query.limit, getRankCursorKey);
-    const candidateIds = page.items.map(({ id }) => id);
-    const scoreDetails = page.items.map(({ row }) => scorer?.getDetails(row));
+    const detailsById = new Map(page.items.map(({ id, row }) => [id, scorer?.getDetails(row)]));
 
-    const resultRows = await this.loadRows(recruiter.id, candidateIds, job !== undefined);
-    if (resultRows.length < candidateIds.length) {
-      // A candidate left after the ranking, or was purged together with their change before this replica read it.
-      this.candidateIndexService.markOutdated(candidateIds);
-      return this.searchCandidates(recruiter, query);
-    }
-    const items = resultRows.map(({ candidate, ...result }, itemIndex) => {
-      const details = scoreDetails[itemIndex];
+    const resultRows = await this.loadRows(recruiter.id, [...detailsById.keys()], job !== undefined);
+    const items = resultRows.map(({ candidate, ...result }) => {
+      const details = detailsById.get(result.id);
       const match = job && details && candidate && explainScore(details, new CandidateFacts(candidate), job);
       return { ...result, match: match ? { score: match.score, reason: match.recruiterReason } : null };
     });
@@ -77,6 +71,7 @@ export class CandidateSearchService {
     return inputs;
   }
 
+  /** Leaves out a candidate who left the search after the ranking. */
   private loadRows(recruiterId: string, candidateIds: string[], includesMatchInputs: boolean): Promise<CandidateRow[]> {
     return queryPrepared(this.dataSource.manager, CANDIDATE_ROWS_SQL, [
       recruiterId,

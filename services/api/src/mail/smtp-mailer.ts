@@ -4,12 +4,16 @@ import type { Config } from '../config/config.js';
 import { Mailer, type MailMessage } from './mailer.js';
 
 const SMTP_TIMEOUT_MS = 20_000;
-/** The replies to RCPT TO that mean "no such mailbox" (RFC 5321). Retrying them harms the sender's reputation. */
-const UNKNOWN_MAILBOX_REPLY_CODES = [550, 551, 553];
+/**
+ * The enhanced status codes (RFC 3463) of a recipient that does not exist. Retrying one harms the sender's reputation.
+ * A bare 550 is not enough: a server that refuses to relay answers it too.
+ */
+const UNKNOWN_RECIPIENT_PATTERN = /^55\d[ -]5\.1\.[1236]\b/;
 
 interface SmtpError {
   code?: string;
   command?: string;
+  response?: string;
   responseCode?: number;
 }
 
@@ -31,9 +35,9 @@ export class SmtpMailer extends Mailer {
       await this.transporter.sendMail({ ...message, from: this.config.MAIL_FROM });
     } catch (error) {
       // The original message quotes the recipient's address, and task errors are logged and stored.
-      const { code, command, responseCode = 0 } = error as SmtpError;
+      const { code, command, response = '', responseCode } = error as SmtpError;
       const description = `SMTP delivery failed with code=${code} responseCode=${responseCode}`;
-      if (command !== 'RCPT TO' || !UNKNOWN_MAILBOX_REPLY_CODES.includes(responseCode)) throw new Error(description);
+      if (command !== 'RCPT TO' || !UNKNOWN_RECIPIENT_PATTERN.test(response)) throw new Error(description);
       this.logger.warn(description);
     }
   }

@@ -3,7 +3,7 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { StatusChangesService } from '../applications/status-changes.service.js';
 import { SessionsService } from '../auth/sessions.service.js';
 import { Clock } from '../common/clock.js';
-import { NotFoundError } from '../common/errors/api-error.js';
+import { ApiError, NotFoundError } from '../common/errors/api-error.js';
 import { User } from '../database/entities/index.js';
 import { lockOwnJobs } from '../jobs/own-job-queries.js';
 import { JobWriterService } from '../jobs/job-writer.service.js';
@@ -40,11 +40,12 @@ export class SuspensionsService {
 
     const { closedJobCount, withdrawals } = await this.dataSource.transaction(async (manager) => {
       await this.usersService.setSuspendedAt(manager, user.id, this.clock.now());
-      await this.usersService.blockMailbox(manager, email);
       await this.sessionsService.revokeUserSessions(manager, user.id);
       const changes = await this.statusChangesService.withdrawCandidateApplications(manager, user.id);
       await this.rankingsService.removeCandidate(manager, user.id);
-      return { closedJobCount: await this.closeOpenJobs(manager, user.id), withdrawals: changes };
+      const jobCount = await this.closeOpenJobs(manager, user.id);
+      await this.usersService.blockMailbox(manager, email);
+      return { closedJobCount: jobCount, withdrawals: changes };
     });
     this.realtimeService.disconnectUser(user.id);
     this.statusChangesService.emitStatusChanges(withdrawals);
@@ -62,6 +63,13 @@ export class SuspensionsService {
       if (user) {
         await this.usersService.setSuspendedAt(manager, user.id, null);
         await this.rankingsService.refreshPoints(manager, user.id);
+      } else {
+        const suspendedEmail = await this.usersService.findSuspendedEmail(manager, email);
+        if (suspendedEmail)
+          throw new ApiError(
+            'account_suspended',
+            `"${email}" has no account; its mailbox belongs to "${suspendedEmail}"`,
+          );
       }
       const wasBlocked = await this.usersService.unblockMailbox(manager, email);
       if (!user && !wasBlocked) throw new NotFoundError('Account', email);

@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
-import { recordCandidateChange } from '../users/candidate-changes.js';
 import { getCalendarYear } from '../common/calendar.js';
 import { Clock } from '../common/clock.js';
 import { ValidationError } from '../common/errors/api-error.js';
@@ -10,6 +9,7 @@ import { ReferralsService } from '../referrals/referrals.service.js';
 import { canonicalizeCity, getCityKeys } from '../skills/city-vocabulary.js';
 import { getSkillKey } from '../skills/skill-vocabulary.js';
 import { TaskQueue } from '../tasks/task-queue.js';
+import { recordCandidateChange } from '../users/candidate-changes.js';
 import { UsersService } from '../users/users.service.js';
 import type { ProfileDto, SaveProfileDto } from './dto/profile.dto.js';
 import { getCompletionPercent, getGradYearOptions, getMissingFields } from './profile-rules.js';

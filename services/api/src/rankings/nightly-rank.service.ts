@@ -52,8 +52,8 @@ export class NightlyRankService implements OnModuleInit {
     );
     for (const { id } of candidates) {
       await this.dataSource.transaction(async (manager) => {
-        await manager.findOne(User, { where: { id }, lock: { mode: 'for_no_key_update' } });
-        await this.rankingsService.refreshPoints(manager, id);
+        const user = await manager.findOne(User, { where: { id }, lock: { mode: 'for_no_key_update' } });
+        if (user) await this.rankingsService.refreshPoints(manager, id);
       });
     }
   }

@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
-import { recordCandidateChange } from '../users/candidate-changes.js';
 import { Clock } from '../common/clock.js';
 import { queryPrepared } from '../database/query-prepared.js';
+import { recordCandidateChange } from '../users/candidate-changes.js';
 import { EXPECTED_STANDINGS_SQL } from './rank-points.js';
 import { buildPointCountDeltasSql, buildPointCountUpdateSql, buildRankSql } from './rank-sql.js';
 

@@ -1,12 +1,18 @@
 // Transaction ids, unlike a revision counter, order the changes without a lock that every test submission would share.
 import type { EntityManager } from 'typeorm';
+import { NIL_UUID } from '../database/nil-uuid.js';
 import { queryPrepared } from '../database/query-prepared.js';
 
 export interface CandidateChanges {
   candidateIds: string[];
-  /** The `previousSnapshot` of the next read. */
+  /** True if an account was purged, of which no id remains. */
+  hasPurge: boolean;
+  /** The PostgreSQL snapshot in which the changes were read. */
   snapshot: string;
 }
+
+/** Stands for every purged account. */
+const PURGE_ID = NIL_UUID;
 
 /** Call this in each transaction that changes a candidate's profile, points or visibility, under the user's row lock. */
 export async function recordCandidateChange(manager: EntityManager, candidateId: string): Promise<void> {
@@ -18,23 +24,29 @@ export async function recordCandidateChange(manager: EntityManager, candidateId:
   );
 }
 
-// The upper bound excludes the ids of a backup that was restored from a cluster with higher transaction ids.
-const CHANGED_IDS_SQL = `
-  SELECT candidate_id FROM candidate_changes
-  WHERE transaction_id >= pg_snapshot_xmin($1::pg_snapshot)::text::bigint
-    AND transaction_id < pg_snapshot_xmax(pg_current_snapshot())::text::bigint
-    AND NOT pg_visible_in_snapshot(transaction_id::text::xid8, $1::pg_snapshot)`;
+/** Erases the user's id. A replica that has not read their deletion yet learns of it from the anonymous change. */
+export async function recordPurge(manager: EntityManager, userId: string): Promise<void> {
+  await manager.query('DELETE FROM candidate_changes WHERE candidate_id = $1', [userId]);
+  await recordCandidateChange(manager, PURGE_ID);
+}
 
-/** Returns the candidates whose change committed after `previousSnapshot`; without one, all who chose to be found. */
+// Selects the changes whose transaction had not committed in the snapshot $1. The upper bound excludes the ids of a
+// backup that was restored from a cluster with higher transaction ids.
+const CHANGES_SQL = `
+  SELECT pg_current_snapshot()::text AS snapshot, to_json(ARRAY(
+    SELECT candidate_id FROM candidate_changes
+    WHERE transaction_id >= pg_snapshot_xmin($1::pg_snapshot)::text::bigint
+      AND transaction_id < pg_snapshot_xmax(pg_current_snapshot())::text::bigint
+      AND NOT pg_visible_in_snapshot(transaction_id::text::xid8, $1::pg_snapshot)
+  )) AS ids`;
+
+/** Returns the changes that committed after `previousSnapshot`, and none if it is null. */
 export async function findCandidateChanges(
   manager: EntityManager,
-  previousSnapshot?: string,
+  previousSnapshot: string | null,
 ): Promise<CandidateChanges> {
-  const idsSql = previousSnapshot ? CHANGED_IDS_SQL : 'SELECT user_id FROM candidate_profiles WHERE searchable';
-  const [changes] = await queryPrepared<CandidateChanges>(
-    manager,
-    `SELECT to_json(ARRAY(${idsSql})) AS "candidateIds", pg_current_snapshot()::text AS snapshot`,
-    previousSnapshot ? [previousSnapshot] : [],
-  );
-  return changes;
+  const [{ ids, snapshot }] = await queryPrepared<{ ids: string[]; snapshot: string }>(manager, CHANGES_SQL, [
+    previousSnapshot,
+  ]);
+  return { candidateIds: ids.filter((id) => id !== PURGE_ID), hasPurge: ids.includes(PURGE_ID), snapshot };
 }

@@ -7,6 +7,7 @@ import { generateCode } from '../common/tokens.js';
 import { type Config, InjectConfig } from '../config/config.js';
 import { SuspendedMailbox, User } from '../database/entities/index.js';
 import { queryPrepared } from '../database/query-prepared.js';
+import { recordPurge } from './candidate-changes.js';
 import { hashMailbox } from './mailbox.js';
 
 const REFERRAL_CODE_LENGTH = 8;
@@ -58,6 +59,7 @@ export class UsersService {
 
   async deleteUser(manager: EntityManager, userId: string): Promise<void> {
     await manager.delete(User, userId);
+    await recordPurge(manager, userId);
   }
 
   async addPoints(manager: EntityManager, userId: string, points: number): Promise<void> {
@@ -72,6 +74,15 @@ export class UsersService {
   /** Refuses new accounts for every address that reaches the mailbox of `email`. */
   async blockMailbox(manager: EntityManager, email: string): Promise<void> {
     await manager.upsert(SuspendedMailbox, this.toMailboxRow(email), ['mailboxHash']);
+  }
+
+  /** Returns the email of a suspended account that reaches the mailbox of `email`. */
+  async findSuspendedEmail(manager: EntityManager, email: string): Promise<string | undefined> {
+    const { mailboxHash } = this.toMailboxRow(email);
+    const users = await manager.query<{ email: string }[]>(
+      'SELECT email FROM users WHERE suspended_at IS NOT NULL AND email IS NOT NULL',
+    );
+    return users.find((user) => this.toMailboxRow(user.email).mailboxHash === mailboxHash)?.email;
   }
 
   /** Returns whether the mailbox was blocked. */

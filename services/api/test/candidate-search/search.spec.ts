@@ -10,9 +10,10 @@ const server = useTestServer();
 let recruiter;
 
 beforeEach(async () => {
-  await server.manager.query(
-    'UPDATE candidate_profiles SET searchable = false; TRUNCATE rank_standings, rank_point_counts',
-  );
+  await server.manager.query(`
+    UPDATE candidate_profiles SET searchable = false;
+    UPDATE candidate_changes SET transaction_id = txid_current();
+    TRUNCATE rank_standings, rank_point_counts`);
   recruiter = await createRecruiter(server, { plan: 'pro' });
 });
 

@@ -74,10 +74,10 @@ describe('an SMTP outage', () => {
   });
 });
 
-describe('a mailbox that does not exist', () => {
-  it('is not retried', async () => {
+describe('a refused recipient', () => {
+  it('is not retried if the mailbox does not exist', async () => {
     const email = generateEmail();
-    smtp.unknownAddresses.push(email);
+    smtp.refusals.set(email, '5.1.1 No such mailbox');
 
     await replica.createClient().post('/auth/link').send({ email }).expect(204);
 
@@ -85,6 +85,17 @@ describe('a mailbox that does not exist', () => {
       expect(await server.manager.findOneBy(LoginRequest, { email })).toMatchObject({ sent: true }),
     );
     expect(smtp.listMessages(email)).toEqual([]);
+  });
+
+  it('is retried if the server refuses to relay', async () => {
+    const email = generateEmail();
+    smtp.refusals.set(email, '5.7.1 Relaying denied');
+    await replica.createClient().post('/auth/link').send({ email }).expect(204);
+    await waitForTaskFailure(server, 'send-login-email');
+
+    smtp.refusals.delete(email);
+
+    expect(await smtp.waitForLoginToken(email)).toBeTruthy();
   });
 });
 

@@ -161,7 +161,7 @@ describe('metrics', () => {
 describe('the logs', () => {
   it('hold no token or personal data, after successes and failures', async () => {
     const [email, unknownEmail, name] = [generateEmail(), generateEmail(), 'Devika Thirumalai'];
-    smtp.unknownAddresses.push(unknownEmail);
+    smtp.refusals.set(unknownEmail, '5.7.1 Relaying denied');
     for (const address of [email, unknownEmail])
       await first.createClient().post('/auth/link').send({ email: address }).expect(204);
     const token = await smtp.waitForLoginToken(email);

@@ -4,12 +4,12 @@ import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, expect } from 'vitest';
 import { waitUntil } from '../support/wait-until.js';
 
-/** An SMTP server that records messages, and refuses the addresses in `unknownAddresses`. */
+/** An SMTP server that records messages, and answers 550 with the text that `refusals` holds for an address. */
 export function useSmtpMock() {
   const messages: { to: string; source: string }[] = [];
   const mock = {
     url: '',
-    unknownAddresses: [],
+    refusals: new Map<string, string>(),
     listMessages: (address: string) => messages.filter(({ to }) => to === address),
     async waitForLoginToken(address: string) {
       await waitUntil(() => expect(mock.listMessages(address)).not.toEqual([]));
@@ -24,7 +24,7 @@ export function useSmtpMock() {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     onRcptTo: ({ address }, _session, callback) =>
-      callback(mock.unknownAddresses.includes(address) ? new Error(`No mailbox ${address}`) : undefined),
+      callback(mock.refusals.has(address) ? new Error(`${mock.refusals.get(address)}: ${address}`) : undefined),
     async onData(stream, { envelope }, callback) {
       messages.push({ to: envelope.rcptTo[0].address, source: await text(stream) });
       callback();

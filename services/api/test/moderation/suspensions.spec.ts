@@ -150,6 +150,13 @@ describe("a suspended account's mailbox", () => {
     await expect(createUser(server, { email })).rejects.toMatchObject({ code: 'account_suspended' });
   });
 
+  it('is not unblocked through an address that has no account', async () => {
+    const { email } = await createCandidate(server);
+    await runConsole(server, 'accounts', 'suspend', email);
+
+    await expect(runConsole(server, 'accounts', 'restore', addTag(email))).rejects.toThrow(`belongs to "${email}"`);
+  });
+
   it('registers again after deletion and a restore', async () => {
     const candidate = await createCandidate(server);
     await runConsole(server, 'accounts', 'suspend', candidate.email);

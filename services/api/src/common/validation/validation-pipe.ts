@@ -11,6 +11,8 @@ function exceedsDepth(value: unknown, maxDepth: number): boolean {
 /** ValidationPipe recurses without a limit, so a small body of nested arrays would overflow the stack. */
 class DepthLimitedValidationPipe extends ValidationPipe {
   override async transform(value: unknown, metadata: ArgumentMetadata): Promise<unknown> {
+    // ValidationPipe would read it as an empty object.
+    if (metadata.type === 'body' && value === null) throw new ApiError('invalid_request', 'The body is null');
     if (metadata.type === 'body' && exceedsDepth(value, MAX_NESTING_DEPTH)) {
       throw new ApiError('invalid_request', `The body is nested more than ${MAX_NESTING_DEPTH} levels deep`);
     }

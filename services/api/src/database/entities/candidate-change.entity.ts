@@ -1,11 +1,10 @@
-import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-import { User } from './user.entity.js';
+import { Column, Entity, Index, PrimaryColumn } from 'typeorm';
 
 /** The latest transaction that changed what Candidate Search holds in memory about a candidate. */
 @Entity('candidate_changes')
 export class CandidateChange {
+  /** No foreign key: one row stands for all purged accounts. */
   @PrimaryColumn('uuid')
-  @ForeignKey(() => User, { onDelete: 'CASCADE' })
   candidateId: string;
 
   @Column('bigint')

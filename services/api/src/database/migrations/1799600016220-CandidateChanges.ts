@@ -12,13 +12,9 @@ export class CandidateChanges1799600016220 implements MigrationInterface {
     await queryRunner.query(
       `CREATE INDEX "IDX_433a8b25e965fff27077f092d8" ON "candidate_changes"  ("transaction_id") `,
     );
-    await queryRunner.query(
-      `ALTER TABLE "candidate_changes" ADD CONSTRAINT "FK_51d6b2966a26aab34eefd82ec45" FOREIGN KEY ("candidate_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION`,
-    );
   }
 
   public async down(queryRunner: QueryRunner): Promise<void> {
-    await queryRunner.query(`ALTER TABLE "candidate_changes" DROP CONSTRAINT "FK_51d6b2966a26aab34eefd82ec45"`);
     await queryRunner.query(`DROP INDEX "public"."IDX_433a8b25e965fff27077f092d8"`);
     await queryRunner.query(`DROP TABLE "candidate_changes"`);
     await queryRunner.query(

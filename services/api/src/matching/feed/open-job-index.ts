@@ -4,7 +4,7 @@ import { getCityKeys } from '../../skills/city-vocabulary.js';
 import { FeatureTable } from '../scoring/feature-table.js';
 import { InvertedIndex } from '../scoring/inverted-index.js';
 import { analyzeJob, type JobTable } from '../scoring/job-analysis.js';
-import { RowSet, type RowTest } from '../scoring/row-set.js';
+import { filterRows, RowSet, type RowTest } from '../scoring/row-set.js';
 import { JobSearchIndex } from './job-search-index.js';
 
 export interface JobFilter {
@@ -44,13 +44,13 @@ export class OpenJobIndex {
 
   /** Returns the rows of the open jobs that pass `filter`. */
   findRows(filter: JobFilter): readonly number[] {
-    return this.createRowTests(filter).reduce((rows, isIncluded) => rows.filter(isIncluded), this.findOpenRows(filter));
+    return this.createRowTests(filter).reduce(filterRows, this.findOpenRows(filter));
   }
 
   /** A company and a search text are looked up, which spares the other filters most rows. */
   private findOpenRows({ companyId, query }: JobFilter): readonly number[] {
-    if (companyId) return this.companies.getRows(companyId).filter(this.rows.isUsed);
-    if (query) return this.searchIndex.findRows(query).filter(this.rows.isUsed);
+    if (companyId) return filterRows(this.companies.getRows(companyId), this.rows.isUsed);
+    if (query) return filterRows(this.searchIndex.findRows(query), this.rows.isUsed);
     return this.rows.getAllRows();
   }
 

@@ -77,7 +77,11 @@ describe('for any candidate and job', () => {
         { ...candidate, skills: [...candidate.skills, job.skills[0]] },
         createJobTable([job]),
       );
-      const [group] = rowScorer.groupRows([0], () => 0);
+      const [group] = rowScorer.groupRows(
+        [0],
+        () => true,
+        () => 0,
+      );
 
       expect(group.maxScore).toBeGreaterThanOrEqual(rowScorer.getScore(0));
     });

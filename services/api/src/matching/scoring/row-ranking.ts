@@ -70,8 +70,9 @@ function addGroup(
 /** Returns the top `count` of `rows` in order. It neither sorts the rest nor scores a row that cannot reach the top. */
 export function rankRows(rowSet: RowSet, rows: readonly number[], options: RankingOptions): RankedRow[] {
   const topRows: RankedRow[] = [];
-  const getMinScore = (): number => topRows.at(options.count - 1)?.score ?? 0;
-  for (const group of options.scorer?.groupRows(rows, getMinScore) ?? [{ maxScore: 0, rows }])
-    addGroup(topRows, rowSet, group, options);
+  const { scorer, count, isIncluded = () => true } = options;
+  const getMinScore = (): number => topRows.at(count - 1)?.score ?? 0;
+  const groups = scorer?.groupRows(rows, isIncluded, getMinScore) ?? [{ maxScore: 0, rows }];
+  for (const group of groups) addGroup(topRows, rowSet, group, options);
   return topRows;
 }

@@ -2,6 +2,7 @@ import type { CandidateAttributes } from './candidate-analysis.js';
 import type { Features, FeatureTable } from './feature-table.js';
 import { computeFit, type FitFunction, type PairFeatures } from './fit-function.js';
 import type { JobAttributes } from './job-analysis.js';
+import type { RowTest } from './row-set.js';
 
 export interface ScorerOptions {
   fitFunction?: FitFunction;
@@ -24,20 +25,30 @@ export interface RowGroup {
   rows: readonly number[];
 }
 
-/** One of the two is the same for every row. */
-interface AttributeSource {
-  getCandidate(row: number): CandidateAttributes;
-  getJob(row: number): JobAttributes;
+interface OverlapBand {
+  /** Exclusive. */
+  minOverlap: number;
+  maxOverlap: number;
 }
 
 const OVERLAP_WEIGHT = 0.6;
 const FIT_WEIGHT = 0.4;
 const MAX_FIT_SCORE = 100;
-// A job has at most 15 skills, so one shared skill adds at least 4 to this.
-const MAX_SCORE_WITHOUT_OVERLAP = FIT_WEIGHT * MAX_FIT_SCORE;
+const MAX_SCORE = 100;
+// Most pages fill from the first band, and the many rows of the others are then never grouped.
+const OVERLAP_BANDS: OverlapBand[] = [
+  { minOverlap: 40, maxOverlap: 100 },
+  { minOverlap: 0, maxOverlap: 40 },
+  { minOverlap: -1, maxOverlap: 0 },
+];
 
 function computeScore(overlap: number, fitScore: number): number {
   return Math.round(Number.isNaN(fitScore) ? overlap : OVERLAP_WEIGHT * overlap + FIT_WEIGHT * fitScore);
+}
+
+/** A list of one item holds the subject, which is the same for every row. */
+function getAttributes<Attributes>(list: Attributes[], row: number): Attributes {
+  return list[list.length === 1 ? 0 : row];
 }
 
 /** Applies the match formula to one candidate or job and the rows of `table`. It is valid until `table` changes. */
@@ -55,7 +66,8 @@ export class RowScorer {
   private constructor(
     subject: Features<unknown>,
     private readonly table: FeatureTable<unknown>,
-    private readonly attributes: AttributeSource,
+    private readonly candidates: CandidateAttributes[],
+    private readonly jobs: JobAttributes[],
     private readonly options: ScorerOptions,
   ) {
     this.sharedSkillCounts = table.skills.countKeys(subject.skillKeys);
@@ -71,11 +83,7 @@ export class RowScorer {
     jobs: FeatureTable<JobAttributes>,
     options: ScorerOptions,
   ): RowScorer {
-    const attributes: AttributeSource = {
-      getCandidate: () => candidate.attributes,
-      getJob: (row) => jobs.attributes[row],
-    };
-    return new RowScorer(candidate, jobs, attributes, options);
+    return new RowScorer(candidate, jobs, [candidate.attributes], jobs.attributes, options);
   }
 
   static createForCandidates(
@@ -83,11 +91,7 @@ export class RowScorer {
     candidates: FeatureTable<CandidateAttributes>,
     options: ScorerOptions,
   ): RowScorer {
-    const attributes: AttributeSource = {
-      getCandidate: (row) => candidates.attributes[row],
-      getJob: () => job.attributes,
-    };
-    return new RowScorer(job, candidates, attributes, options);
+    return new RowScorer(job, candidates, candidates.attributes, [job.attributes], options);
   }
 
   /** Returns an integer from 0 to 100. */
@@ -105,40 +109,48 @@ export class RowScorer {
   }
 
   /**
-   * Groups `rows` by the score that a full fit would give, which costs a small part of scoring them. Yields the highest
+   * Groups the included `rows` by the score that a full fit would give, which costs a small part of scoring them. Yields the highest
    * group first, and stops at a group below `getMinScore()`.
    */
-  *groupRows(rows: readonly number[], getMinScore: () => number): Generator<RowGroup> {
-    const rowsByMaxScore = this.groupOverlappingRows(rows);
-    for (let maxScore = 100; maxScore > MAX_SCORE_WITHOUT_OVERLAP && maxScore >= getMinScore(); maxScore--) {
-      const groupRows = rowsByMaxScore[maxScore];
-      if (groupRows) yield { maxScore, rows: groupRows };
+  *groupRows(rows: readonly number[], isIncluded: RowTest, getMinScore: () => number): Generator<RowGroup> {
+    for (const band of OVERLAP_BANDS) {
+      if (computeScore(band.maxOverlap, MAX_FIT_SCORE) < getMinScore()) return;
+      const rowsByMaxScore = this.groupBand(rows, isIncluded, band);
+      for (let maxScore = MAX_SCORE; maxScore >= getMinScore(); maxScore--) {
+        const groupRows = rowsByMaxScore[maxScore];
+        if (groupRows) yield { maxScore, rows: groupRows };
+      }
     }
-    if (MAX_SCORE_WITHOUT_OVERLAP >= getMinScore())
-      yield { maxScore: MAX_SCORE_WITHOUT_OVERLAP, rows: rows.filter((row) => this.sharedSkillCounts[row] === 0) };
   }
 
-  private groupOverlappingRows(rows: readonly number[]): (number[] | undefined)[] {
-    const { sharedSkillCounts } = this;
-    const rowsByMaxScore = Array<number[] | undefined>(101);
+  private groupBand(
+    rows: readonly number[],
+    isIncluded: RowTest,
+    { minOverlap, maxOverlap }: OverlapBand,
+  ): (number[] | undefined)[] {
+    const rowsByMaxScore = Array<number[] | undefined>(MAX_SCORE + 1);
+    const { sharedSkillCounts, jobs } = this;
     for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
       const row = rows[rowIndex];
-      if (sharedSkillCounts[row] === 0) continue;
-      (rowsByMaxScore[computeScore(this.getOverlap(row), MAX_FIT_SCORE)] ??= []).push(row);
+      // Rejects most rows without a division.
+      if (100 * sharedSkillCounts[row] < minOverlap * getAttributes(jobs, row).skillCount) continue;
+      const overlap = this.getOverlap(row);
+      if (overlap > minOverlap && overlap <= maxOverlap && isIncluded(row))
+        (rowsByMaxScore[computeScore(overlap, MAX_FIT_SCORE)] ??= []).push(row);
     }
     return rowsByMaxScore;
   }
 
   /** Returns NaN when the fit function fails; a union with undefined would allocate a number for every row. */
   private getFitScore(row: number): number {
-    const { table, attributes, pair } = this;
+    const { table, pair } = this;
     pair.roleStrength = table.roles.multiplyRow(row, this.roles);
     pair.skillFit = table.skillFit.multiplyRow(row, this.skillFit);
     pair.sharedSkillStrength =
       this.sharedSkillCounts[row] > 0 ? table.skillStrengths.multiplyRow(row, this.skillStrengths) : 0;
     pair.sharesCity = this.sharedCityCounts[row] > 0;
     try {
-      return this.fitFunction(pair, attributes.getCandidate(row), attributes.getJob(row));
+      return this.fitFunction(pair, getAttributes(this.candidates, row), getAttributes(this.jobs, row));
     } catch (error) {
       if (!this.hasReportedError) this.options.onFitError?.(error);
       this.hasReportedError = true;
@@ -147,7 +159,6 @@ export class RowScorer {
   }
 
   private getOverlap(row: number): number {
-    const sharedCount = this.sharedSkillCounts[row];
-    return sharedCount === 0 ? 0 : (100 * sharedCount) / this.attributes.getJob(row).skillCount;
+    return (100 * this.sharedSkillCounts[row]) / Math.max(1, getAttributes(this.jobs, row).skillCount);
   }
 }

@@ -1,5 +1,14 @@
 export type RowTest = (row: number) => boolean;
 
+/** Several times faster than `rows.filter` on tens of thousands of rows. */
+export function filterRows(rows: readonly number[], isIncluded: RowTest): number[] {
+  const includedRows = rows.slice();
+  let count = 0;
+  for (let index = 0; index < rows.length; index++) if (isIncluded(rows[index])) includedRows[count++] = rows[index];
+  includedRows.length = count;
+  return includedRows;
+}
+
 /** Gives each job or candidate of an in-memory index a row number. A removed one's row is reused. */
 export class RowSet {
   readonly ids: string[] = [];
@@ -36,10 +45,15 @@ export class RowSet {
     this.freeRows.push(row);
   }
 
+  /** Removes the row of every other id. */
+  retainRows(ids: ReadonlySet<string>): void {
+    for (const id of this.rowsById.keys()) if (!ids.has(id)) this.removeRow(id);
+  }
+
   readonly isUsed: RowTest = (row) => this.usedFlags[row];
 
   getAllRows(): readonly number[] {
-    return (this.usedRows ??= [...this.usedFlags.keys()].filter(this.isUsed));
+    return (this.usedRows ??= filterRows([...this.usedFlags.keys()], this.isUsed));
   }
 
   /** Skips the ids that have no row. */
