@@ -44,7 +44,7 @@ export class CandidateIndex {
     this.table.setRow(this.rows.addRow(entry.id, getTieBreaker(entry)), features);
   }
 
-  /** The candidates who pass `filter` are those of `rows` for which `isIncluded` holds. */
+  /** Returns the arguments with which `rankRows` ranks the candidates who pass the filter. */
   selectRows({ skill, city, includedIds, excludedIds }: CandidateFilter): {
     rows: readonly number[];
     isIncluded: RowTest;
@@ -58,7 +58,6 @@ export class CandidateIndex {
       isIncluded: (row) =>
         (!skillCounts || skillCounts[row] === skillKeys.length) &&
         (!cityCounts || cityCounts[row] > 0) &&
-        this.rows.isUsed(row) &&
         !excludedRows.has(row),
     };
   }

@@ -40,7 +40,12 @@ function getRoleFit(pair: PairFeatures, { topStrength, backgroundStrength }: Can
 
 /** Role fit and skill fit, discounted for seniority and for another city. */
 export const computeFit: FitFunction = (pair, candidate, job) => {
-  const relevance = ROLE_WEIGHT * getRoleFit(pair, candidate) + SKILL_WEIGHT * pair.skillFit;
+  const relevance = ROLE_WEIGHT * getRoleFit(pair, candidate) + SKILL_WEIGHT * Math.min(1, pair.skillFit);
   const isReachable = job.remote || pair.sharesCity || !candidate.hasCity;
   return 100 * relevance * getSeniorityFactor(job.seniority) * (isReachable ? 1 : OTHER_CITY_FACTOR);
 };
+
+/** No candidate's fit for the job is higher. */
+export function getMaxFit(job: JobAttributes): number {
+  return 100 * getSeniorityFactor(job.seniority);
+}

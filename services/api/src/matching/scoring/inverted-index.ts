@@ -29,12 +29,18 @@ export class InvertedIndex {
     return this.postingsByKey.get(key)?.rows ?? [];
   }
 
-  /** Returns the rows that have any of `keys`, in ascending order. */
+  /** Returns the rows that have any of `keys`, each once. */
   findRows(keys: string[]): number[] {
-    const counts = this.countKeys(keys);
-    const rows: number[] = [];
-    for (let row = 0; row < counts.length; row++) if (counts[row] > 0) rows.push(row);
-    return rows;
+    const foundFlags = new Uint8Array(this.postingsByRow.length);
+    const foundRows: number[] = [];
+    for (const key of keys) {
+      const rows = this.getRows(key);
+      for (let index = 0; index < rows.length; index++) {
+        if (foundFlags[rows[index]] === 0) foundRows.push(rows[index]);
+        foundFlags[rows[index]] = 1;
+      }
+    }
+    return foundRows;
   }
 
   /** Returns a test for the rows that have any of `keys`. */

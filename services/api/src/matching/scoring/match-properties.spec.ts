@@ -77,13 +77,8 @@ describe('for any candidate and job', () => {
         { ...candidate, skills: [...candidate.skills, job.skills[0]] },
         createJobTable([job]),
       );
-      const [group] = rowScorer.groupRows(
-        [0],
-        () => true,
-        () => 0,
-      );
 
-      expect(group.maxScore).toBeGreaterThanOrEqual(rowScorer.getScore(0));
+      expect(rowScorer.getMaxScore(0)).toBeGreaterThanOrEqual(rowScorer.getScore(0));
     });
 
     fc.assert(property, SETTINGS);

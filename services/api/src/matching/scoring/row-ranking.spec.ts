@@ -5,16 +5,22 @@ import { rankRows } from './row-ranking.js';
 import { RowSet } from './row-set.js';
 
 const skills = fc.subarray(['Java', 'SQL', 'Spring', 'React', 'Tally', 'Communication'], { minLength: 1 });
-const jobs = fc.record({ skills, title: fc.constantFrom('Java Developer', 'Accountant'), tieBreaker: fc.nat(2) });
+const jobs = fc.record({
+  skills,
+  title: fc.constantFrom('Java Developer', 'Senior Java Developer', 'Accountant'),
+  tieBreaker: fc.nat(2),
+});
 
 it('pages through the rows in the order of a full sort', () => {
   const property = fc.property(
     skills,
     fc.array(jobs, { size: 'medium' }),
     fc.integer({ min: 1, max: 5 }),
-    (ownSkills, jobList, count) => {
+    fc.boolean(),
+    (ownSkills, jobList, count, isFiltered) => {
       const rowSet = new RowSet();
-      const rows = jobList.map((job, index) => rowSet.addRow(String(index).padStart(3, '0'), job.tieBreaker));
+      jobList.forEach((job, index) => rowSet.addRow(String(index).padStart(3, '0'), job.tieBreaker));
+      const rows = isFiltered ? rowSet.getAllRows().slice(1) : rowSet.getAllRows();
       const { rowScorer: scorer } = new MatchScorer(
         { skills: ownSkills, degree: 'BCA', city: '', bio: '', testScores: {}, labCounts: {} },
         createJobTable(jobList.map((job) => ({ ...job, description: '', location: 'Pune', remote: false }))),

@@ -1,8 +1,7 @@
 import type { CandidateAttributes } from './candidate-analysis.js';
 import type { Features, FeatureTable } from './feature-table.js';
-import { computeFit, type FitFunction, type PairFeatures } from './fit-function.js';
+import { computeFit, type FitFunction, getMaxFit, type PairFeatures } from './fit-function.js';
 import type { JobAttributes } from './job-analysis.js';
-import type { RowTest } from './row-set.js';
 
 export interface ScorerOptions {
   fitFunction?: FitFunction;
@@ -19,28 +18,9 @@ export interface ScoreDetails {
   hasFit: boolean;
 }
 
-export interface RowGroup {
-  /** No row of the group has a higher score. */
-  maxScore: number;
-  rows: readonly number[];
-}
-
-interface OverlapBand {
-  /** Exclusive. */
-  minOverlap: number;
-  maxOverlap: number;
-}
-
 const OVERLAP_WEIGHT = 0.6;
 const FIT_WEIGHT = 0.4;
-const MAX_FIT_SCORE = 100;
-const MAX_SCORE = 100;
-// Most pages fill from the first band, and the many rows of the others are then never grouped.
-const OVERLAP_BANDS: OverlapBand[] = [
-  { minOverlap: 40, maxOverlap: 100 },
-  { minOverlap: 0, maxOverlap: 40 },
-  { minOverlap: -1, maxOverlap: 0 },
-];
+export const MAX_SCORE_WITHOUT_SHARED_SKILL = 100 * FIT_WEIGHT;
 
 function computeScore(overlap: number, fitScore: number): number {
   return Math.round(Number.isNaN(fitScore) ? overlap : OVERLAP_WEIGHT * overlap + FIT_WEIGHT * fitScore);
@@ -64,7 +44,7 @@ export class RowScorer {
   private hasReportedError = false;
 
   private constructor(
-    subject: Features<unknown>,
+    private readonly subject: Features<unknown>,
     private readonly table: FeatureTable<unknown>,
     private readonly candidates: CandidateAttributes[],
     private readonly jobs: JobAttributes[],
@@ -108,37 +88,20 @@ export class RowScorer {
     };
   }
 
-  /**
-   * Groups the included `rows` by the score that a full fit would give, which costs a small part of scoring them. Yields the highest
-   * group first, and stops at a group below `getMinScore()`.
-   */
-  *groupRows(rows: readonly number[], isIncluded: RowTest, getMinScore: () => number): Generator<RowGroup> {
-    for (const band of OVERLAP_BANDS) {
-      if (computeScore(band.maxOverlap, MAX_FIT_SCORE) < getMinScore()) return;
-      const rowsByMaxScore = this.groupBand(rows, isIncluded, band);
-      for (let maxScore = MAX_SCORE; maxScore >= getMinScore(); maxScore--) {
-        const groupRows = rowsByMaxScore[maxScore];
-        if (groupRows) yield { maxScore, rows: groupRows };
-      }
-    }
+  /** Returns a score that the row cannot exceed. It costs a small part of `getScore`. */
+  getMaxScore(row: number): number {
+    const overlap = this.getOverlap(row);
+    // If the fit function fails, the overlap takes the place of the fit.
+    return computeScore(overlap, Math.max(overlap, getMaxFit(getAttributes(this.jobs, row))));
   }
 
-  private groupBand(
-    rows: readonly number[],
-    isIncluded: RowTest,
-    { minOverlap, maxOverlap }: OverlapBand,
-  ): (number[] | undefined)[] {
-    const rowsByMaxScore = Array<number[] | undefined>(MAX_SCORE + 1);
-    const { sharedSkillCounts, jobs } = this;
-    for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
-      const row = rows[rowIndex];
-      // Rejects most rows without a division.
-      if (100 * sharedSkillCounts[row] < minOverlap * getAttributes(jobs, row).skillCount) continue;
-      const overlap = this.getOverlap(row);
-      if (overlap > minOverlap && overlap <= maxOverlap && isIncluded(row))
-        (rowsByMaxScore[computeScore(overlap, MAX_FIT_SCORE)] ??= []).push(row);
-    }
-    return rowsByMaxScore;
+  hasSharedSkill(row: number): boolean {
+    return this.sharedSkillCounts[row] > 0;
+  }
+
+  /** Returns every row of the table for which `hasSharedSkill` holds. */
+  findRowsWithSharedSkill(): number[] {
+    return this.table.skills.findRows(this.subject.skillKeys);
   }
 
   /** Returns NaN when the fit function fails; a union with undefined would allocate a number for every row. */
