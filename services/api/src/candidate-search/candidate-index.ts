@@ -14,10 +14,13 @@ export interface IndexedCandidate {
   reachedAtMs: number | null;
 }
 
-export interface CandidateFilter {
+export interface ProfileFilter {
   /** One skill, or a list of which a candidate must have all. */
   skill?: string;
   city?: string;
+}
+
+export interface IdFilter {
   /** Null for all candidates. */
   includedIds: string[] | null;
   excludedIds: string[];
@@ -44,8 +47,11 @@ export class CandidateIndex {
     this.table.setRow(this.rows.addRow(entry.id, getTieBreaker(entry)), features);
   }
 
-  /** Returns the arguments with which `rankRows` ranks the candidates who pass the filter. */
-  selectRows({ skill, city, includedIds, excludedIds }: CandidateFilter): {
+  /** Returns the arguments with which `rankRows` ranks the candidates who pass both filters. */
+  selectRows(
+    { skill, city }: ProfileFilter,
+    { includedIds, excludedIds }: IdFilter,
+  ): {
     rows: readonly number[];
     isIncluded: RowTest;
   } {

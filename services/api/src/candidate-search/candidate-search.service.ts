@@ -14,12 +14,12 @@ import { explainScore } from '../matching/scoring/match-reason.js';
 import { getRankCursorKey, RANK_CURSOR_SCHEMA, rankRows } from '../matching/scoring/row-ranking.js';
 import { assertWithinPlanLimit } from '../plans/plan-limits.js';
 import { STANDING_ORDER_SQL } from '../rankings/rank-sql.js';
-import type { CandidateFilter } from './candidate-index.js';
+import type { IdFilter } from './candidate-index.js';
 import { CandidateIndexService } from './candidate-index.service.js';
 import { CANDIDATE_ROWS_SQL, type CandidateRow } from './candidate-sql.js';
 import type { CandidateResultPageDto, CandidateSearchQueryDto } from './dto/candidate-search.dto.js';
 
-type SearchInputs = Pick<CandidateFilter, 'includedIds' | 'excludedIds'> & { job: MatchJob | null };
+type SearchInputs = IdFilter & { job: MatchJob | null };
 
 // $1 is the recruiter's id, $2 the job's id and $3 `maxRank`. The last two may be null.
 const SEARCH_INPUTS_SQL = `
@@ -47,16 +47,17 @@ export class CandidateSearchService {
 
     const index = await this.candidateIndexService.getIndex();
     const scorer = job && this.matchingService.createCandidatesScorer(job, index.table);
-    const { rows, isIncluded } = index.selectRows({ ...query, ...inputs });
+    const { rows, isIncluded } = index.selectRows(query, inputs);
     const rankedRows = rankRows(index.rows, rows, { scorer, isIncluded, count: query.limit + 1, after });
     const page = createPage(rankedRows, query.limit, getRankCursorKey);
     const detailsById = new Map(page.items.map(({ id, row }) => [id, scorer?.getDetails(row)]));
 
     const resultRows = await this.loadRows(recruiter.id, [...detailsById.keys()], job !== undefined);
-    const items = resultRows.map(({ candidate, ...result }) => {
+    const items = resultRows.map(({ result, candidate }) => {
       const details = detailsById.get(result.id);
-      const match = job && details && candidate && explainScore(details, new CandidateFacts(candidate), job);
-      return { ...result, match: match ? { score: match.score, reason: match.recruiterReason } : null };
+      if (!job || !details || !candidate) return result;
+      const { score, recruiterReason } = explainScore(details, new CandidateFacts(candidate), job);
+      return { ...result, match: { score, reason: recruiterReason } };
     });
     return { items, nextCursor: page.nextCursor };
   }

@@ -6,7 +6,11 @@ import { buildRankSql } from '../rankings/rank-sql.js';
 import { buildPlanSql, HIGHLIGHTED_PLAN } from '../users/user-plan.js';
 import type { CandidateResultDto } from './dto/candidate-search.dto.js';
 
-export type CandidateRow = Omit<CandidateResultDto, 'match'> & { candidate: MatchCandidate | null };
+export interface CandidateRow {
+  /** Its `match` is null. */
+  result: CandidateResultDto;
+  candidate: MatchCandidate | null;
+}
 
 export const IS_SEARCHABLE_SQL = `profile.searchable AND profile.name <> ''
   AND NOT EXISTS (SELECT FROM users WHERE id = profile.user_id AND (deleted_at IS NOT NULL OR suspended_at IS NOT NULL))`;
@@ -18,26 +22,30 @@ export function buildVisibilitySql(companyId: string): string {
 }
 
 function buildCompanyJobIdsSql(table: 'invitations' | 'applications'): string {
-  return `to_json(ARRAY(
+  return `ARRAY(
     SELECT job_id FROM ${table}
     WHERE candidate_id = profile.user_id AND (SELECT company_id FROM jobs WHERE id = job_id) = ${buildCompanyIdSql('$1')}
-  ))`;
+  )`;
 }
 
 /**
- * Selects the `CandidateRow`s of the ids $2 in that order, as the recruiter $1 sees them at the time $3; `candidate` only if $4. The
- * other columns have no email, résumé or bio: a bio is free text that often holds contact details.
+ * Selects the `CandidateRow`s of the ids $2 in that order, as the recruiter $1 sees them at the time $3; `candidate` only if $4. A
+ * result has no email, résumé or bio: a bio is free text that often holds contact details.
  */
 export const CANDIDATE_ROWS_SQL = `
-  SELECT profile.user_id AS id, profile.name, profile.degree, profile.college, profile.grad_year AS "gradYear",
-    profile.city, to_json(profile.skills) AS skills, ${buildRankSql('profile.user_id')} AS rank,
-    ${buildPlanSql('profile.user_id', '$3')} = '${HIGHLIGHTED_PLAN}' AS highlighted,
-    to_json(ARRAY(
-      SELECT json_build_object('track', track, 'bestScore', best_score) FROM track_scores
-      WHERE candidate_id = profile.user_id ORDER BY best_score DESC, track
-    )) AS "testScores",
-    ${buildCompanyJobIdsSql('invitations')} AS "invitedJobIds",
-    ${buildCompanyJobIdsSql('applications')} AS "appliedJobIds",
+  SELECT json_build_object(
+      'id', profile.user_id, 'name', profile.name, 'degree', profile.degree, 'college', profile.college,
+      'gradYear', profile.grad_year, 'city', profile.city, 'skills', profile.skills,
+      'rank', ${buildRankSql('profile.user_id')},
+      'highlighted', ${buildPlanSql('profile.user_id', '$3')} = '${HIGHLIGHTED_PLAN}',
+      'testScores', ARRAY(
+        SELECT json_build_object('track', track, 'bestScore', best_score) FROM track_scores
+        WHERE candidate_id = profile.user_id ORDER BY best_score DESC, track
+      ),
+      'invitedJobIds', ${buildCompanyJobIdsSql('invitations')},
+      'appliedJobIds', ${buildCompanyJobIdsSql('applications')},
+      'match', NULL
+    ) AS result,
     CASE WHEN $4 THEN ${buildMatchCandidateSql('profile.user_id')} END AS candidate
   FROM candidate_profiles profile WHERE profile.user_id = ANY ($2) AND ${buildVisibilitySql(buildCompanyIdSql('$1'))}
   ORDER BY array_position($2, profile.user_id)`;

@@ -80,11 +80,12 @@ export class RowScorer {
   }
 
   getDetails(row: number): ScoreDetails {
+    const fitScore = this.getFitScore(row);
     return {
-      score: this.getScore(row),
+      score: computeScore(this.getOverlap(row), fitScore),
       sharedSkillCount: this.sharedSkillCounts[row],
       sharesCity: this.sharedCityCounts[row] > 0,
-      hasFit: !Number.isNaN(this.getFitScore(row)),
+      hasFit: !Number.isNaN(fitScore),
     };
   }
 
